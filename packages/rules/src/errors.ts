@@ -1,0 +1,67 @@
+/** Every refusal that the API makes: its HTTP status and its English message. */
+export const REFUSALS = {
+  // Any route
+  invalid_input: [400, "Some fields need correcting."],
+  invalid_json: [400, "The request’s body is not valid JSON."],
+  invalid_cursor: [400, "That cursor is not one that this list gave out."],
+  bad_request: [400, "The request could not be understood."],
+  signed_out: [401, "Sign in to continue."],
+  onboarding_needed: [403, "Choose a handle first."],
+  not_owner: [403, "Only the owner can do that."],
+  local_only: [403, "This server is in local mode, and answers only direct, local requests."],
+  not_found: [404, "This is no longer available."],
+  id_taken: [409, "That id was already used for something different."],
+  body_too_large: [413, "The request is too large."],
+  rate_limited: [429, "You’re going a little fast. Try again in a moment."],
+  internal: [500, "Something went wrong on our side. Try again."],
+  unavailable: [503, "The service is briefly unavailable. Try again in a moment."],
+
+  // Sign-in and people
+  invalid_credential: [401, "The sign-in could not be verified. Try again."],
+  account_hidden: [403, "This account has been suspended by a moderator."],
+  handle_taken: [409, "That handle is taken."],
+  not_yourself: [400, "You can’t do that to yourself."],
+
+  // Media
+  media_not_found: [400, "That photo or video isn’t one of your uploads."],
+  media_not_ready: [409, "That photo or video hasn’t finished uploading."],
+  media_in_use: [409, "That photo or video is already used somewhere else."],
+  media_not_photo: [400, "Only a photo can be used here."],
+  photo_too_large: [413, "This photo is too large. The limit is 20 MB."],
+  photo_too_many_pixels: [413, "This photo is too large. The limit is 100 megapixels."],
+  video_too_large: [413, "This video is too large. The limit is 200 MB."],
+  video_too_long: [422, "This video is too long. The limit is 60 seconds."],
+  video_no_picture: [422, "This file has sound but no picture."],
+  media_empty: [422, "This file is empty."],
+  media_unsupported: [415, "This file is not a photo or video that we can use."],
+  media_damaged: [422, "This file is damaged or incomplete."],
+
+  // Dilemmas and polls
+  not_published: [409, "This dilemma hasn’t been published yet."],
+  status_step: [409, "A dilemma moves one step forward or back at a time."],
+  dilemma_has_open_request: [409, "A paid request on this dilemma is still open."],
+  poll_closed: [409, "This poll has closed."],
+  poll_locked: [409, "A poll can’t be changed once it has votes or has closed."],
+  option_not_found: [400, "That option isn’t in this poll."],
+
+  // Comments
+  pin_not_on_photo: [400, "A pin must be on one of this dilemma’s photos."],
+  parent_not_found: [400, "The comment that you’re answering is no longer available."],
+  delivery_permanent: [403, "Delivered feedback can’t be deleted."],
+
+  // Orders and requests
+  designer_not_accepting: [409, "This designer isn’t taking requests right now."],
+
+  // Reputation
+  own_comment: [400, "You can’t mark your own comment."],
+
+  // Moderation
+  staff_only: [403, "Only moderators can do that."],
+} as const satisfies Record<string, readonly [status: number, message: string]>;
+
+export type RefusalCode = keyof typeof REFUSALS;
+
+/** `fields` maps a dotted path in the input, such as `poll.options.0.label`, to its fault. */
+export type RefusalBody = {
+  error: { code: RefusalCode; message: string; fields?: Record<string, string> };
+};
