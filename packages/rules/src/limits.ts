@@ -19,6 +19,8 @@ export const TEXT_LIMITS = {
   pinNote: { min: 0, max: 300 },
   review: { min: 0, max: 500 },
   payoutContact: { min: 0, max: 200 },
+  storeTransactionId: { min: 1, max: 500 },
+  storeToken: { min: 1, max: 30_000 },
   search: { min: 0, max: 100 },
 } as const;
 

@@ -1,0 +1,19 @@
+import type { Store } from "./store";
+
+/** Local mode's store. It charges nothing, so its earnings may become payable for a try-out. */
+export const sandboxStore: Store = {
+  feePercent: 0,
+  verify: async ({ storeTransactionId }, { priceTierId, amountMinor, currency }) =>
+    storeTransactionId.startsWith("sandbox-")
+      ? {
+          storeTransactionId,
+          priceTierId,
+          purchaseToken: null,
+          amountMinor,
+          currency,
+          taxMinor: 0,
+          isTest: false,
+        }
+      : "purchase_invalid",
+  refund: () => Promise.resolve(),
+};
