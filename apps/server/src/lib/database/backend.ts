@@ -1,0 +1,14 @@
+import type pg from "pg";
+
+export type Listener = {
+  onMessage: (payload: string) => void;
+  /** The connection came back after a break, in which messages may have been missed. */
+  onResume: () => void;
+};
+
+/** What differs between the embedded database and a PostgreSQL server. */
+export type Backend = {
+  pool: pg.Pool;
+  listen: (channel: string, listener: Listener) => Promise<void>;
+  close: () => Promise<void>;
+};

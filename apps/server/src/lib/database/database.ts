@@ -1,0 +1,83 @@
+import { AsyncLocalStorage } from "node:async_hooks";
+import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
+import type pg from "pg";
+import type { Backend } from "./backend";
+import { DatabaseUnreachable } from "./failures";
+
+export type Db = NodePgDatabase;
+
+export type Database = Backend & {
+  /** Inside `transaction`, every query on this handle is part of that transaction. */
+  db: Db;
+  /** Commits if `work` resolves. Called inside another transaction, it joins that one. */
+  transaction: <Result>(work: () => Promise<Result>) => Promise<Result>;
+  /** Runs `action` once the current transaction commits, or now if there is none. */
+  afterCommit: (action: () => void) => void;
+  query: <Row extends pg.QueryResultRow>(
+    config: pg.QueryConfig,
+    values?: unknown[],
+  ) => Promise<pg.QueryResult<Row>>;
+};
+
+type Transaction = { client: pg.PoolClient; actions: Array<() => void>; isOpen: boolean };
+
+export const createDatabase = (backend: Backend): Database => {
+  const ambient = new AsyncLocalStorage<Transaction>();
+  // A timer made inside a transaction inherits it, and may fire after its end.
+  const current = (): Transaction | undefined => {
+    const transaction = ambient.getStore();
+    return transaction?.isOpen ? transaction : undefined;
+  };
+
+  const connect = (): Promise<pg.PoolClient> =>
+    backend.pool.connect().catch((cause) => {
+      throw new DatabaseUnreachable("No database connection", { cause });
+    });
+
+  // Not `pool.query`, which throws its connection away after any SQL error.
+  const query: Database["query"] = async (config, values) => {
+    const transaction = current();
+    if (transaction) return transaction.client.query(config, values);
+    const client = await connect();
+    try {
+      return await client.query(config, values);
+    } finally {
+      client.release();
+    }
+  };
+
+  const transaction: Database["transaction"] = async (work) => {
+    if (current()) return work();
+    const client = await connect();
+    const state: Transaction = { client, actions: [], isOpen: true };
+    let result: Awaited<ReturnType<typeof work>>;
+    try {
+      await client.query("begin");
+      result = await ambient.run(state, work).finally(() => {
+        state.isOpen = false;
+      });
+      const { command } = await client.query("commit");
+      if (command !== "COMMIT") throw new Error("A transaction went on after a failed query");
+    } catch (error) {
+      // A connection too broken to roll back is dropped by the pool on release.
+      await client.query("rollback").catch(() => {});
+      throw error;
+    } finally {
+      client.release();
+    }
+    for (const action of state.actions) action();
+    return result;
+  };
+
+  return {
+    ...backend,
+    db: drizzle({ client: { query } as unknown as pg.Client, casing: "snake_case" }),
+    query,
+    transaction,
+    afterCommit: (action) => {
+      const open = current();
+      if (open) open.actions.push(action);
+      else action();
+    },
+  };
+};

@@ -1,0 +1,41 @@
+import { fillPlaceholders, type SQL, sql } from "drizzle-orm";
+import { PgDialect } from "drizzle-orm/pg-core";
+import type pg from "pg";
+import type { Database, Db } from "./database";
+
+type Values = Record<string, unknown>;
+type Preparable<Result> = {
+  prepare: (name: string) => { execute: (values?: Values) => Promise<Result> };
+};
+
+let statementCount = 0;
+const nextName = (): string => `s${++statementCount}`;
+
+/** A named value of a statement, with its PostgreSQL type. */
+export const param = (name: string, type: string): SQL =>
+  sql`${sql.placeholder(name)}::${sql.raw(type)}`;
+
+/** A query that is built and parsed once, which is several times cheaper than on each call. */
+export const statement = <Result>(
+  build: (db: Db) => Preparable<Result>,
+): ((database: Pick<Database, "db">, values?: Values) => Promise<Result>) => {
+  const name = nextName();
+  const prepared = new WeakMap<Db, ReturnType<Preparable<Result>["prepare"]>>();
+  return ({ db }, values) => {
+    const query = prepared.get(db) ?? build(db).prepare(name);
+    prepared.set(db, query);
+    return query.execute(values);
+  };
+};
+
+const dialect = new PgDialect({ casing: "snake_case" });
+
+/** The same for SQL that the query builder cannot say clearly. Alias each column to its key. */
+export const rawStatement = <Row extends pg.QueryResultRow>(
+  query: SQL,
+): ((database: Pick<Database, "query">, values?: Values) => Promise<Row[]>) => {
+  const name = nextName();
+  const { sql: text, params } = dialect.sqlToQuery(query);
+  return async (database, values = {}) =>
+    (await database.query<Row>({ name, text }, fillPlaceholders(params, values))).rows;
+};
