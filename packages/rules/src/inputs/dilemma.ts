@@ -87,7 +87,7 @@ export const progressUpdateInput = z.object({
   id: uuid.optional(),
   body: text(TEXT_LIMITS.update),
   media: attachments(COUNT_LIMITS.updateMedia).default([]),
-  /** Makes this update's first photo the dilemma's "after" photo. */
+  /** Makes its first photo the "after" photo. Any update on a done dilemma does the same. */
   isResult: z.boolean().default(false),
 });
 export type ProgressUpdateInput = z.output<typeof progressUpdateInput>;

@@ -1,0 +1,15 @@
+import type { Logger } from "pino";
+import type { Clock } from "#lib/clock";
+import type { Database } from "#lib/database/database";
+import type { Settings } from "./settings";
+import type { Signals } from "./signals";
+
+/** Everything that a service needs from outside. Services are functions that take it first. */
+export type Context = Pick<Database, "db" | "query" | "transaction" | "afterCommit"> & {
+  settings: Settings;
+  clock: Clock;
+  log: Logger;
+  signals: Signals;
+  /** Signs media addresses. It is kept in the database, so that all instances share it. */
+  signingKey: string;
+};
