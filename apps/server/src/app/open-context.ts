@@ -1,0 +1,46 @@
+import { fileURLToPath } from "node:url";
+import type { DestinationStream } from "pino";
+import { claimInstallation } from "#domains/system/installation";
+import { type Clock, createClock } from "#lib/clock";
+import { createDatabase } from "#lib/database/database";
+import { openEmbedded } from "#lib/database/embedded";
+import { migrateDatabase } from "#lib/database/migrate";
+import { openPostgres } from "#lib/database/postgres";
+import type { Context } from "#shared/context";
+import type { Settings } from "#shared/settings";
+import { openSignals } from "#shared/signals";
+import { createLogger } from "./logger";
+
+const MIGRATIONS = fileURLToPath(new URL("../../migrations", import.meta.url));
+
+export type ContextOptions = { clock?: Clock; logDestination?: DestinationStream };
+
+/** Opens and migrates the database, and gathers what services need. */
+export const openContext = async (
+  settings: Settings,
+  { clock = createClock(), logDestination }: ContextOptions = {},
+): Promise<{ ctx: Context; close: () => Promise<void> }> => {
+  const log = createLogger(settings, logDestination);
+  const database = createDatabase(
+    settings.DATABASE_URL
+      ? openPostgres(settings.DATABASE_URL, log)
+      : await openEmbedded(settings.DATA_DIR),
+  );
+  try {
+    await migrateDatabase(database.pool, MIGRATIONS);
+    const { signingKey, clockLeadMs } = await claimInstallation(database.db, settings.MODE);
+    clock.setLead(clockLeadMs);
+    const signals = await openSignals(database, log);
+    const { db, query, transaction, afterCommit } = database;
+    return {
+      ctx: { db, query, transaction, afterCommit, settings, clock, log, signals, signingKey },
+      close: () => {
+        signals.close();
+        return database.close();
+      },
+    };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+};

@@ -1,0 +1,22 @@
+import { authRoutes } from "#domains/auth/routes";
+import { commentRoutes } from "#domains/comments/routes";
+import { dilemmaRoutes } from "#domains/dilemmas/routes";
+import { liveRoutes } from "#domains/live/routes";
+import { notificationRoutes } from "#domains/notifications/routes";
+import { peopleRoutes } from "#domains/people/routes";
+import { pollRoutes } from "#domains/polls/routes";
+import { systemRoutes } from "#domains/system/routes";
+import type { Routes } from "#shared/routes";
+import { sandboxRoutes } from "./sandbox";
+
+export const ROUTES: Routes[] = [
+  systemRoutes,
+  authRoutes,
+  peopleRoutes,
+  dilemmaRoutes,
+  pollRoutes,
+  commentRoutes,
+  notificationRoutes,
+  liveRoutes,
+  sandboxRoutes,
+];

@@ -1,0 +1,22 @@
+import * as z from "zod";
+import { MEDIA_KINDS, UPLOAD_STATES } from "./tables";
+
+export const mediaView = z
+  .object({
+    id: z.string(),
+    kind: z.enum(MEDIA_KINDS),
+    uploadState: z.enum(UPLOAD_STATES),
+    /** As displayed, after any rotation. */
+    width: z.int(),
+    height: z.int(),
+    durationSec: z.int().nullable(),
+    caption: z.string(),
+    /** The largest picture, or the video. */
+    url: z.string(),
+    /** A photo's sizes or a video's poster. Null for a video that has no poster. */
+    pictures: z
+      .object({ thumb: z.string(), card: z.string(), large: z.string(), placeholder: z.string() })
+      .nullable(),
+  })
+  .meta({ id: "Media" });
+export type MediaView = z.output<typeof mediaView>;

@@ -1,0 +1,56 @@
+import type { NotificationType } from "@dfc/rules/notifications";
+import { type SQL, sql } from "drizzle-orm";
+import { param, rawStatement } from "#lib/database/statements";
+import type { Context } from "#shared/context";
+
+/** See the `notifications` table for what each optional field does. */
+export type Notice = {
+  type: NotificationType;
+  targetId: string;
+  actorId?: string;
+  dilemmaId?: string;
+  commentId?: string;
+  detail?: string;
+  groupKey?: string;
+};
+
+export type SentNotification = { id: string; userId: string };
+
+const insertNotifications = rawStatement<SentNotification>(sql`
+  insert into notifications
+    (id, user_id, type, target_id, actor_id, dilemma_id, comment_id, detail, group_key, created_at)
+  select gen_random_uuid(), reader, ${param("type", "text")}, ${param("targetId", "uuid")},
+    ${param("actorId", "uuid")}, ${param("dilemmaId", "uuid")}, ${param("commentId", "uuid")},
+    ${param("detail", "text")}, ${param("groupKey", "text")}, ${param("now", "timestamptz")}
+  from unnest(${param("readers", "uuid[]")}) reader
+  on conflict do nothing
+  returning id, user_id as "userId"`);
+
+export const announce = (ctx: Context, { id, userId }: SentNotification): void =>
+  ctx.signals.send({ kind: "person", userId, event: { type: "notification", notificationId: id } });
+
+/** Tells each person once. The actor is never told, nor is anyone who already has the `groupKey`. */
+export const notify = async (ctx: Context, userIds: string[], notice: Notice): Promise<void> => {
+  const readers = [...new Set(userIds)].filter((id) => id !== notice.actorId);
+  if (readers.length === 0) return;
+  const unset = { actorId: null, dilemmaId: null, commentId: null, detail: null, groupKey: null };
+  const sent = await insertNotifications(ctx, {
+    ...unset,
+    ...notice,
+    readers,
+    now: ctx.clock.now(),
+  });
+  for (const notification of sent) announce(ctx, notification);
+};
+
+/**
+ * Raises a poll's one vote notification again, from within the statement that records a vote.
+ * `polls` yields `poll_id`, `dilemma_id` and `owner_id`.
+ */
+export const raiseVoteNotification = (polls: SQL, now: SQL): SQL => sql`
+  insert into notifications (id, user_id, type, target_id, dilemma_id, group_key, created_at)
+  select gen_random_uuid(), owner_id, 'vote', dilemma_id, dilemma_id, 'vote ' || poll_id, ${now}
+  from (${polls}) voted
+  on conflict (user_id, group_key) where group_key is not null
+  do update set read = false, created_at = excluded.created_at
+  returning id`;

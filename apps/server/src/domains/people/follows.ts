@@ -1,0 +1,93 @@
+import { and, desc, eq, inArray } from "drizzle-orm";
+import { notify } from "#domains/notifications/notify";
+import { param, statement } from "#lib/database/statements";
+import type { Context } from "#shared/context";
+import {
+  isBeforeCursor,
+  mapPage,
+  PAGE_FETCH,
+  type Page,
+  readNewestFirstCursor,
+  toPage,
+} from "#shared/paging";
+import { Refusal } from "#shared/refusal";
+import type { Viewer } from "#shared/viewer";
+import { asViewer, canSeePerson } from "#shared/visibility";
+import { personColumns, presentPerson } from "./present";
+import { requirePerson } from "./profiles";
+import { follows, users } from "./tables";
+import type { PersonView } from "./views";
+
+/** Makes changes between two people take turns, so that a follow can't slip past a block. */
+export const lockPair = async (ctx: Context, ids: [string, string]): Promise<void> => {
+  await ctx.db
+    .select({ id: users.id })
+    .from(users)
+    .where(inArray(users.id, ids))
+    .orderBy(users.id)
+    .for("no key update");
+};
+
+export const follow = (ctx: Context, viewer: Viewer, followeeId: string): Promise<void> =>
+  ctx.transaction(async () => {
+    if (followeeId === viewer.id) throw new Refusal("not_yourself");
+    await lockPair(ctx, [viewer.id, followeeId]);
+    await requirePerson(ctx, viewer, followeeId);
+    await ctx.db
+      .insert(follows)
+      .values({ followerId: viewer.id, followeeId, createdAt: ctx.clock.now() })
+      .onConflictDoNothing();
+    await notify(ctx, [followeeId], {
+      type: "follow",
+      targetId: viewer.id,
+      actorId: viewer.id,
+      groupKey: `follow ${viewer.id}`,
+    });
+  });
+
+export const endFollow = async (
+  ctx: Context,
+  followerId: string,
+  followeeId: string,
+): Promise<void> => {
+  await ctx.db
+    .delete(follows)
+    .where(and(eq(follows.followerId, followerId), eq(follows.followeeId, followeeId)));
+};
+
+type Side = typeof follows.followerId | typeof follows.followeeId;
+type ListPeople = (
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+  cursor?: string,
+) => Promise<Page<PersonView>>;
+
+const followList = (known: Side, listed: Side): ListPeople => {
+  const select = statement((db) =>
+    db
+      .select({ person: personColumns, since: follows.createdAt })
+      .from(follows)
+      .innerJoin(users, eq(users.id, listed))
+      .where(
+        and(
+          eq(known, param("id", "uuid")),
+          isBeforeCursor(follows.createdAt, listed),
+          canSeePerson(listed),
+        ),
+      )
+      .orderBy(desc(follows.createdAt), desc(listed))
+      .limit(PAGE_FETCH),
+  );
+  return async (ctx, viewer, id, cursor) => {
+    await requirePerson(ctx, viewer, id);
+    const rows = await select(ctx, { id, ...readNewestFirstCursor(cursor), ...asViewer(viewer) });
+    return mapPage(
+      toPage(rows, (row) => [row.since, row.person.id]),
+      (row) => presentPerson(row.person),
+    );
+  };
+};
+
+export const listFollowers = followList(follows.followeeId, follows.followerId);
+export const listFollowing = followList(follows.followerId, follows.followeeId);

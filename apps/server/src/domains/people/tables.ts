@@ -1,0 +1,85 @@
+import type { StoreId, StyleId, TierId } from "@dfc/rules/catalog";
+import type { Level } from "@dfc/rules/levels";
+import { sql } from "drizzle-orm";
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { instant } from "#lib/database/columns";
+
+export const HANDLE_IS_UNIQUE = "users_handle";
+
+/** A deleted account leaves an emptied row, which its ledger entries still point to. */
+export const users = pgTable(
+  "users",
+  {
+    id: uuid().primaryKey(),
+    authSubject: text().unique(),
+    /** A made-up one until onboarding. */
+    handle: text().notNull(),
+    bio: text().notNull().default(""),
+    avatarMediaId: uuid(),
+    styles: text().array().$type<StyleId[]>().notNull().default([]),
+    stores: text().array().$type<StoreId[]>().notNull().default([]),
+    isDesigner: boolean().notNull().default(false),
+    /** Kept in step with reputation, so that it can stand beside every handle. */
+    level: text().$type<Level>().notNull().default("newcomer"),
+    createdAt: instant().notNull(),
+    onboardedAt: instant(),
+    hiddenAt: instant(),
+    deletedAt: instant(),
+  },
+  (table) => [
+    uniqueIndex(HANDLE_IS_UNIQUE).on(table.handle.op("text_pattern_ops")),
+    index("users_gone").on(table.id).where(sql`hidden_at is not null or deleted_at is not null`),
+  ],
+);
+
+export const designerProfiles = pgTable("designer_profiles", {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  priceTierId: text().$type<TierId>().notNull(),
+  turnaroundDays: integer().notNull(),
+  accepting: boolean().notNull(),
+});
+
+export const follows = pgTable(
+  "follows",
+  {
+    followerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    followeeId: uuid()
+      .notNull()
+      .references(() => users.id),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.followerId, table.followeeId] }),
+    index("follows_followee").on(table.followeeId, table.createdAt, table.followerId),
+  ],
+);
+
+export const blocks = pgTable(
+  "blocks",
+  {
+    blockerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    blockedId: uuid()
+      .notNull()
+      .references(() => users.id),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.blockerId, table.blockedId] }),
+    index("blocks_blocked").on(table.blockedId, table.blockerId),
+  ],
+);
