@@ -1,0 +1,137 @@
+import { workerData } from "node:worker_threads";
+import { MEDIA_LIMITS } from "@dfc/rules/limits";
+import {
+  type AudioCodec,
+  Conversion,
+  EncodedPacketSink,
+  FilePathSource,
+  FilePathTarget,
+  Input,
+  type InputAudioTrack,
+  type InputTrack,
+  type InputVideoTrack,
+  MATROSKA,
+  MP4,
+  Mp4OutputFormat,
+  Output,
+  type OutputFormat,
+  QTFF,
+  type VideoCodec,
+  WEBM,
+  WebMOutputFormat,
+} from "mediabunny";
+import { isCutShort } from "#lib/media/cut-short";
+import { MediaFault } from "#lib/media/fault";
+import { reportOutcome } from "#lib/media/off-thread";
+import type { VideoFormat } from "#lib/media/sniff";
+
+export type VideoTask = { sourcePath: string; sourceFormat: VideoFormat; targetPath: string };
+export type Video = {
+  format: VideoFormat;
+  /** As displayed. */
+  width: number;
+  height: number;
+  seconds: number;
+  isHdr: boolean;
+  /** Whether it is 8-bit H.264 in standard range with AAC or no sound, as every player takes. */
+  isUniversal: boolean;
+};
+
+const WRITE_CHUNK_BYTES = 2 * 1024 * 1024;
+const HDR_TRANSFERS = ["pq", "hlg"];
+/** Baseline, Main and High; the profiles above them are 10-bit or not 4:2:0. */
+const UNIVERSAL_H264 = /^avc[13]\.(42|4d|64)/i;
+
+/** The first sound that can be copied. A clip is refused sooner than silently losing its sound. */
+const pickSound = async (input: Input): Promise<InputAudioTrack | null> => {
+  const tracks = await input.getAudioTracks();
+  for (const track of tracks) if (await track.getCodec()) return track;
+  if (tracks.length > 0) throw new MediaFault("media_unsupported");
+  return null;
+};
+
+/** Counts packets from the index, and proves that the last of them is really in the file. */
+const countPackets = async (track: InputTrack): Promise<number> => {
+  const { packetCount } = await track.computePacketStats();
+  const last = await new EncodedPacketSink(track).getPacket(Number.POSITIVE_INFINITY);
+  if (packetCount > 0 && !last) throw new MediaFault("media_damaged");
+  return packetCount;
+};
+
+const measureSeconds = async (input: Input, tracks: InputTrack[]): Promise<number> =>
+  (await input.computeDuration(tracks)) - Math.max(0, await input.getFirstTimestamp(tracks));
+
+const chooseContainer = (picture: VideoCodec, sound: AudioCodec | null): OutputFormat => {
+  const webm = new WebMOutputFormat();
+  const codecs = webm.getSupportedCodecs();
+  const fitsWebm = codecs.includes(picture) && (!sound || codecs.includes(sound));
+  // Reserving room for the index puts it first without holding the clip in memory.
+  return fitsWebm ? webm : new Mp4OutputFormat({ fastStart: "reserve" });
+};
+
+/** Copies one picture and one sound track into a new file, so nothing else comes along. */
+const copyTracks = async (input: Input, tracks: InputTrack[], output: Output): Promise<void> => {
+  const optionsFor = async (track: InputTrack): Promise<object> =>
+    tracks.includes(track) ? { maximumPacketCount: await countPackets(track) } : { discard: true };
+  const conversion = await Conversion.init({
+    input,
+    output,
+    video: optionsFor,
+    audio: optionsFor,
+    tags: {},
+    // WebM cannot start before zero, as AAC and Opus do, so all tracks may shift together.
+    copy: { mode: "forced", shiftTolerance: Number.POSITIVE_INFINITY },
+    showWarnings: false,
+  });
+  if (conversion.utilizedTracks.length < tracks.length) throw new MediaFault("media_unsupported");
+  // Cameras write their own name on a track.
+  for (const track of output.tracks) track.metadata.name = undefined;
+  await conversion.execute();
+};
+
+const isHdr = async (picture: InputVideoTrack): Promise<boolean> =>
+  HDR_TRANSFERS.includes((await picture.getColorSpace()).transfer ?? "");
+
+const isUniversal = async (picture: InputVideoTrack, sound: AudioCodec | null): Promise<boolean> =>
+  UNIVERSAL_H264.test((await picture.getCodecParameterString()) ?? "") &&
+  !(await isHdr(picture)) &&
+  (sound === null || sound === "aac");
+
+const remux = async (input: Input, targetPath: string): Promise<Video> => {
+  const picture = await input.getPrimaryVideoTrack();
+  if (!picture || (await countPackets(picture)) === 0) {
+    const hasSound = (await input.getAudioTracks()).length > 0;
+    throw new MediaFault(hasSound ? "video_no_picture" : "media_damaged");
+  }
+  const pictureCodec = await picture.getCodec();
+  if (!pictureCodec) throw new MediaFault("media_unsupported");
+
+  const sound = await pickSound(input);
+  const soundCodec = (await sound?.getCodec()) ?? null;
+  const tracks = sound ? [picture, sound] : [picture];
+  const seconds = await measureSeconds(input, tracks);
+  if (seconds > MEDIA_LIMITS.videoSeconds + MEDIA_LIMITS.videoGraceSeconds) {
+    throw new MediaFault("video_too_long");
+  }
+
+  const format = chooseContainer(pictureCodec, soundCodec);
+  const target = new FilePathTarget(targetPath, { chunkSize: WRITE_CHUNK_BYTES });
+  await copyTracks(input, tracks, new Output({ format, target }));
+  return {
+    format: format instanceof WebMOutputFormat ? "webm" : "mp4",
+    width: await picture.getDisplayWidth(),
+    height: await picture.getDisplayHeight(),
+    seconds,
+    isHdr: await isHdr(picture),
+    isUniversal: await isUniversal(picture, soundCodec),
+  };
+};
+
+const clean = async ({ sourcePath, sourceFormat, targetPath }: VideoTask): Promise<Video> => {
+  if (isCutShort(sourcePath, sourceFormat)) throw new MediaFault("media_damaged");
+  const source = new FilePathSource(sourcePath);
+  const input = new Input({ source, formats: [MP4, QTFF, WEBM, MATROSKA] });
+  return remux(input, targetPath).finally(() => input.dispose());
+};
+
+await reportOutcome(clean(workerData));
