@@ -1,8 +1,8 @@
 import { once } from "node:events";
 import { parentPort } from "node:worker_threads";
 import type { RefusalCode } from "@dfc/rules/errors";
-import { MediaFault } from "#lib/media/fault";
 import { MINUTE_MS } from "@dfc/rules/time";
+import { MediaFault } from "#lib/media/fault";
 import { startThread } from "#lib/threads";
 
 type Outcome<Result> = { result: Result } | { fault: RefusalCode };

@@ -101,7 +101,9 @@ const openInTrueColour = async (path: string, metadata: Metadata): Promise<Sharp
   const image = isHeic ? await decodeHeic(path, metadata) : openFile(path);
   const profile = metadata.icc ?? (await profileFromColourCode(path));
   if (!profile) return image;
-  return withSourceProfile(image.resize(within(PHOTO_SIZES.large.side)), profile).catch(throwDamaged);
+  return withSourceProfile(image.resize(within(PHOTO_SIZES.large.side)), profile).catch(
+    throwDamaged,
+  );
 };
 
 /** Makes the served sizes of a file that `sniff` has recognised as a photo. */

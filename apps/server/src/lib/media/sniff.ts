@@ -4,8 +4,7 @@ import { MediaFault } from "#lib/media/fault";
 export type PhotoFormat = "jpeg" | "png" | "gif" | "webp" | "heic" | "avif";
 export type VideoFormat = "mp4" | "webm";
 export type Sniffed =
-  | { kind: "photo"; format: PhotoFormat }
-  | { kind: "video"; format: VideoFormat };
+  { kind: "photo"; format: PhotoFormat } | { kind: "video"; format: VideoFormat };
 
 const HEAD_BYTES = 256;
 const AVIF_BRANDS = ["avif", "avis"];
@@ -14,8 +13,7 @@ const HEIC_BRANDS = ["heic", "heix", "hevc", "hevx", "mif1", "msf1"];
 const QUICKTIME_BOXES = ["moov", "mdat", "wide", "free", "skip"];
 
 const brandsOf = (head: Buffer): string[] =>
-  head.toString("latin1", 8, head.readUInt32BE(0)).match(/.{4}/gs) ??
-  [];
+  head.toString("latin1", 8, head.readUInt32BE(0)).match(/.{4}/gs) ?? [];
 
 const recognise = (head: Buffer): Sniffed | null => {
   const text = head.toString("latin1");
