@@ -73,6 +73,8 @@ CREATE TABLE "media_items" (
 	"kind" text NOT NULL,
 	"upload_state" text NOT NULL,
 	"byte_size" integer NOT NULL,
+	"input_digest" text DEFAULT '' NOT NULL,
+	"files" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"parent_type" text,
 	"parent_id" uuid,
 	"dilemma_id" uuid,
@@ -83,6 +85,10 @@ CREATE TABLE "media_items" (
 	"duration_sec" integer,
 	"placeholder" text,
 	"video_file" text,
+	"is_hdr" boolean DEFAULT false NOT NULL,
+	"needs_rendition" boolean DEFAULT false NOT NULL,
+	"finish_after" timestamp (3) with time zone,
+	"finish_attempts" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone
 );
@@ -224,6 +230,9 @@ CREATE INDEX "updates_dilemma" ON "progress_updates" USING btree ("dilemma_id","
 CREATE INDEX "media_parent" ON "media_items" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "media_dilemma" ON "media_items" USING btree ("dilemma_id");--> statement-breakpoint
 CREATE INDEX "media_owner" ON "media_items" USING btree ("owner_id","created_at");--> statement-breakpoint
+CREATE INDEX "media_unattached" ON "media_items" USING btree ("created_at") WHERE parent_id is null;--> statement-breakpoint
+CREATE INDEX "media_deleted" ON "media_items" USING btree ("deleted_at") WHERE deleted_at is not null;--> statement-breakpoint
+CREATE INDEX "media_unfinished" ON "media_items" USING btree ("finish_after") WHERE finish_after is not null;--> statement-breakpoint
 CREATE INDEX "notifications_user" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not read;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_group" ON "notifications" USING btree ("user_id","group_key") WHERE group_key is not null;--> statement-breakpoint

@@ -34,6 +34,8 @@ export const REFUSALS = {
   media_empty: [422, "This file is empty."],
   media_unsupported: [415, "This file is not a photo or video that we can use."],
   media_damaged: [422, "This file is damaged or incomplete."],
+  upload_quota: [429, "You’ve reached today’s upload limit of 300 files or 4 GB."],
+  range_outside_file: [416, "That range starts past the end of the file."],
 
   // Dilemmas and polls
   not_published: [409, "This dilemma hasn’t been published yet."],

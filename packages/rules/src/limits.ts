@@ -49,6 +49,9 @@ export const MEDIA_LIMITS = {
   videoGraceSeconds: 0.5,
 } as const;
 
+/** For one person. A day is any 24 hours. */
+export const UPLOAD_QUOTA = { filesPerDay: 300, bytesPerDay: 4096 * MEGABYTE, atOnce: 20 } as const;
+
 export const PAGE_SIZE = 20;
 
 export type Range = { readonly min: number; readonly max: number };

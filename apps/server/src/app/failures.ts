@@ -3,6 +3,8 @@ import { FIELD_FAULTS, faultOf } from "@dfc/rules/field-faults";
 import type { FastifyError, FastifySchemaCompiler } from "fastify";
 import * as z from "zod";
 import { isDatabaseOutage } from "#lib/database/failures";
+import { MediaFault } from "#lib/media/fault";
+import { StorageOutage } from "#lib/storage/storage";
 import { Refusal } from "#shared/refusal";
 
 z.config({
@@ -29,6 +31,8 @@ export const validateInput: FastifySchemaCompiler<z.ZodType> =
   };
 
 const codeOf = (error: FastifyError): RefusalCode => {
+  if (error instanceof MediaFault) return error.code;
+  if (error instanceof StorageOutage) return "unavailable";
   if (error.code === "FST_ERR_CTP_INVALID_JSON_BODY") return "invalid_json";
   if (error.code === "FST_ERR_CTP_BODY_TOO_LARGE") return "body_too_large";
   if (error.statusCode && error.statusCode < 500) return "bad_request";

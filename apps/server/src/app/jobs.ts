@@ -1,9 +1,10 @@
 import { Cron } from "croner";
 import { authJobs } from "#domains/auth/jobs";
+import { mediaJobs } from "#domains/media/jobs";
 import type { Context } from "#shared/context";
 import type { Job } from "#shared/job";
 
-const JOBS: Job[] = [...authJobs];
+const JOBS: Job[] = [...authJobs, ...mediaJobs];
 
 export const runAllJobs = async (ctx: Context): Promise<void> => {
   for (const job of JOBS) await job.run(ctx);

@@ -6,10 +6,12 @@ import { createDatabase } from "#lib/database/database";
 import { openEmbedded } from "#lib/database/embedded";
 import { migrateDatabase } from "#lib/database/migrate";
 import { openPostgres } from "#lib/database/postgres";
+import { createFfmpeg } from "#lib/media/ffmpeg";
 import type { Context } from "#shared/context";
 import type { Settings } from "#shared/settings";
 import { openSignals } from "#shared/signals";
 import { createLogger } from "./logger";
+import { openStorage } from "./open-storage";
 
 const MIGRATIONS = fileURLToPath(new URL("../../migrations", import.meta.url));
 
@@ -31,11 +33,26 @@ export const openContext = async (
     const { signingKey, clockLeadMs } = await claimInstallation(database.db, settings.MODE);
     clock.setLead(clockLeadMs);
     const signals = await openSignals(database, log);
+    const storage = await openStorage(settings);
+    const ffmpeg = createFfmpeg(settings.FFMPEG_PATH);
     const { db, query, transaction, afterCommit } = database;
     return {
-      ctx: { db, query, transaction, afterCommit, settings, clock, log, signals, signingKey },
+      ctx: {
+        db,
+        query,
+        transaction,
+        afterCommit,
+        settings,
+        clock,
+        log,
+        signals,
+        storage,
+        ffmpeg,
+        signingKey,
+      },
       close: () => {
         signals.close();
+        storage.close();
         return database.close();
       },
     };

@@ -2,6 +2,7 @@ import { authRoutes } from "#domains/auth/routes";
 import { commentRoutes } from "#domains/comments/routes";
 import { dilemmaRoutes } from "#domains/dilemmas/routes";
 import { liveRoutes } from "#domains/live/routes";
+import { mediaRoutes } from "#domains/media/routes";
 import { notificationRoutes } from "#domains/notifications/routes";
 import { peopleRoutes } from "#domains/people/routes";
 import { pollRoutes } from "#domains/polls/routes";
@@ -13,6 +14,7 @@ export const ROUTES: Routes[] = [
   systemRoutes,
   authRoutes,
   peopleRoutes,
+  mediaRoutes,
   dilemmaRoutes,
   pollRoutes,
   commentRoutes,

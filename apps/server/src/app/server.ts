@@ -31,6 +31,7 @@ export const startServer = async (
       ctx,
       close: async () => {
         const grace = setTimeout(() => http.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+        ctx.ffmpeg.stop();
         await Promise.all([http.close(), stopJobs?.()]);
         clearTimeout(grace);
         await closeContext();

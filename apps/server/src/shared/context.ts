@@ -1,6 +1,8 @@
 import type { Logger } from "pino";
 import type { Clock } from "#lib/clock";
 import type { Database } from "#lib/database/database";
+import type { Ffmpeg } from "#lib/media/ffmpeg";
+import type { Storage } from "#lib/storage/storage";
 import type { Settings } from "./settings";
 import type { Signals } from "./signals";
 
@@ -10,6 +12,8 @@ export type Context = Pick<Database, "db" | "query" | "transaction" | "afterComm
   clock: Clock;
   log: Logger;
   signals: Signals;
+  storage: Storage;
+  ffmpeg: Ffmpeg;
   /** Signs media addresses. It is kept in the database, so that all instances share it. */
   signingKey: string;
 };

@@ -1,4 +1,4 @@
-import { resolve } from "node:path";
+import { join, resolve } from "node:path";
 import * as z from "zod";
 import { StartUpError } from "#lib/start-up-error";
 
@@ -22,6 +22,14 @@ const environment = z.object({
   DATABASE_URL: z
     .url({ protocol: /^postgres(ql)?$/, error: "must be a postgres:// address" })
     .optional(),
+  MEDIA_DIR: z.string().optional(),
+  /** With a bucket, media is kept there and not in a folder. */
+  S3_BUCKET: z.string().optional(),
+  S3_ENDPOINT: webAddress.optional(),
+  S3_REGION: z.string().default("us-east-1"),
+  S3_ACCESS_KEY_ID: z.string().default(""),
+  S3_SECRET_ACCESS_KEY: z.string().default(""),
+  FFMPEG_PATH: z.string().default("ffmpeg"),
   PUBLIC_URL: webAddress.optional(),
   OIDC_ISSUER: webAddress.optional(),
   OIDC_CLIENT_ID: z.string().optional(),
@@ -38,7 +46,15 @@ export type Settings = z.output<typeof environment> & {
   isLan: boolean;
 };
 
+/** Work in progress sits inside the media folder, so that finished files can be renamed into it. */
+export const mediaFolders = (settings: Settings): { root: string; scratch: string } => {
+  const root = resolve(settings.MEDIA_DIR ?? join(settings.DATA_DIR, "media"));
+  return { root, scratch: join(root, ".incoming") };
+};
+
 const NEEDED_IN_PRODUCTION = ["PUBLIC_URL", "OIDC_ISSUER", "OIDC_CLIENT_ID"] as const;
+
+const NEEDED_WITH_BUCKET = ["S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY"] as const;
 
 /** An empty variable counts as unset. Throws one error that names every setting at fault. */
 export const readSettings = (env: Record<string, string | undefined>, isLan = false): Settings => {
@@ -50,6 +66,9 @@ export const readSettings = (env: Record<string, string | undefined>, isLan = fa
     ...(error?.issues ?? []).map((issue) => `${issue.path.join(".")}: ${issue.message}`),
     ...NEEDED_IN_PRODUCTION.filter((name) => given.MODE === "production" && !given[name]).map(
       (name) => `${name}: is required in production`,
+    ),
+    ...NEEDED_WITH_BUCKET.filter((name) => given.S3_BUCKET && !given[name]).map(
+      (name) => `${name}: is required with S3_BUCKET`,
     ),
   ];
   if (!data || faults.length > 0) {

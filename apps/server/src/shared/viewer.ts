@@ -5,7 +5,8 @@ export type Viewer = { id: string; isStaff: boolean };
 
 export const LOCAL_MODERATOR = "local:moderator";
 
+export const staffSubjects = ({ MODE, MODERATOR_SUBJECTS }: Settings): string[] =>
+  MODE === "local" ? [...MODERATOR_SUBJECTS, LOCAL_MODERATOR] : MODERATOR_SUBJECTS;
+
 export const isStaffSubject = (settings: Settings, subject: string | null): boolean =>
-  subject !== null &&
-  (settings.MODERATOR_SUBJECTS.includes(subject) ||
-    (settings.MODE === "local" && subject === LOCAL_MODERATOR));
+  subject !== null && staffSubjects(settings).includes(subject);

@@ -1,10 +1,10 @@
-import { createHmac } from "node:crypto";
-import { HOUR_MS } from "@dfc/rules/time";
 import { type SQL, sql } from "drizzle-orm";
 import type { Context } from "#shared/context";
 import type { Viewer } from "#shared/viewer";
-import type { MediaRow } from "./tables";
-import type { MediaView } from "./views";
+import { keyOf } from "./files";
+import { queryGranting } from "./signatures";
+import type { FileName, MediaRow } from "./tables";
+import type { MediaView, UploadView } from "./views";
 
 export type MediaFacts = Pick<
   MediaRow,
@@ -29,26 +29,7 @@ export const MEDIA_FACTS_JSON: SQL = sql`json_build_object(
 export const mediaFactsOf = (mediaId: SQL): SQL<MediaFacts | null> =>
   sql`(select ${MEDIA_FACTS_JSON} from media_items where media_items.id = ${mediaId})`;
 
-/** An address stays the same for this long, so that it caches, and works for up to twice as long. */
-const SIGNATURE_STEP_MS = 12 * HOUR_MS;
-
-export const mediaSignature = (
-  ctx: Context,
-  mediaId: string,
-  viewerId: string,
-  expires: number,
-): string =>
-  createHmac("sha256", ctx.signingKey)
-    .update(`${mediaId} ${viewerId} ${expires}`)
-    .digest("base64url");
-
-const signedQuery = (ctx: Context, mediaId: string, viewer: Viewer): string => {
-  const expires =
-    (Math.floor(ctx.clock.now().getTime() / SIGNATURE_STEP_MS) + 2) * SIGNATURE_STEP_MS;
-  return `?viewer=${viewer.id}&expires=${expires}&signature=${mediaSignature(ctx, mediaId, viewer.id, expires)}`;
-};
-
-const addressOf = (mediaId: string, file: string): string => `/media/${mediaId}-${file}`;
+const addressOf = (mediaId: string, file: FileName): string => `/media/${keyOf(mediaId, file)}`;
 
 export const avatarUrlOf = (mediaId: string | null): string | null =>
   mediaId && addressOf(mediaId, "thumb.webp");
@@ -57,10 +38,13 @@ export const avatarUrlOf = (mediaId: string | null): string | null =>
 export const presentMedia = (
   ctx: Context,
   item: MediaFacts,
-  audience: Viewer | "public",
+  audience: Pick<Viewer, "id"> | "public",
 ): MediaView => {
-  const query = audience === "public" ? "" : signedQuery(ctx, item.id, audience);
-  const urlOf = (file: string): string => addressOf(item.id, file) + query;
+  const query =
+    audience === "public"
+      ? ""
+      : queryGranting(ctx, { purpose: "read", mediaId: item.id }, audience.id);
+  const urlOf = (file: FileName): string => addressOf(item.id, file) + query;
   const large = urlOf("large.webp");
   return {
     id: item.id,
@@ -82,3 +66,15 @@ export const presentMedia = (
           },
   };
 };
+
+export const presentOwnMedia = (ctx: Context, item: MediaRow): MediaView =>
+  presentMedia(ctx, item, { id: item.ownerId });
+
+export const presentUpload = (
+  ctx: Context,
+  { id, ownerId, uploadState }: MediaRow,
+): UploadView => ({
+  id,
+  uploadUrl: `/media/${id}/bytes${queryGranting(ctx, { purpose: "upload", mediaId: id }, ownerId)}`,
+  uploadState,
+});

@@ -1,3 +1,4 @@
+import { uuid } from "@dfc/rules/inputs/fields";
 import * as z from "zod";
 import { MEDIA_KINDS, UPLOAD_STATES } from "./tables";
 
@@ -20,3 +21,16 @@ export const mediaView = z
   })
   .meta({ id: "Media" });
 export type MediaView = z.output<typeof mediaView>;
+
+export const uploadInput = z.object({
+  id: uuid.optional(),
+  kind: z.enum(MEDIA_KINDS),
+  /** Lets a file that is too large be refused before it is sent. */
+  byteSize: z.int().min(0),
+});
+export type UploadInput = z.output<typeof uploadInput>;
+
+export const uploadView = z
+  .object({ id: z.string(), uploadUrl: z.string(), uploadState: z.enum(UPLOAD_STATES) })
+  .meta({ id: "Upload" });
+export type UploadView = z.output<typeof uploadView>;

@@ -1,5 +1,5 @@
 import { closeSync, fstatSync, openSync, readSync } from "node:fs";
-import type { VideoFormat } from "#lib/media/sniff";
+import type { VideoFormat } from "./sniff";
 
 /** How far to move on from a header, or a verdict. */
 type Step = number | "whole" | "cut";

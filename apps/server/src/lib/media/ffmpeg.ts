@@ -1,13 +1,14 @@
 import { execFile } from "node:child_process";
 import { promisify } from "node:util";
 import { MINUTE_MS } from "@dfc/rules/time";
-import type { VideoFormat } from "#lib/media/sniff";
+import type { VideoFormat } from "./sniff";
 
 /** A video that this server has already cleaned. */
 export type Clip = { path: string; format: VideoFormat; isHdr: boolean };
 
 export type Ffmpeg = {
-  isInstalled: () => Promise<boolean>;
+  /** Whether it is installed and has not been stopped. */
+  isAvailable: () => Promise<boolean>;
   /** Writes an upright H.264/AAC copy of at most 1080p, in standard range. */
   transcode: (clip: Clip, targetPath: string) => Promise<void>;
   /** Writes the first frame as an upright PNG. */
@@ -47,6 +48,7 @@ const ONE_PNG = ["-frames:v", "1", "-c:v", "png", "-f", "image2"];
 
 export const createFfmpeg = (command: string): Ffmpeg => {
   const shutdown = new AbortController();
+  let isInstalled: Promise<boolean> | undefined;
   const run = async (args: string[]): Promise<void> => {
     await promisify(execFile)(command, ["-nostdin", "-loglevel", "fatal", ...args], {
       signal: shutdown.signal,
@@ -64,11 +66,13 @@ export const createFfmpeg = (command: string): Ffmpeg => {
     ]);
 
   return {
-    isInstalled: (): Promise<boolean> =>
-      run(["-version"]).then(
+    isAvailable: async (): Promise<boolean> => {
+      isInstalled ??= run(["-version"]).then(
         () => true,
         () => false,
-      ),
+      );
+      return (await isInstalled) && !shutdown.signal.aborted;
+    },
     transcode: (clip: Clip, targetPath: string): Promise<void> =>
       convert(clip, "yuv420p", [...H264_AAC, targetPath]),
     grabFrame: (clip: Clip, targetPath: string): Promise<void> =>

@@ -2,8 +2,8 @@
 import { readFile } from "node:fs/promises";
 import { workerData } from "node:worker_threads";
 import heic from "heic-decode";
-import { MediaFault } from "#lib/media/fault";
-import { reportOutcome } from "#lib/media/off-thread";
+import { MediaFault } from "./fault";
+import { reportOutcome } from "./off-thread";
 
 export type HeicTask = { path: string; imageIndex: number };
 /** Upright RGBA, in the file's own colour space. */

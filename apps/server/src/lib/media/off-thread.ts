@@ -2,8 +2,8 @@ import { once } from "node:events";
 import { parentPort } from "node:worker_threads";
 import type { RefusalCode } from "@dfc/rules/errors";
 import { MINUTE_MS } from "@dfc/rules/time";
-import { MediaFault } from "#lib/media/fault";
 import { startThread } from "#lib/threads";
+import { MediaFault } from "./fault";
 
 type Outcome<Result> = { result: Result } | { fault: RefusalCode };
 

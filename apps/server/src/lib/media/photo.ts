@@ -2,10 +2,10 @@ import { MEDIA_LIMITS } from "@dfc/rules/limits";
 import pLimit from "p-limit";
 import sharp, { type Metadata, type ResizeOptions, type Sharp } from "sharp";
 import { rgbaToThumbHash } from "thumbhash";
-import { profileFromColourCode, withSourceProfile } from "#lib/media/colour-profile";
-import { MediaFault, throwDamaged } from "#lib/media/fault";
-import type { HeicPixels, HeicTask } from "#lib/media/heic.worker";
-import { runOffThread } from "#lib/media/off-thread";
+import { profileFromColourCode, withSourceProfile } from "./colour-profile";
+import { MediaFault, throwDamaged } from "./fault";
+import type { HeicPixels, HeicTask } from "./heic.worker";
+import { runOffThread } from "./off-thread";
 
 /** Each size is the longest side in pixels; a smaller photo is never enlarged. */
 export const PHOTO_SIZES = {
@@ -68,11 +68,7 @@ const makeSmallSizes = async (large: Sharp): Promise<[Buffer, Buffer, string]> =
 /** Decodes once, to upright sRGB pixels, so no metadata can reach the encoded sizes. */
 const makeSizes = async (source: Sharp): Promise<Pick<Photo, "sizes" | "thumbhash">> => {
   const pixels = await render(
-    source
-      .autoOrient()
-      .resize(within(PHOTO_SIZES.large.side))
-      .flatten({ background: "white" })
-      .withIccProfile("srgb"),
+    source.autoOrient().resize(within(PHOTO_SIZES.large.side)).flatten({ background: "white" }),
   );
   const [large, [card, thumb, thumbhash]] = await Promise.all([
     encode(pixels(), "large"),
@@ -93,10 +89,10 @@ const decodeHeic = async (path: string, metadata: Metadata): Promise<Sharp> => {
 const openFile = (path: string): Sharp => sharp(path, { failOn: "error", limitInputPixels: false });
 
 const openInTrueColour = async (path: string, metadata: Metadata): Promise<Sharp> => {
-  if (metadata.format !== "heif") return openFile(path);
-
   const isHeic = metadata.compression === "hevc";
-  if (!isHeic && metadata.icc) return openFile(path);
+  // Unless told, sharp leaves a 16-bit picture that has a profile in Display P3.
+  if (!isHeic && metadata.icc) return openFile(path).withIccProfile("srgb");
+  if (metadata.format !== "heif") return openFile(path);
 
   const image = isHeic ? await decodeHeic(path, metadata) : openFile(path);
   const profile = metadata.icc ?? (await profileFromColourCode(path));

@@ -1,5 +1,5 @@
 import { open } from "node:fs/promises";
-import { MediaFault } from "#lib/media/fault";
+import { MediaFault } from "./fault";
 
 export type PhotoFormat = "jpeg" | "png" | "gif" | "webp" | "heic" | "avif";
 export type VideoFormat = "mp4" | "webm";

@@ -1,6 +1,6 @@
 import pLimit from "p-limit";
-import { runOffThread } from "#lib/media/off-thread";
-import type { Video, VideoTask } from "#lib/media/video.worker";
+import { runOffThread } from "./off-thread";
+import type { Video, VideoTask } from "./video.worker";
 
 const inVideoSlot = pLimit(2);
 

@@ -20,10 +20,10 @@ import {
   WEBM,
   WebMOutputFormat,
 } from "mediabunny";
-import { isCutShort } from "#lib/media/cut-short";
-import { MediaFault } from "#lib/media/fault";
-import { reportOutcome } from "#lib/media/off-thread";
-import type { VideoFormat } from "#lib/media/sniff";
+import { isCutShort } from "./cut-short";
+import { MediaFault } from "./fault";
+import { reportOutcome } from "./off-thread";
+import type { VideoFormat } from "./sniff";
 
 export type VideoTask = { sourcePath: string; sourceFormat: VideoFormat; targetPath: string };
 export type Video = {

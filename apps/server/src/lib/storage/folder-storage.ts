@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { constants, copyFile, mkdir, open, rename, rm, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import type { Readable } from "node:stream";
-import { type ByteRange, type Content, type Storage, throwOutage } from "#lib/storage/storage";
+import { type ByteRange, type Content, type Storage, throwOutage } from "./storage";
 
 const SHARD_LENGTH = 2;
 const READ_CHUNK_BYTES = 256 * 1024;

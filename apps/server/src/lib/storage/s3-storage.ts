@@ -8,21 +8,14 @@ import {
   S3Client,
 } from "@aws-sdk/client-s3";
 import { SECOND_MS } from "@dfc/rules/time";
-import {
-  type ByteRange,
-  byteSizeOf,
-  type Content,
-  type Storage,
-  throwOutage,
-} from "#lib/storage/storage";
+import { type ByteRange, byteSizeOf, type Content, type Storage, throwOutage } from "./storage";
 
 export type S3Settings = {
   bucket: string;
   region: string;
   /** For any store other than Amazon's own. */
   endpoint?: string;
-  /** Without them the SDK looks in its usual places, such as the instance's role. */
-  credentials?: { accessKeyId: string; secretAccessKey: string };
+  credentials: { accessKeyId: string; secretAccessKey: string };
 };
 
 const CONNECT_TIMEOUT_MS = 3 * SECOND_MS;

@@ -20,7 +20,7 @@ export type Storage = {
 /** The store is down, full or refusing; the same call may succeed later. */
 export class StorageOutage extends Error {
   constructor(cause: unknown) {
-    super("The media store is unavailable.", { cause });
+    super(`The media store is unavailable: ${cause}`, { cause });
   }
 }
 

@@ -20,7 +20,8 @@ export const WHITE = [255, 255, 255];
 export const LOCATION = "+48.8500+002.3500/";
 export const CAMERA = "Acme Snapper";
 
-export const seedFile = (name: string) => readFileSync(new URL(`./files/${name}`, import.meta.url));
+export const seedFile = (name: string) =>
+  readFileSync(new URL(`../media/files/${name}`, import.meta.url));
 
 /** A blue field with a red top-left quarter, so that any turn or flip shows. */
 export const quarters = (width = 96, height = 64) => {
