@@ -85,7 +85,7 @@ CREATE TABLE "media_items" (
 	"duration_sec" integer,
 	"placeholder" text,
 	"video_file" text,
-	"is_hdr" boolean DEFAULT false NOT NULL,
+	"colour" jsonb,
 	"needs_rendition" boolean DEFAULT false NOT NULL,
 	"finish_after" timestamp (3) with time zone,
 	"finish_attempts" integer DEFAULT 0 NOT NULL,

@@ -35,9 +35,9 @@ const claimNext = async (ctx: Context): Promise<MediaRow | undefined> => {
 const fetchClip = async (ctx: Context, item: MediaRow, path: string): Promise<Clip> => {
   const format = item.files["video.webm"] ? "webm" : "mp4";
   const stored = await ctx.storage.read(keyOf(item.id, `video.${format}`));
-  if (!stored) throw new Error("The video is missing from the store");
+  if (!stored || !item.colour) throw new Error("The video is missing from the store");
   await pipeline(stored, createWriteStream(path));
-  return { path, format, isHdr: item.isHdr };
+  return { path, format, colour: item.colour };
 };
 
 const finish = (ctx: Context, item: MediaRow): Promise<void> =>

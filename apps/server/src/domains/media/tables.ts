@@ -2,6 +2,7 @@ import { sql } from "drizzle-orm";
 import { boolean, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { users } from "#domains/people/tables";
 import { instant } from "#lib/database/columns";
+import type { VideoColour } from "#lib/media/video.worker";
 
 export const MEDIA_KINDS = ["photo", "video"] as const;
 export const UPLOAD_STATES = ["pending", "ready", "failed"] as const;
@@ -44,7 +45,7 @@ export const mediaItems = pgTable(
     placeholder: text(),
     /** The stored video that is played, such as `video.mp4`. */
     videoFile: text({ enum: FILE_NAMES }),
-    isHdr: boolean().notNull().default(false),
+    colour: jsonb().$type<VideoColour>(),
     needsRendition: boolean().notNull().default(false),
     /** When ffmpeg may next take up this video. Null once nothing is left to do. */
     finishAfter: instant(),

@@ -76,7 +76,7 @@ const prepareVideo = async (
       height: video.height,
       durationSec: Math.max(1, Math.round(video.seconds)),
       videoFile,
-      isHdr: video.isHdr,
+      colour: video.colour,
       needsRendition: !video.isUniversal,
       finishAfter: ctx.clock.now(),
     },

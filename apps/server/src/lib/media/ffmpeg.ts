@@ -2,9 +2,10 @@ import { execFile } from "node:child_process";
 import { promisify } from "node:util";
 import { MINUTE_MS } from "@dfc/rules/time";
 import type { VideoFormat } from "./sniff";
+import type { VideoColour } from "./video.worker";
 
 /** A video that this server has already cleaned. */
-export type Clip = { path: string; format: VideoFormat; isHdr: boolean };
+export type Clip = { path: string; format: VideoFormat; colour: VideoColour };
 
 export type Ffmpeg = {
   /** Whether it is installed and has not been stopped. */
@@ -32,10 +33,20 @@ const TONE_MAP = [
   "tonemap=mobius:param=0.5:desat=0:peak=4.9",
   "zscale=t=bt709:m=bt709:r=tv",
 ];
-const TO_BT709 = ["scale=out_color_matrix=bt709:out_range=tv"];
 
-const filtersFor = (clip: Clip, pixelFormat: string): string =>
-  [FIT, "setsar=1", ...(clip.isHdr ? TONE_MAP : TO_BT709), `format=${pixelFormat}`].join(",");
+const toBt709 = ({ format, colour }: Clip): string => {
+  // Browsers tag a VP8 recording's colour in the container alone, and ffmpeg's decoder drops that.
+  const isTagged = format === "webm" && colour.isBt709;
+  const source = `:in_color_matrix=bt709:in_range=${colour.isFullRange ? "pc" : "tv"}`;
+  return `${FIT}:out_color_matrix=bt709:out_range=tv${isTagged ? source : ""}`;
+};
+
+const filtersFor = (clip: Clip, pixelFormat: string): string => {
+  const steps = clip.colour.isHdr
+    ? [`${FIT}:out_color_matrix=bt2020`, ...TONE_MAP]
+    : [toBt709(clip)];
+  return [...steps, "setsar=1", `format=${pixelFormat}`].join(",");
+};
 
 const H264_AAC = [
   ...["-map", "0:a:0?", "-c:a", "aac", "-b:a", "128k", "-ac", "2"],

@@ -11,7 +11,8 @@ const TIME_LIMIT_MS = 2 * MINUTE_MS;
 
 /** Runs one task in a thread of its own, so that a decoder's memory goes back when it ends. */
 export const runOffThread = async <Result>(worker: URL, task: unknown): Promise<Result> => {
-  const thread = startThread(worker, task);
+  // Decoders print their complaints, which would break up the log.
+  const thread = startThread(worker, task, { stdout: true });
   try {
     const signal = AbortSignal.timeout(TIME_LIMIT_MS);
     const [outcome] = (await once(thread, "message", { signal })) as [Outcome<Result>];

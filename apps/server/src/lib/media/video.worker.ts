@@ -3,7 +3,6 @@ import { MEDIA_LIMITS } from "@dfc/rules/limits";
 import {
   type AudioCodec,
   Conversion,
-  EncodedPacketSink,
   FilePathSource,
   FilePathTarget,
   Input,
@@ -26,13 +25,14 @@ import { reportOutcome } from "./off-thread";
 import type { VideoFormat } from "./sniff";
 
 export type VideoTask = { sourcePath: string; sourceFormat: VideoFormat; targetPath: string };
+export type VideoColour = { isHdr: boolean; isBt709: boolean; isFullRange: boolean };
 export type Video = {
   format: VideoFormat;
   /** As displayed. */
   width: number;
   height: number;
   seconds: number;
-  isHdr: boolean;
+  colour: VideoColour;
   /** Whether it is 8-bit H.264 in standard range with AAC or no sound, as every player takes. */
   isUniversal: boolean;
 };
@@ -50,13 +50,8 @@ const pickSound = async (input: Input): Promise<InputAudioTrack | null> => {
   return null;
 };
 
-/** Counts packets from the index, and proves that the last of them is really in the file. */
-const countPackets = async (track: InputTrack): Promise<number> => {
-  const { packetCount } = await track.computePacketStats();
-  const last = await new EncodedPacketSink(track).getPacket(Number.POSITIVE_INFINITY);
-  if (packetCount > 0 && !last) throw new MediaFault("media_damaged");
-  return packetCount;
-};
+const countPackets = async (track: InputTrack): Promise<number> =>
+  (await track.computePacketStats()).packetCount;
 
 const measureSeconds = async (input: Input, tracks: InputTrack[]): Promise<number> =>
   (await input.computeDuration(tracks)) - Math.max(0, await input.getFirstTimestamp(tracks));
@@ -89,12 +84,18 @@ const copyTracks = async (input: Input, tracks: InputTrack[], output: Output): P
   await conversion.execute();
 };
 
-const isHdr = async (picture: InputVideoTrack): Promise<boolean> =>
-  HDR_TRANSFERS.includes((await picture.getColorSpace()).transfer ?? "");
+const colourOf = async (picture: InputVideoTrack): Promise<VideoColour> => {
+  const { transfer, matrix, fullRange } = await picture.getColorSpace();
+  return {
+    isHdr: HDR_TRANSFERS.includes(transfer ?? ""),
+    isBt709: matrix === "bt709",
+    isFullRange: fullRange === true,
+  };
+};
 
 const isUniversal = async (picture: InputVideoTrack, sound: AudioCodec | null): Promise<boolean> =>
   UNIVERSAL_H264.test((await picture.getCodecParameterString()) ?? "") &&
-  !(await isHdr(picture)) &&
+  !(await colourOf(picture)).isHdr &&
   (sound === null || sound === "aac");
 
 const remux = async (input: Input, targetPath: string): Promise<Video> => {
@@ -122,7 +123,7 @@ const remux = async (input: Input, targetPath: string): Promise<Video> => {
     width: await picture.getDisplayWidth(),
     height: await picture.getDisplayHeight(),
     seconds,
-    isHdr: await isHdr(picture),
+    colour: await colourOf(picture),
     isUniversal: await isUniversal(picture, soundCodec),
   };
 };
