@@ -1,10 +1,11 @@
 import { Cron } from "croner";
 import { authJobs } from "#domains/auth/jobs";
 import { mediaJobs } from "#domains/media/jobs";
+import { trendJobs } from "#domains/trends/jobs";
 import type { Context } from "#shared/context";
 import type { Job } from "#shared/job";
 
-const JOBS: Job[] = [...authJobs, ...mediaJobs];
+const JOBS: Job[] = [...authJobs, ...mediaJobs, ...trendJobs];
 
 export const runAllJobs = async (ctx: Context): Promise<void> => {
   for (const job of JOBS) await job.run(ctx);

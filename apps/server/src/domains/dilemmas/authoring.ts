@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { ROOMS, STORE_NAMES, STYLE_NAMES } from "@dfc/rules/catalog";
 import { FIELD_FAULTS } from "@dfc/rules/field-faults";
 import {
   type AttachmentInput,
@@ -7,6 +8,7 @@ import {
   isRoomInSpace,
 } from "@dfc/rules/inputs/dilemma";
 import { OPEN_REQUEST_STATUSES } from "@dfc/rules/request-status";
+import { foldForSearch } from "@dfc/rules/text";
 import { and, eq, inArray } from "drizzle-orm";
 import { type Attachment, setAttachments, softDeleteMediaOf } from "#domains/media/attach";
 import { setPoll, startPollClock } from "#domains/polls/editing";
@@ -37,12 +39,24 @@ export const saveDilemma = async (
     ctx.signals.send({ kind: "dilemma", dilemmaId: dilemma.id, ownerId: dilemma.ownerId });
 };
 
+const searchTextOf = ({ title, description, roomType, styles, stores }: DilemmaRow): string =>
+  foldForSearch(
+    [
+      title,
+      description,
+      ROOMS[roomType].name,
+      ...styles.map((id) => STYLE_NAMES[id]),
+      ...stores.map((id) => STORE_NAMES[id]),
+    ].join(" "),
+  );
+
 const applyChanges = async (
   ctx: Context,
   dilemma: DilemmaRow,
   { media, poll, ...columns }: DilemmaChanges & Partial<DilemmaRow>,
 ): Promise<void> => {
-  if (!isRoomInSpace({ ...dilemma, ...columns }))
+  const changed = { ...dilemma, ...columns };
+  if (!isRoomInSpace(changed))
     throw new Refusal("invalid_input", { roomType: FIELD_FAULTS.roomSpace });
   if (media) {
     const parent = { type: "dilemma", id: dilemma.id, dilemmaId: dilemma.id } as const;
@@ -50,7 +64,7 @@ const applyChanges = async (
     columns.coverMediaId = media[0]?.id ?? null;
   }
   if (poll !== undefined) await setPoll(ctx, dilemma, poll);
-  await saveDilemma(ctx, dilemma, columns);
+  await saveDilemma(ctx, dilemma, { ...columns, searchText: searchTextOf(changed) });
 };
 
 /** Makes a draft. The same id again updates a draft, and repeats the answer once it is published. */

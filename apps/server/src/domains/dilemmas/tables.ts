@@ -2,14 +2,27 @@ import { type RoomId, SPACES, type StoreId, type StyleId } from "@dfc/rules/cata
 import { DILEMMA_STATUSES, VISIBILITIES } from "@dfc/rules/dilemma-status";
 import type { Brief } from "@dfc/rules/inputs/dilemma";
 import { sql } from "drizzle-orm";
-import { boolean, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import {
+  bigint,
+  boolean,
+  customType,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { users } from "#domains/people/tables";
 import { instant } from "#lib/database/columns";
+
+const tsvector = customType<{ data: string }>({ dataType: () => "tsvector" });
 
 export const dilemmas = pgTable(
   "dilemmas",
   {
     id: uuid().primaryKey(),
+    seq: integer().generatedByDefaultAsIdentity().unique(),
     ownerId: uuid()
       .notNull()
       .references(() => users.id),
@@ -22,6 +35,11 @@ export const dilemmas = pgTable(
     brief: jsonb().$type<Brief>().notNull(),
     visibility: text({ enum: VISIBILITIES }).notNull(),
     status: text({ enum: DILEMMA_STATUSES }).notNull(),
+    /** Its words and tags, folded for search. */
+    searchText: text().notNull().default(""),
+    keywords: tsvector().generatedAlwaysAs(sql`to_tsvector('simple', search_text)`),
+    /** Rises, in commit order, when a dilemma is published or retagged. A trigger keeps it. */
+    tagVersion: bigint({ mode: "number" }),
     coverMediaId: uuid(),
     afterMediaId: uuid(),
     /** Comments that are neither hidden nor deleted. A trigger keeps it. */
@@ -40,6 +58,9 @@ export const dilemmas = pgTable(
   (table) => [
     index("dilemmas_owner").on(table.ownerId, table.publishedAt, table.id),
     index("dilemmas_published").on(table.publishedAt, table.id),
+    index("dilemmas_room").on(table.roomType, table.publishedAt, table.id),
+    index("dilemmas_tag_version").on(table.tagVersion),
+    index("dilemmas_search").using("gin", table.keywords, table.styles, table.stores),
     index("dilemmas_deleted").on(table.deletedAt).where(sql`deleted_at is not null`),
   ],
 );

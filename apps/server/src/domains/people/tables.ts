@@ -1,6 +1,6 @@
 import type { StoreId, StyleId, TierId } from "@dfc/rules/catalog";
 import type { Level } from "@dfc/rules/levels";
-import { sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 import {
   boolean,
   index,
@@ -12,6 +12,9 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 import { instant } from "#lib/database/columns";
+
+/** A handle's parts as words, so that "anna" finds "studio_anna". */
+export const HANDLE_WORDS: SQL = sql`to_tsvector('simple', replace(handle, '_', ' '))`;
 
 export const HANDLE_IS_UNIQUE = "users_handle";
 
@@ -36,7 +39,8 @@ export const users = pgTable(
     deletedAt: instant(),
   },
   (table) => [
-    uniqueIndex(HANDLE_IS_UNIQUE).on(table.handle.op("text_pattern_ops")),
+    uniqueIndex(HANDLE_IS_UNIQUE).on(table.handle),
+    index("users_handle_words").using("gin", HANDLE_WORDS),
     index("users_gone").on(table.id).where(sql`hidden_at is not null or deleted_at is not null`),
   ],
 );

@@ -1,0 +1,92 @@
+import type { RoomId, StoreId, StyleId } from "@dfc/rules/catalog";
+import { cleanHandle, foldForSearch } from "@dfc/rules/text";
+import { and, arrayContains, desc, eq, isNotNull, type SQL, sql } from "drizzle-orm";
+import * as z from "zod";
+import { loadCards } from "#domains/dilemmas/cards";
+import { dilemmas } from "#domains/dilemmas/tables";
+import type { DilemmaCardView } from "#domains/dilemmas/views";
+import { personColumns, presentPerson } from "#domains/people/present";
+import { HANDLE_WORDS, users } from "#domains/people/tables";
+import type { PersonView } from "#domains/people/views";
+import type { Context } from "#shared/context";
+import {
+  isBeforeCursor,
+  mapPage,
+  PAGE_FETCH,
+  type Page,
+  readCursor,
+  readNewestFirstCursor,
+  toPage,
+} from "#shared/paging";
+import type { Viewer } from "#shared/viewer";
+import { asViewer, canDiscoverDilemma, canSeePerson } from "#shared/visibility";
+
+// These queries are not prepared: the best plan depends on how common the words are.
+
+type Filters = { q?: string; style?: StyleId; store?: StoreId; room?: RoomId; cursor?: string };
+
+const wordsOf = (text: string): string[] => foldForSearch(text).split(" ").filter(Boolean);
+
+/** Folding leaves only letters and digits, so no word can act as an operator. */
+const startsOf = (words: string[]): SQL =>
+  sql`to_tsquery('simple', ${words.map((word) => `${word}:*`).join(" & ")})`;
+
+/** "sofas" is sought as "sofa", which begins both. */
+const singular = (word: string): string => word.replace(/(?<=.{3})(es|s|x)$/u, "");
+
+export const searchDilemmas = async (
+  ctx: Context,
+  viewer: Viewer,
+  { q = "", style, store, room, cursor }: Filters,
+): Promise<Page<DilemmaCardView>> => {
+  const words = wordsOf(q).map(singular);
+  if (q !== "" && words.length === 0) return { items: [], nextCursor: null };
+  const rows = await ctx.db
+    .select({ id: dilemmas.id, publishedAt: dilemmas.publishedAt })
+    .from(dilemmas)
+    .where(
+      and(
+        words.length > 0 ? sql`${dilemmas.keywords} @@ ${startsOf(words)}` : undefined,
+        style && arrayContains(dilemmas.styles, [style]),
+        store && arrayContains(dilemmas.stores, [store]),
+        room && eq(dilemmas.roomType, room),
+        isBeforeCursor(dilemmas.publishedAt, dilemmas.id),
+        canDiscoverDilemma(),
+      ),
+    )
+    .orderBy(desc(dilemmas.publishedAt), desc(dilemmas.id))
+    .limit(PAGE_FETCH)
+    .execute({ ...readNewestFirstCursor(cursor), ...asViewer(viewer) });
+  return loadCards(ctx, viewer, rows);
+};
+
+const handleKey = z.tuple([z.boolean(), z.string().regex(/^\w*$/)]);
+
+/** The exact handle comes first, and the rest in alphabetical order. */
+export const searchPeople = async (
+  ctx: Context,
+  viewer: Viewer,
+  { q = "", cursor }: Filters,
+): Promise<Page<PersonView>> => {
+  const [wasOther, lastHandle] = readCursor(cursor, handleKey, [false, ""]);
+  const sought = cleanHandle(q);
+  const order = sql`${users.handle} <> ${sought}, ${users.handle}`;
+  const rows = await ctx.db
+    .select(personColumns)
+    .from(users)
+    .where(
+      and(
+        sql`(${HANDLE_WORDS} @@ ${startsOf(wordsOf(q))} or ${users.handle} = ${sought})`,
+        sql`(${order}) > (${wasOther}, ${lastHandle})`,
+        isNotNull(users.onboardedAt),
+        canSeePerson(users.id),
+      ),
+    )
+    .orderBy(order)
+    .limit(PAGE_FETCH)
+    .execute(asViewer(viewer));
+  return mapPage(
+    toPage(rows, (row) => [row.handle !== sought, row.handle]),
+    presentPerson,
+  );
+};
