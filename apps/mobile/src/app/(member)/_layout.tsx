@@ -1,0 +1,27 @@
+import { type Href, router, Stack } from "expo-router";
+import { type ReactElement, useEffect } from "react";
+import { Platform } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import { useAccount } from "@/pages/shell/hooks/useAccount";
+import { takeWaitingLink } from "@/shared/navigation/waiting-link";
+
+// On a phone, a screen opened by a link has the tabs behind it for the system's Back.
+export const unstable_settings = Platform.OS === "web" ? {} : { anchor: "(tabs)" };
+
+const MemberLayout = (): ReactElement => {
+  const isMotionReduced = useReducedMotion();
+  useAccount();
+
+  useEffect(() => {
+    const path = takeWaitingLink();
+    if (path) router.push(path as Href);
+  }, []);
+
+  return (
+    <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? "fade" : "default" }}>
+      <Stack.Screen name="(tabs)" />
+    </Stack>
+  );
+};
+
+export default MemberLayout;

@@ -1,0 +1,18 @@
+import Constants from "expo-constants";
+import { Platform } from "react-native";
+
+const LOCAL_PORT = 3000;
+
+const defaultAddress = (): string => {
+  if (Platform.OS === "web") return window.location.origin;
+  // In development, the machine that serves the bundle also runs the server.
+  const host = Constants.expoConfig?.hostUri?.replace(/:\d+$/, "") ?? "localhost";
+  return `http://${host}:${LOCAL_PORT}`;
+};
+
+const configured: string | undefined = Constants.expoConfig?.extra?.apiUrl;
+
+export const SERVER_URL = (configured || defaultAddress()).replace(/\/+$/, "");
+
+/** The API's URLs may be relative to the server. */
+export const absoluteUrl = (url: string): string => (url.startsWith("/") ? SERVER_URL + url : url);

@@ -1,0 +1,3 @@
+import type { annotate as english } from "../en/annotate";
+
+export const annotate: typeof english = {};

@@ -1,0 +1,3 @@
+import type { comments as english } from "../en/comments";
+
+export const comments: typeof english = {};

@@ -1,0 +1,3 @@
+import type { designers as english } from "../en/designers";
+
+export const designers: typeof english = {};

@@ -1,0 +1,32 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type * as z from "zod";
+
+export const accountKey = (userId: string, name: string): string => `account:${userId}:${name}`;
+
+export type AccountSlot<Value> = {
+  /** Undefined if nothing is stored, or if what is stored no longer fits the schema. */
+  read: (userId: string) => Promise<Value | undefined>;
+  write: (userId: string, value: Value) => Promise<void>;
+  remove: (userId: string) => Promise<void>;
+};
+
+export const readJson = async (key: string): Promise<unknown> => {
+  const stored = await AsyncStorage.getItem(key);
+  try {
+    return stored === null ? undefined : JSON.parse(stored);
+  } catch {
+    return undefined;
+  }
+};
+
+/** One value on the device for each account. It outlives sign-out, but not the account. */
+export const accountSlot = <Value>(name: string, schema: z.ZodType<Value>): AccountSlot<Value> => ({
+  read: async (userId) => schema.safeParse(await readJson(accountKey(userId, name))).data,
+  write: (userId, value) => AsyncStorage.setItem(accountKey(userId, name), JSON.stringify(value)),
+  remove: (userId) => AsyncStorage.removeItem(accountKey(userId, name)),
+});
+
+export const wipeAccountStorage = async (userId: string): Promise<void> => {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(accountKey(userId, ""))));
+};

@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { View, type ViewProps, type ViewStyle } from "react-native";
+import { SPACE, type SpaceName } from "@/theme/scales";
+
+export type ColumnProps = ViewProps & {
+  gap?: SpaceName;
+  padding?: SpaceName;
+  align?: ViewStyle["alignItems"];
+  justify?: ViewStyle["justifyContent"];
+  /** Takes the room that its siblings leave. */
+  isFill?: boolean;
+};
+
+export const Column = ({
+  gap = "none",
+  padding,
+  align,
+  justify,
+  isFill,
+  style,
+  ...rest
+}: ColumnProps): ReactElement => (
+  <View
+    {...rest}
+    style={[
+      { gap: SPACE[gap], alignItems: align, justifyContent: justify },
+      padding && { padding: SPACE[padding] },
+      isFill && { flex: 1 },
+      style,
+    ]}
+  />
+);

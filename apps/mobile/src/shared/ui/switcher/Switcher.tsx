@@ -1,0 +1,63 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { haptic } from "@/shared/hooks/haptics";
+import type { Choice } from "@/shared/ui/choice-tags/ChoiceTags";
+import { Tap } from "@/shared/ui/tap/Tap";
+import { Text } from "@/shared/ui/text/Text";
+import { RADIUS, SPACE } from "@/theme/scales";
+import { themed } from "@/theme/themed";
+
+type SwitcherProps<Value extends string> = {
+  label: string;
+  options: readonly Choice<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** `tab` switches what the screen shows; `radio` sets a value in a form. */
+  role?: "tab" | "radio";
+};
+
+export const Switcher = <Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  role = "tab",
+}: SwitcherProps<Value>): ReactElement => {
+  const styles = useStyles();
+  return (
+    <View role={role === "tab" ? "tablist" : "radiogroup"} aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isActive = option.value === value;
+        return (
+          <Tap
+            key={option.value}
+            role={role}
+            aria-selected={role === "tab" ? isActive : undefined}
+            aria-checked={role === "radio" ? isActive : undefined}
+            style={[styles.cell, isActive && styles.active]}
+            onPress={() => {
+              haptic("select");
+              onChange(option.value);
+            }}
+          >
+            <Text
+              variant="strong"
+              tone={isActive ? "onAccent" : "soft"}
+              align="center"
+              style={styles.label}
+            >
+              {option.label}
+            </Text>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+};
+
+const useStyles = themed((colors) => ({
+  track: { flexDirection: "row", backgroundColor: colors.inset, borderRadius: RADIUS.sm },
+  cell: { flex: 1, paddingHorizontal: SPACE.xs, borderRadius: RADIUS.sm },
+  active: { backgroundColor: colors.accentFill },
+  label: { fontSize: 14, lineHeight: 18 },
+}));
