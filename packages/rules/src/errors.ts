@@ -76,6 +76,8 @@ export const REFUSALS = {
 
   // Reputation
   own_comment: [400, "You can’t mark your own comment."],
+  credit_too_early: [409, "Advice can be credited once the work is in progress or done."],
+  too_many_credits: [409, "You can credit up to 3 pieces of advice on a dilemma."],
 
   // Moderation
   staff_only: [403, "Only moderators can do that."],

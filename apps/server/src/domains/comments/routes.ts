@@ -1,9 +1,12 @@
 import { commentInput } from "@dfc/rules/inputs/comment";
 import { pageOf, pageQuery } from "#shared/paging";
 import { idParams, OK, okView, type Routes } from "#shared/routes";
+import { setCredited, setHelpful } from "./marks";
 import { getComment, listComments } from "./reading";
 import { commentView } from "./views";
 import { addComment, deleteComment } from "./writing";
+
+const markSchema = { params: idParams, response: { 200: commentView } };
 
 export const commentRoutes: Routes = (api, ctx) => {
   api.get(
@@ -45,5 +48,29 @@ export const commentRoutes: Routes = (api, ctx) => {
       await deleteComment(ctx, viewer, params.id);
       return OK;
     },
+  );
+
+  api.put(
+    "/comments/:id/helpful",
+    { schema: { operationId: "markHelpful", ...markSchema } },
+    ({ viewer, params }) => setHelpful(ctx, viewer, params.id, true),
+  );
+
+  api.delete(
+    "/comments/:id/helpful",
+    { schema: { operationId: "unmarkHelpful", ...markSchema } },
+    ({ viewer, params }) => setHelpful(ctx, viewer, params.id, false),
+  );
+
+  api.put(
+    "/comments/:id/credit",
+    { schema: { operationId: "creditComment", ...markSchema } },
+    ({ viewer, params }) => setCredited(ctx, viewer, params.id, true),
+  );
+
+  api.delete(
+    "/comments/:id/credit",
+    { schema: { operationId: "uncreditComment", ...markSchema } },
+    ({ viewer, params }) => setCredited(ctx, viewer, params.id, false),
   );
 };

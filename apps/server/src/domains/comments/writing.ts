@@ -4,6 +4,7 @@ import type { CommentInput } from "@dfc/rules/inputs/comment";
 import { and, eq, sql } from "drizzle-orm";
 import { dilemmas } from "#domains/dilemmas/tables";
 import { notify } from "#domains/notifications/notify";
+import { withdrawDeletedComment } from "#domains/reputation/earning";
 import { violates } from "#lib/database/failures";
 import { param, rawStatement, statement } from "#lib/database/statements";
 import type { Context } from "#shared/context";
@@ -12,6 +13,7 @@ import type { Viewer } from "#shared/viewer";
 import { asViewer, canSeeComment, canSeeDilemma } from "#shared/visibility";
 import { getComment } from "./reading";
 import { type CommentRow, comments, THREAD_RANKS } from "./tables";
+import { rankThread } from "./threads";
 import type { CommentView } from "./views";
 
 /** The thread that a reply joins. An answer to a reply joins the same thread: there is one level. */
@@ -128,6 +130,7 @@ export const deleteComment = (ctx: Context, viewer: Viewer, id: string): Promise
     const comment = await getComment(ctx, viewer, id);
     if (comment.authorId !== viewer.id) throw new Refusal("not_owner");
     if (comment.isDesignerFeedback) throw new Refusal("delivery_permanent");
+    await withdrawDeletedComment(ctx, comment);
     const { ownerId } = found(
       await ctx.db
         .update(comments)
@@ -136,5 +139,6 @@ export const deleteComment = (ctx: Context, viewer: Viewer, id: string): Promise
         .where(and(eq(comments.id, id), eq(dilemmas.id, comments.dilemmaId)))
         .returning({ ownerId: dilemmas.ownerId }),
     );
+    await rankThread(ctx, comment);
     announceComment(ctx, comment, ownerId);
   });

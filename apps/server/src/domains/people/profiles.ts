@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from "node:crypto";
 import type { ProfileChanges } from "@dfc/rules/inputs/profile";
+import type { Level } from "@dfc/rules/levels";
 import { and, eq, sql } from "drizzle-orm";
 import { setAttachments } from "#domains/media/attach";
 import { violates } from "#lib/database/failures";
@@ -100,3 +101,7 @@ export const updateMe = (ctx: Context, viewer: Viewer, changes: ProfileChanges):
       });
     return getMe(ctx, viewer);
   });
+
+export const setLevel = async (ctx: Context, id: string, level: Level): Promise<void> => {
+  await ctx.db.update(users).set({ level }).where(eq(users.id, id));
+};
