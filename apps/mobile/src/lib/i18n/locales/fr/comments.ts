@@ -1,3 +1,40 @@
 import type { comments as english } from "../en/comments";
 
-export const comments: typeof english = {};
+export const comments: typeof english = {
+  title: "Conseils",
+  empty: "Pas encore de conseil. Que feriez-vous de cet espace ?",
+  emptyForOwner: "Pas encore de conseil. Partagez le lien avec vos proches pour commencer.",
+  by: "Commentaire de @{{handle}}",
+  owner: "Auteur",
+  designerFeedback: "Avis de designer",
+  used: "Suivi dans le projet",
+  hidden: "Masqué",
+  readMore: "Lire la suite",
+  reply: "Répondre",
+  helpful: "Utile",
+  helpfulCount: "Utile · {{count}}",
+  credit: "Je l’ai suivi",
+  actions: "Actions du commentaire",
+  composer: {
+    label: "Commentaire",
+    placeholder: "Donnez votre conseil…",
+    replyPlaceholder: "Écrivez une réponse…",
+    send: "Envoyer",
+    offline: "Vous êtes hors ligne. Reconnectez-vous pour commenter.",
+    replyingTo: "Réponse à @{{handle}}",
+    cancelReply: "Annuler la réponse",
+    alreadyPosted: "Une version précédente a été publiée. Envoyez encore pour ajouter celle-ci.",
+  },
+  pin: {
+    add: "Placer un repère sur une photo",
+    title: "Placer un repère",
+    hint: "Touchez l’endroit voulu. Pincez pour zoomer.",
+    use: "Choisir cet endroit",
+    placed: "Repère sur la photo {{number}}",
+    remove: "Retirer le repère",
+    by: "Repère de @{{handle}}",
+    show: "Voir sur la photo {{number}}",
+    goToComment: "Aller au commentaire",
+  },
+  deletion: { title: "Supprimer ce commentaire ?", message: "Cette action est définitive." },
+};

@@ -1,3 +1,61 @@
 import type { dilemma as english } from "../en/dilemma";
 
-export const dilemma: typeof english = {};
+export const dilemma: typeof english = {
+  title: "Dilemme",
+  edited: "modifié",
+  followersOnly: "Abonnés uniquement",
+  draft: "Brouillon",
+  draftNotice: "Ce dilemme n’est pas publié : personne d’autre ne le voit.",
+  status: "Statut : {{status}}",
+  stage: "Étape {{number}} sur {{total}} : {{stage}}",
+  gallery: {
+    photo: "Photo {{number}} sur {{total}}",
+    video: "Vidéo {{number}} sur {{total}}",
+    previous: "Image précédente",
+    next: "Image suivante",
+    show: "Afficher l’image {{number}}",
+    play: "Lire la vidéo",
+    playFailed: "Cette vidéo n’a pas pu être lue. Touchez pour réessayer.",
+    showPins: "Afficher les repères",
+  },
+  beforeAfter: {
+    label: "Avant et après",
+    value: "{{before}} % avant, {{after}} % après",
+    before: "Avant",
+    after: "Après",
+    result: "Le résultat",
+  },
+  brief: { title: "Contraintes", budget: "Budget", measurements: "Mesures", mustKeep: "À garder" },
+  move: {
+    forward: { in_progress: "Commencer les travaux", done: "Marquer comme terminé" },
+    back: { open: "Revenir à « ouvert »", in_progress: "Revenir à « en cours »" },
+  },
+  milestone: {
+    in_progress: "C’est parti",
+    done: "C’est terminé",
+    afterPhoto: "Ajouter une photo « après »",
+    afterPhotoHint: "Prenez-la du même endroit que votre première photo, pour un avant-après.",
+    credit: "Citez les conseils suivis",
+    creditHint: "Choisissez-en {{count}} au plus. Chacun renforce la réputation de son auteur.",
+    later: "Plus tard",
+  },
+  updates: {
+    title: "Avancement",
+    add: "Donner des nouvelles",
+    body: "Qu’est-ce qui a changé ?",
+    resultBody: "Comment est le résultat ?",
+    media: "Photos et vidéos",
+    isResult: "C’est le résultat",
+    isResultHint: "Sa première photo devient la photo « après ».",
+    needsPhoto: "Ajoutez une photo du résultat.",
+    send: "Publier",
+    posted: "Nouvelles publiées.",
+    alreadyPosted: "Une version précédente a été publiée. Publiez encore pour ajouter celle-ci.",
+  },
+  menu: { report: "Signaler" },
+  deletion: {
+    title: "Supprimer ce dilemme ?",
+    message: "Ses photos, son sondage et ses commentaires disparaîtront pour de bon.",
+    done: "Dilemme supprimé.",
+  },
+};

@@ -1,0 +1,72 @@
+import X from "lucide-react-native/icons/x";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Column } from "@/shared/ui/column/Column";
+import { IconButton } from "@/shared/ui/icon-button/IconButton";
+import { Row } from "@/shared/ui/row/Row";
+import { Text } from "@/shared/ui/text/Text";
+import { BAR_HEIGHT, CONTENT_WIDTH, SPACE } from "@/theme/scales";
+import { themed } from "@/theme/themed";
+
+type FullScreenProps = {
+  title: string;
+  onClose: () => void;
+  actions?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+/** Covers the app while it is mounted. Android's Back, and Escape on the web, close it. */
+export const FullScreen = ({
+  title,
+  onClose,
+  actions,
+  footer,
+  children,
+}: FullScreenProps): ReactElement => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const safeArea = {
+    paddingTop: top,
+    paddingBottom: bottom,
+    paddingLeft: left,
+    paddingRight: right,
+  };
+  return (
+    <Modal
+      aria-label={title}
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      {/* On Android a modal is a window of its own, which gestures don't otherwise reach. */}
+      <GestureHandlerRootView style={[styles.page, safeArea]}>
+        <Row gap="xs" style={styles.bar}>
+          <IconButton icon={X} label={t("common.close")} onPress={() => onClose()} />
+          <Text variant="heading" role="heading" numberOfLines={1} style={styles.fill}>
+            {title}
+          </Text>
+          {actions}
+        </Row>
+        <View style={styles.fill}>{children}</View>
+        {footer && (
+          <Column gap="md" padding="lg" style={styles.footer}>
+            {footer}
+          </Column>
+        )}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+};
+
+const useStyles = themed((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  bar: { minHeight: BAR_HEIGHT, paddingHorizontal: SPACE.xs },
+  fill: { flex: 1 },
+  footer: { width: "100%", maxWidth: CONTENT_WIDTH.narrow, alignSelf: "center" },
+}));

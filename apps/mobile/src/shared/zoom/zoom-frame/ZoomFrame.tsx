@@ -1,0 +1,82 @@
+import { type ReactElement, type ReactNode, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
+import {
+  type CommonZoomState,
+  ResumableZoom,
+  type ResumableZoomRefType,
+  type SwipeDirection,
+} from "react-native-zoom-toolkit";
+import { clampBetween, fitInside, type Point, type Size } from "../geometry";
+import { ZoomScaleContext } from "../zoom-scale";
+import { useWheelZoom } from "./useWheelZoom";
+
+const MAX_ZOOM = 4;
+const TAP_SLOP = 10;
+
+type ZoomFrameProps = {
+  /** The picture's own size. Only its shape matters. */
+  picture: Size;
+  /** Laid out in a box that is exactly the picture, so overlays zoom and move with it. */
+  children: ReactNode | ((size: Size) => ReactNode);
+  /** A tap on the picture, from 0 to 1. It takes the place of double-tap zoom. */
+  onPoint?: (point: Point) => void;
+  onSwipe?: (direction: SwipeDirection) => void;
+};
+
+/** Fills its parent. Pinch, double tap and the wheel zoom the picture, and a drag moves it. */
+export const ZoomFrame = ({
+  picture,
+  children,
+  onPoint,
+  onSwipe,
+}: ZoomFrameProps): ReactElement => {
+  const frame = useRef<View>(null);
+  const zoom = useRef<ResumableZoomRefType>(null);
+  const scale = useSharedValue(1);
+  const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
+  const size = fitInside(picture, room);
+  useWheelZoom(frame, zoom);
+
+  const noteScale = (state: CommonZoomState<number>): void => {
+    "worklet";
+    scale.set(state.scale);
+  };
+  const pointing = Gesture.Tap()
+    .withTestId("point")
+    .enabled(Boolean(onPoint))
+    .maxDistance(TAP_SLOP)
+    .runOnJS(true)
+    .onStart(({ x, y }) =>
+      onPoint?.({ x: clampBetween(x / size.width, 0, 1), y: clampBetween(y / size.height, 0, 1) }),
+    );
+
+  return (
+    <View
+      ref={frame}
+      testID="zoom-frame"
+      style={styles.frame}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+    >
+      <ResumableZoom
+        ref={zoom}
+        extendGestures
+        maxScale={MAX_ZOOM}
+        tapsEnabled={!onPoint}
+        onSwipe={onSwipe}
+        onUpdate={noteScale}
+      >
+        <GestureDetector gesture={pointing}>
+          <View collapsable={false} testID="zoom-picture" style={size}>
+            <ZoomScaleContext value={scale}>
+              {typeof children === "function" ? children(size) : children}
+            </ZoomScaleContext>
+          </View>
+        </GestureDetector>
+      </ResumableZoom>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ frame: { flex: 1, overflow: "hidden" } });
