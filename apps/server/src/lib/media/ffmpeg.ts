@@ -21,6 +21,8 @@ export type Ffmpeg = {
 const TIME_LIMIT_MS = 15 * MINUTE_MS;
 const THREADS = ["-threads", "2"];
 const LONG_SIDE = 1920;
+/** 8K. A small file can claim frames far larger, which would exhaust the memory. */
+const MAX_PIXELS = String(8192 * 4352);
 
 // `sar` is applied so that pixels end up square, and H.264 needs even sides.
 const SHRINK = `min(1,${LONG_SIDE}/max(iw*sar,ih))`;
@@ -71,7 +73,7 @@ export const createFfmpeg = (command: string): Ffmpeg => {
   // The container is named, so that ffmpeg never guesses at one that could point to other files.
   const convert = (clip: Clip, pixelFormat: string, output: string[]): Promise<void> =>
     run([
-      ...[...THREADS, "-f", clip.format, "-i", clip.path],
+      ...[...THREADS, "-max_pixels", MAX_PIXELS, "-f", clip.format, "-i", clip.path],
       ...["-map", "0:v:0", "-map_metadata", "-1", "-vf", filtersFor(clip, pixelFormat)],
       ...[...THREADS, "-y", ...output],
     ]);

@@ -37,7 +37,8 @@ export type Video = {
   isUniversal: boolean;
 };
 
-const WRITE_CHUNK_BYTES = 2 * 1024 * 1024;
+/** For reading and for writing. The defaults of 8 and 16 MB raise the peak several times that. */
+const BUFFER_BYTES = 1024 * 1024;
 const HDR_TRANSFERS = ["pq", "hlg"];
 /** Baseline, Main and High; the profiles above them are 10-bit or not 4:2:0. */
 const UNIVERSAL_H264 = /^avc[13]\.(42|4d|64)/i;
@@ -116,7 +117,7 @@ const remux = async (input: Input, targetPath: string): Promise<Video> => {
   }
 
   const format = chooseContainer(pictureCodec, soundCodec);
-  const target = new FilePathTarget(targetPath, { chunkSize: WRITE_CHUNK_BYTES });
+  const target = new FilePathTarget(targetPath, { chunkSize: BUFFER_BYTES });
   await copyTracks(input, tracks, new Output({ format, target }));
   return {
     format: format instanceof WebMOutputFormat ? "webm" : "mp4",
@@ -130,7 +131,7 @@ const remux = async (input: Input, targetPath: string): Promise<Video> => {
 
 const clean = async ({ sourcePath, sourceFormat, targetPath }: VideoTask): Promise<Video> => {
   if (isCutShort(sourcePath, sourceFormat)) throw new MediaFault("media_damaged");
-  const source = new FilePathSource(sourcePath);
+  const source = new FilePathSource(sourcePath, { maxCacheSize: BUFFER_BYTES });
   const input = new Input({ source, formats: [MP4, QTFF, WEBM, MATROSKA] });
   return remux(input, targetPath).finally(() => input.dispose());
 };
