@@ -55,3 +55,9 @@ jest.mock("expo-secure-store", () => {
     deleteItemAsync: async (key) => void items.delete(key),
   };
 });
+
+jest.mock("expo-file-system", () => require("./fake-device").fileSystem);
+jest.mock("expo-image-picker", () => require("./fake-device").picker);
+jest.mock("expo-image-manipulator", () => require("./fake-device").manipulator);
+jest.mock("expo-video-thumbnails", () => require("./fake-device").thumbnails);
+jest.mock("react-native-compressor", () => require("./fake-device").compressor);

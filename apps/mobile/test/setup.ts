@@ -4,6 +4,7 @@ import { notifyManager, onlineManager } from "@tanstack/react-query";
 import { act, cleanup, configure } from "@testing-library/react-native";
 import { queryClient } from "@/lib/api/query-client";
 import { useConnection } from "@/lib/network/connection";
+import { resetDevice } from "./fake-device";
 import { resetServer } from "./fake-server";
 import { FakeSocket } from "./fake-socket";
 
@@ -20,6 +21,7 @@ queryClient.setDefaultOptions({
 beforeEach(async () => {
   jest.clearAllMocks();
   resetServer();
+  resetDevice();
   FakeSocket.opened = [];
   globalThis.WebSocket = FakeSocket;
   useConnection.setState({ hasNetwork: true, isServerAnswering: true });

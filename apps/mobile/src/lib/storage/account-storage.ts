@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type * as z from "zod";
+import { eraseFolder } from "@/lib/uploads/kept-files";
 
 export const accountKey = (userId: string, name: string): string => `account:${userId}:${name}`;
 
@@ -29,4 +30,5 @@ export const accountSlot = <Value>(name: string, schema: z.ZodType<Value>): Acco
 export const wipeAccountStorage = async (userId: string): Promise<void> => {
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(accountKey(userId, ""))));
+  await eraseFolder(userId);
 };

@@ -1,1 +1,30 @@
-export const uploads = {};
+export const uploads = {
+  media: "Photos and videos",
+  photos: "Photos",
+  camera: "Camera",
+  library: "Library",
+  names: { photo: "Photo {{number}}", video: "Video {{number}}" },
+  seconds: "{{count}} s",
+  sending: "Uploading {{name}}",
+  waiting: "{{name}} is waiting for a connection",
+  retry: "Retry",
+  retryItem: "Retry {{name}}",
+  remove: "Remove {{name}}",
+  fault: "{{name}}: {{reason}}",
+  overLimit: "The limit is {{count}}, so the rest were left out.",
+  libraryFailed: "That couldn’t be opened from your library. Try again.",
+  faults: {
+    missing: "This file is no longer on your device. Remove it and add it again.",
+    notKept: "This file couldn’t be saved. Free up some space, then add it again.",
+  },
+  blockers: {
+    unusable_one: "Remove the file that can’t be used.",
+    unusable_other: "Remove the {{count}} files that can’t be used.",
+    failed_one: "An upload failed. Retry it or remove it.",
+    failed_other: "{{count}} uploads failed. Retry them or remove them.",
+    offline_one: "{{count}} file will upload when you’re back online.",
+    offline_other: "{{count}} files will upload when you’re back online.",
+    pending_one: "{{count}} file is still uploading…",
+    pending_other: "{{count}} files are still uploading…",
+  },
+};
