@@ -55,7 +55,6 @@ export const REFUSALS = {
   designer_not_accepting: [409, "This designer isn’t taking requests right now."],
   dilemma_done: [409, "This dilemma is done, so it can’t take new requests."],
   request_already_open: [409, "You already have an open request with this designer here."],
-  order_paid: [409, "This order has already been paid."],
   no_credit: [409, "You have no credit for this price."],
   store_not_offered: [400, "This server doesn’t take payments from that store."],
   store_unavailable: [503, "The store can’t be reached. Your purchase is safe: try again soon."],
@@ -72,7 +71,6 @@ export const REFUSALS = {
   not_delivered: [409, "Feedback can be rated once it is delivered."],
   already_rated: [409, "You have already rated this feedback."],
   nothing_to_pay: [409, "Nobody with a payout contact is owed anything."],
-  payout_paid: [409, "This payout has already been paid."],
 
   // Reputation
   own_comment: [400, "You can’t mark your own comment."],

@@ -1,11 +1,21 @@
 import { Cron } from "croner";
 import { authJobs } from "#domains/auth/jobs";
+import { erasureJobs } from "#domains/erasure/jobs";
+import { ledgerJobs } from "#domains/ledger/entries";
 import { mediaJobs } from "#domains/media/jobs";
+import { requestJobs } from "#domains/requests/settling";
 import { trendJobs } from "#domains/trends/jobs";
 import type { Context } from "#shared/context";
 import type { Job } from "#shared/job";
 
-const JOBS: Job[] = [...authJobs, ...mediaJobs, ...trendJobs];
+const JOBS: Job[] = [
+  ...authJobs,
+  ...requestJobs,
+  ...ledgerJobs,
+  ...erasureJobs,
+  ...mediaJobs,
+  ...trendJobs,
+];
 
 export const runAllJobs = async (ctx: Context): Promise<void> => {
   for (const job of JOBS) await job.run(ctx);

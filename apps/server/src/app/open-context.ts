@@ -7,13 +7,17 @@ import { openEmbedded } from "#lib/database/embedded";
 import { migrateDatabase } from "#lib/database/migrate";
 import { openPostgres } from "#lib/database/postgres";
 import { createFfmpeg } from "#lib/media/ffmpeg";
+import { isBundled } from "#lib/threads";
 import type { Context } from "#shared/context";
 import type { Settings } from "#shared/settings";
 import { openSignals } from "#shared/signals";
 import { createLogger } from "./logger";
 import { openStorage } from "./open-storage";
+import { openStores } from "./open-stores";
 
-const MIGRATIONS = fileURLToPath(new URL("../../migrations", import.meta.url));
+const MIGRATIONS = fileURLToPath(
+  new URL(isBundled ? "./migrations" : "../../migrations", import.meta.url),
+);
 
 export type ContextOptions = { clock?: Clock; logDestination?: DestinationStream };
 
@@ -23,6 +27,7 @@ export const openContext = async (
   { clock = createClock(), logDestination }: ContextOptions = {},
 ): Promise<{ ctx: Context; close: () => Promise<void> }> => {
   const log = createLogger(settings, logDestination);
+  const stores = openStores(settings);
   const database = createDatabase(
     settings.DATABASE_URL
       ? openPostgres(settings.DATABASE_URL, log)
@@ -48,6 +53,7 @@ export const openContext = async (
         signals,
         storage,
         ffmpeg,
+        stores,
         signingKey,
       },
       close: () => {

@@ -1,6 +1,6 @@
 import { Worker, type WorkerOptions } from "node:worker_threads";
 
-const isBundled = !import.meta.url.endsWith(".ts");
+export const isBundled = !import.meta.url.endsWith(".ts");
 
 /**
  * Starts a `*.worker.ts` file. From source it is loaded through tsx; in the bundle it is the

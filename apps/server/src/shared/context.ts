@@ -3,6 +3,7 @@ import type { Clock } from "#lib/clock";
 import type { Database } from "#lib/database/database";
 import type { Ffmpeg } from "#lib/media/ffmpeg";
 import type { Storage } from "#lib/storage/storage";
+import type { Stores } from "#lib/stores/store";
 import type { Settings } from "./settings";
 import type { Signals } from "./signals";
 
@@ -13,6 +14,7 @@ export type Context = Pick<Database, "db" | "query" | "transaction" | "afterComm
   log: Logger;
   signals: Signals;
   storage: Storage;
+  stores: Stores;
   ffmpeg: Ffmpeg;
   /** Signs media addresses. It is kept in the database, so that all instances share it. */
   signingKey: string;

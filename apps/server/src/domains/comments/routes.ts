@@ -1,12 +1,11 @@
 import { commentInput } from "@dfc/rules/inputs/comment";
 import { pageOf, pageQuery } from "#shared/paging";
 import { idParams, OK, okView, type Routes } from "#shared/routes";
-import { setCredited, setHelpful } from "./marks";
+import { creditComment, markHelpful } from "./marks";
 import { getComment, listComments } from "./reading";
+import { deleteComment } from "./standing";
 import { commentView } from "./views";
-import { addComment, deleteComment } from "./writing";
-
-const markSchema = { params: idParams, response: { 200: commentView } };
+import { addComment } from "./writing";
 
 export const commentRoutes: Routes = (api, ctx) => {
   api.get(
@@ -41,6 +40,23 @@ export const commentRoutes: Routes = (api, ctx) => {
     ({ viewer, params }) => getComment(ctx, viewer, params.id),
   );
 
+  const schema = { params: idParams, response: { 200: commentView } };
+  for (const [path, name, mark] of [
+    ["helpful", "markHelpful", markHelpful],
+    ["credit", "creditComment", creditComment],
+  ] as const) {
+    api.put(
+      `/comments/:id/${path}`,
+      { schema: { operationId: name, ...schema } },
+      ({ viewer, params }) => mark(ctx, viewer, params.id, true),
+    );
+    api.delete(
+      `/comments/:id/${path}`,
+      { schema: { operationId: `un${name}`, ...schema } },
+      ({ viewer, params }) => mark(ctx, viewer, params.id, false),
+    );
+  }
+
   api.delete(
     "/comments/:id",
     { schema: { operationId: "deleteComment", params: idParams, response: { 200: okView } } },
@@ -48,29 +64,5 @@ export const commentRoutes: Routes = (api, ctx) => {
       await deleteComment(ctx, viewer, params.id);
       return OK;
     },
-  );
-
-  api.put(
-    "/comments/:id/helpful",
-    { schema: { operationId: "markHelpful", ...markSchema } },
-    ({ viewer, params }) => setHelpful(ctx, viewer, params.id, true),
-  );
-
-  api.delete(
-    "/comments/:id/helpful",
-    { schema: { operationId: "unmarkHelpful", ...markSchema } },
-    ({ viewer, params }) => setHelpful(ctx, viewer, params.id, false),
-  );
-
-  api.put(
-    "/comments/:id/credit",
-    { schema: { operationId: "creditComment", ...markSchema } },
-    ({ viewer, params }) => setCredited(ctx, viewer, params.id, true),
-  );
-
-  api.delete(
-    "/comments/:id/credit",
-    { schema: { operationId: "uncreditComment", ...markSchema } },
-    ({ viewer, params }) => setCredited(ctx, viewer, params.id, false),
   );
 };

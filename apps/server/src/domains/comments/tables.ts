@@ -49,11 +49,9 @@ export const comments = pgTable(
       sql`coalesce(parent_seq, seq)`,
       table.seq,
     ),
-    index("comments_author").on(table.authorId),
-    index("comments_credited")
-      .on(table.authorId, table.creditedAt, table.id)
-      .where(sql`credited_at is not null`),
-    index("comments_paid").on(table.createdAt, table.id).where(sql`request_id is not null`),
+    index("comments_author").on(table.authorId, table.creditedAt, table.id),
+    index("comments_feedback").on(table.createdAt, table.id).where(sql`request_id is not null`),
+    index("comments_deleted").on(table.deletedAt).where(sql`deleted_at is not null`),
     index("comments_request").on(table.requestId).where(sql`request_id is not null`),
   ],
 );

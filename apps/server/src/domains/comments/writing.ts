@@ -4,7 +4,6 @@ import type { CommentInput } from "@dfc/rules/inputs/comment";
 import { and, eq, sql } from "drizzle-orm";
 import { dilemmas } from "#domains/dilemmas/tables";
 import { notify } from "#domains/notifications/notify";
-import { withdrawDeletedComment } from "#domains/reputation/earning";
 import { violates } from "#lib/database/failures";
 import { param, rawStatement, statement } from "#lib/database/statements";
 import type { Context } from "#shared/context";
@@ -13,7 +12,6 @@ import type { Viewer } from "#shared/viewer";
 import { asViewer, canSeeComment, canSeeDilemma } from "#shared/visibility";
 import { getComment } from "./reading";
 import { type CommentRow, comments, THREAD_RANKS } from "./tables";
-import { rankThread } from "./threads";
 import type { CommentView } from "./views";
 
 /** The thread that a reply joins. An answer to a reply joins the same thread: there is one level. */
@@ -124,21 +122,3 @@ export const addDesignerFeedback = async (
   await ctx.db.insert(comments).values(comment);
   announceComment(ctx, comment, feedback.ownerId);
 };
-
-export const deleteComment = (ctx: Context, viewer: Viewer, id: string): Promise<void> =>
-  ctx.transaction(async () => {
-    const comment = await getComment(ctx, viewer, id);
-    if (comment.authorId !== viewer.id) throw new Refusal("not_owner");
-    if (comment.isDesignerFeedback) throw new Refusal("delivery_permanent");
-    await withdrawDeletedComment(ctx, comment);
-    const { ownerId } = found(
-      await ctx.db
-        .update(comments)
-        .set({ deletedAt: ctx.clock.now() })
-        .from(dilemmas)
-        .where(and(eq(comments.id, id), eq(dilemmas.id, comments.dilemmaId)))
-        .returning({ ownerId: dilemmas.ownerId }),
-    );
-    await rankThread(ctx, comment);
-    announceComment(ctx, comment, ownerId);
-  });

@@ -7,9 +7,8 @@ import {
   type DilemmaInput,
   isRoomInSpace,
 } from "@dfc/rules/inputs/dilemma";
-import { OPEN_REQUEST_STATUSES } from "@dfc/rules/request-status";
 import { foldForSearch } from "@dfc/rules/text";
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq, gt } from "drizzle-orm";
 import { type Attachment, setAttachments, softDeleteMediaOf } from "#domains/media/attach";
 import { setPoll, startPollClock } from "#domains/polls/editing";
 import { feedbackRequests } from "#domains/requests/tables";
@@ -128,10 +127,7 @@ export const deleteDilemma = (ctx: Context, viewer: Viewer, id: string): Promise
     const dilemma = await lockOwnDilemma(ctx, viewer, id);
     const openRequests = await ctx.db.$count(
       feedbackRequests,
-      and(
-        eq(feedbackRequests.dilemmaId, id),
-        inArray(feedbackRequests.status, OPEN_REQUEST_STATUSES),
-      ),
+      and(eq(feedbackRequests.dilemmaId, id), gt(feedbackRequests.deadline, ctx.clock.now())),
     );
     if (openRequests > 0) throw new Refusal("dilemma_has_open_request");
     await saveDilemma(ctx, dilemma, { deletedAt: ctx.clock.now() });

@@ -18,8 +18,8 @@ import { requirePerson } from "./profiles";
 import { follows, users } from "./tables";
 import type { PersonView } from "./views";
 
-/** Makes changes between two people take turns, so that a follow can't slip past a block. */
-export const lockPair = async (ctx: Context, ids: [string, string]): Promise<void> => {
+/** Makes changes that concern these people take turns. Take it before any other lock. */
+export const lockPeople = async (ctx: Context, ids: string[]): Promise<void> => {
   await ctx.db
     .select({ id: users.id })
     .from(users)
@@ -31,7 +31,7 @@ export const lockPair = async (ctx: Context, ids: [string, string]): Promise<voi
 export const follow = (ctx: Context, viewer: Viewer, followeeId: string): Promise<void> =>
   ctx.transaction(async () => {
     if (followeeId === viewer.id) throw new Refusal("not_yourself");
-    await lockPair(ctx, [viewer.id, followeeId]);
+    await lockPeople(ctx, [viewer.id, followeeId]);
     await requirePerson(ctx, viewer, followeeId);
     await ctx.db
       .insert(follows)

@@ -1,5 +1,7 @@
+import { sql } from "drizzle-orm";
 import { avatarUrlOf } from "#domains/media/present";
-import { users } from "./tables";
+import { VIEWER } from "#shared/visibility";
+import { designerProfiles, users } from "./tables";
 import type { PersonView } from "./views";
 
 /** What to select from a join on `users` for `presentPerson`. */
@@ -10,6 +12,15 @@ export const personColumns = {
   isDesigner: users.isDesigner,
   level: users.level,
 };
+
+export const termsColumns = {
+  priceTierId: designerProfiles.priceTierId,
+  turnaroundDays: designerProfiles.turnaroundDays,
+  accepting: designerProfiles.accepting,
+};
+
+/** Whether the viewer follows the `users` row in scope. */
+export const IS_FOLLOWED = sql<boolean>`exists (select from follows where follower_id = ${VIEWER.id} and followee_id = users.id)`;
 
 export type PersonRow = Pick<typeof users.$inferSelect, keyof typeof personColumns>;
 

@@ -1,6 +1,5 @@
 import { randomBytes, randomUUID } from "node:crypto";
 import type { ProfileChanges } from "@dfc/rules/inputs/profile";
-import type { Level } from "@dfc/rules/levels";
 import { and, eq, sql } from "drizzle-orm";
 import { setAttachments } from "#domains/media/attach";
 import { violates } from "#lib/database/failures";
@@ -8,8 +7,8 @@ import { param, statement } from "#lib/database/statements";
 import type { Context } from "#shared/context";
 import { found, Refusal } from "#shared/refusal";
 import { isStaffSubject, type Viewer } from "#shared/viewer";
-import { asViewer, canSeePerson, VIEWER } from "#shared/visibility";
-import { presentPerson } from "./present";
+import { asViewer, canSeePerson } from "#shared/visibility";
+import { IS_FOLLOWED, presentPerson, termsColumns } from "./present";
 import { designerProfiles, HANDLE_IS_UNIQUE, users } from "./tables";
 import type { MeView, ProfileView } from "./views";
 
@@ -32,14 +31,10 @@ const selectProfile = statement((db) =>
   db
     .select({
       user: users,
-      designer: {
-        priceTierId: designerProfiles.priceTierId,
-        turnaroundDays: designerProfiles.turnaroundDays,
-        accepting: designerProfiles.accepting,
-      },
+      designer: termsColumns,
       followerCount: sql<number>`(select count(*)::int from follows where followee_id = users.id)`,
       followingCount: sql<number>`(select count(*)::int from follows where follower_id = users.id)`,
-      isFollowing: sql<boolean>`exists (select from follows where follower_id = ${VIEWER.id} and followee_id = users.id)`,
+      isFollowing: IS_FOLLOWED,
     })
     .from(users)
     .leftJoin(designerProfiles, and(eq(designerProfiles.userId, users.id), users.isDesigner))
@@ -101,7 +96,3 @@ export const updateMe = (ctx: Context, viewer: Viewer, changes: ProfileChanges):
       });
     return getMe(ctx, viewer);
   });
-
-export const setLevel = async (ctx: Context, id: string, level: Level): Promise<void> => {
-  await ctx.db.update(users).set({ level }).where(eq(users.id, id));
-};

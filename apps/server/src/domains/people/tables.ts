@@ -2,6 +2,7 @@ import type { StoreId, StyleId, TierId } from "@dfc/rules/catalog";
 import type { Level } from "@dfc/rules/levels";
 import { type SQL, sql } from "drizzle-orm";
 import {
+  bigint,
   boolean,
   index,
   integer,
@@ -34,9 +35,13 @@ export const users = pgTable(
     /** Kept in step with reputation, so that it can stand beside every handle. */
     level: text().$type<Level>().notNull().default("newcomer"),
     createdAt: instant().notNull(),
+    /** Where the operator sends their money. Only they and staff see it. */
+    payoutContact: text().notNull().default(""),
     onboardedAt: instant(),
     hiddenAt: instant(),
     deletedAt: instant(),
+    /** When a deleted account's content was gone. */
+    erasedAt: instant(),
   },
   (table) => [
     uniqueIndex(HANDLE_IS_UNIQUE).on(table.handle),
@@ -52,6 +57,13 @@ export const designerProfiles = pgTable("designer_profiles", {
   priceTierId: text().$type<TierId>().notNull(),
   turnaroundDays: integer().notNull(),
   accepting: boolean().notNull(),
+  deliveredCount: integer().notNull().default(0),
+  missedCount: integer().notNull().default(0),
+  /** The sum over all deliveries. */
+  turnaroundMs: bigint({ mode: "number" }).notNull().default(0),
+  ratingCount: integer().notNull().default(0),
+  ratingSum: integer().notNull().default(0),
+  createdAt: instant().notNull(),
 });
 
 export const follows = pgTable(

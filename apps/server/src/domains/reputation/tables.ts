@@ -1,43 +1,41 @@
 import type { StyleId } from "@dfc/rules/catalog";
-import { EVENT_STATES, type EventKind } from "@dfc/rules/reputation";
-import { bigint, index, integer, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
+import type { EventKind } from "@dfc/rules/reputation";
+import { boolean, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { users } from "#domains/people/tables";
 import { instant } from "#lib/database/columns";
 
-/** Only `user_id` is a foreign key: points outlive the comment, the dilemma and the giver. */
+/** One line of a person's history. Their points are the sum of the lines not withdrawn. */
 export const reputationEvents = pgTable(
   "reputation_events",
   {
-    id: bigint({ mode: "number" }).primaryKey().generatedByDefaultAsIdentity(),
+    id: uuid().primaryKey(),
     userId: uuid()
       .notNull()
       .references(() => users.id),
     kind: text().$type<EventKind>().notNull(),
-    sourceId: uuid().notNull(),
+    points: integer().notNull(),
     giverId: uuid(),
-    dilemmaId: uuid().notNull(),
-    score: integer().notNull(),
-    state: text({ enum: EVENT_STATES }).notNull(),
-    /** The dilemma's styles at the time, so that retagging it moves no points. */
+    /** The comment or request that earned it. */
+    sourceId: uuid().notNull(),
+    /** Null where the feedback is private. */
+    dilemmaId: uuid(),
     styles: text().array().$type<StyleId[]>().notNull(),
-    earnedAt: instant().notNull(),
+    isWithdrawn: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
   },
   (table) => [
-    unique("reputation_cause").on(table.sourceId, table.giverId, table.kind).nullsNotDistinct(),
-    index("reputation_history").on(table.userId, table.earnedAt, table.id),
-    index("reputation_giver").on(table.userId, table.giverId),
+    index("reputation_user").on(table.userId, table.createdAt, table.id),
+    index("reputation_source").on(table.sourceId, table.giverId),
   ],
 );
 
-/** The sums of a person's events. There is no row until the first one. */
+/** The totals of each history. Everyone has a row from their first event or designer settings. */
 export const reputations = pgTable("reputations", {
   userId: uuid()
     .primaryKey()
     .references(() => users.id),
-  points: integer().notNull(),
-  peopleHelped: integer().notNull(),
-  /** In the order of `STYLE_IDS`. */
-  stylePoints: integer().array().notNull(),
-  firstEarnedAt: instant().notNull(),
-  invitationAnsweredAt: instant(),
+  points: integer().notNull().default(0),
+  peopleHelped: integer().notNull().default(0),
+  stylePoints: integer().array().notNull().default([]),
+  hasSeenInvitation: boolean().notNull().default(false),
 });

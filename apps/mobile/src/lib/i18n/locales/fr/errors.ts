@@ -75,7 +75,6 @@ export const errors: typeof english = {
     designer_not_accepting: "Ce designer ne prend pas de demandes pour le moment.",
     dilemma_done: "Ce dilemme est terminé et n’accepte plus de demandes.",
     request_already_open: "Vous avez déjà une demande ouverte ici auprès de ce designer.",
-    order_paid: "Cette commande a déjà été payée.",
     no_credit: "Vous n’avez pas d’avoir pour ce prix.",
     store_not_offered: "Ce serveur n’accepte pas les paiements de cette boutique.",
     store_unavailable: "La boutique est injoignable. Votre achat est conservé : réessayez bientôt.",
@@ -92,9 +91,10 @@ export const errors: typeof english = {
     not_delivered: "Un avis peut être noté une fois livré.",
     already_rated: "Vous avez déjà noté cet avis.",
     nothing_to_pay: "Rien n’est dû à une personne ayant un contact de paiement.",
-    payout_paid: "Ce versement a déjà été payé.",
 
     // Reputation
+    credit_too_early: "Un conseil peut être crédité une fois les travaux commencés ou terminés.",
+    too_many_credits: "Vous pouvez créditer jusqu’à 3 conseils par dilemme.",
     own_comment: "Vous ne pouvez pas distinguer votre propre commentaire.",
 
     // Moderation

@@ -1,0 +1,148 @@
+import { STYLE_IDS, type StyleId, TIER_IDS, TIER_PRICES } from "@dfc/rules/catalog";
+import { COUNT_LIMITS } from "@dfc/rules/limits";
+import { bestStyles } from "@dfc/rules/reputation";
+import { addMs, DAY_MS } from "@dfc/rules/time";
+import { and, desc, eq, type SQL, sql } from "drizzle-orm";
+import * as z from "zod";
+import { IS_FOLLOWED, personColumns, presentPerson, termsColumns } from "#domains/people/present";
+import { designerProfiles, users } from "#domains/people/tables";
+import { presentTrack, trackColumns } from "#domains/reputation/summary";
+import { reputations } from "#domains/reputation/tables";
+import { param, statement } from "#lib/database/statements";
+import type { Context } from "#shared/context";
+import { LAST_ID, mapPage, PAGE_FETCH, type Page, readCursor, toPage } from "#shared/paging";
+import { found } from "#shared/refusal";
+import type { Viewer } from "#shared/viewer";
+import { asViewer, canSeePerson, VIEWER } from "#shared/visibility";
+import type { DesignerView, DirectoryQuery } from "./views";
+
+const NEW_FOR_MS = 60 * DAY_MS;
+const RISING_COUNT = 6;
+const WANTED_SLOTS = Array.from(
+  { length: COUNT_LIMITS.interestStyles.max },
+  (_, slot) => `wanted${slot}`,
+);
+
+const pointsIn = (position: SQL): SQL => sql`coalesce(reputations.style_points[${position}], 0)`;
+const WANTED_POINTS = sql.join(
+  WANTED_SLOTS.map((name) => pointsIn(param(name, "int"))),
+  sql` + `,
+);
+
+// Points count by their logarithm, so that nobody is out of reach. Every designer starts with five
+// ratings of 4, so that one 5 (4.17) does not beat forty of 4.8 (4.71).
+const SCORE = sql<number>`(1000 * (
+  ln((1 + greatest(0, ${WANTED_POINTS}))::float8) + 0.5::float8 * ln((1 + greatest(0, reputations.points))::float8)
+  + 4 * (rating_sum + 20)::float8 / (rating_count + 5)))::int`;
+
+const designersBy = (score: SQL<number>, condition: SQL, personCondition: SQL = sql`true`) =>
+  statement((db) => {
+    // Ranking reads two narrow tables. People are then looked up only until the page is full.
+    const ranked = db
+      .select({ userId: designerProfiles.userId, score: score.as("score") })
+      .from(designerProfiles)
+      .innerJoin(reputations, eq(reputations.userId, designerProfiles.userId))
+      .where(condition)
+      .orderBy(sql`score desc`, desc(designerProfiles.userId))
+      .offset(sql.placeholder("none"))
+      .as("ranked");
+    return db
+      .select({
+        score: ranked.score,
+        person: personColumns,
+        track: trackColumns,
+        stylePoints: reputations.stylePoints,
+        facts: {
+          ...termsColumns,
+          bio: users.bio,
+          styles: users.styles,
+          points: reputations.points,
+          peopleHelped: reputations.peopleHelped,
+          isFollowing: IS_FOLLOWED,
+        },
+      })
+      .from(ranked)
+      .innerJoin(users, eq(users.id, ranked.userId))
+      .innerJoin(designerProfiles, eq(designerProfiles.userId, ranked.userId))
+      .innerJoin(reputations, eq(reputations.userId, ranked.userId))
+      .where(
+        and(
+          users.isDesigner,
+          canSeePerson(users.id),
+          personCondition,
+          sql`(score, ranked.user_id) < (${param("score", "int")}, ${param("beforeId", "uuid")})`,
+        ),
+      )
+      .orderBy(sql`score desc`, desc(ranked.userId))
+      .limit(PAGE_FETCH);
+  });
+
+const STYLE = param("style", "text");
+
+const selectDirectory = designersBy(
+  SCORE,
+  sql`price_tier_id = any(${param("tiers", "text[]")}) and turnaround_days <= ${param("maxDays", "int")}
+    and (accepting or not ${param("onlyAccepting", "boolean")})`,
+  sql`(${STYLE} is null or ${STYLE} = any(users.styles) or ${pointsIn(param("wanted0", "int"))} > 0)`,
+);
+
+const selectRising = designersBy(
+  sql`reputations.points + 0`,
+  sql`designer_profiles.created_at > ${param("since", "timestamptz")} and reputations.points > 0`,
+);
+
+const selectStyles = statement((db) =>
+  db.select({ styles: users.styles }).from(users).where(eq(users.id, VIEWER.id)),
+);
+
+const presentDesigner = (row: Awaited<ReturnType<typeof selectRising>>[number]): DesignerView => ({
+  ...presentPerson(row.person),
+  ...presentTrack(row.track),
+  ...row.facts,
+  bestStyles: bestStyles(row.stylePoints),
+});
+
+const TOP: [number, string] = [2 ** 31 - 1, LAST_ID];
+const rankKey = z.tuple([z.int32(), z.guid()]);
+
+export const listDesigners = async (
+  ctx: Context,
+  viewer: Viewer,
+  query: DirectoryQuery,
+): Promise<Page<DesignerView>> => {
+  const { style, maxTier, maxDays = COUNT_LIMITS.turnaroundDays.max } = query;
+  const [score, beforeId] = readCursor(query.cursor, rankKey, TOP);
+  const wanted = style
+    ? [style]
+    : (query.forStyles ?? found(await selectStyles(ctx, asViewer(viewer))).styles);
+  const rows = await selectDirectory(ctx, {
+    ...Object.fromEntries(
+      WANTED_SLOTS.map((name, slot) => [name, STYLE_IDS.indexOf(wanted[slot] as StyleId) + 1]),
+    ),
+    tiers: TIER_IDS.filter((id) => !maxTier || TIER_PRICES[id] <= TIER_PRICES[maxTier]),
+    onlyAccepting: query.accepting === "true",
+    style: style ?? null,
+    maxDays,
+    score,
+    beforeId,
+    none: 0,
+    ...asViewer(viewer),
+  });
+  return mapPage(
+    toPage(rows, (row) => [row.score, row.person.id]),
+    presentDesigner,
+  );
+};
+
+/** Those who turned designer mode on lately, by their points. */
+export const listRising = async (ctx: Context, viewer: Viewer): Promise<Page<DesignerView>> => {
+  const since = addMs(ctx.clock.now(), -NEW_FOR_MS);
+  const rows = await selectRising(ctx, {
+    since,
+    score: TOP[0],
+    beforeId: TOP[1],
+    none: 0,
+    ...asViewer(viewer),
+  });
+  return { items: rows.slice(0, RISING_COUNT).map(presentDesigner), nextCursor: null };
+};

@@ -1,0 +1,67 @@
+import { listOf, styleId, tierId } from "@dfc/rules/inputs/fields";
+import { COUNT_LIMITS } from "@dfc/rules/limits";
+import * as z from "zod";
+import { annotatedImageView } from "#domains/comments/views";
+import { personView } from "#domains/people/views";
+import { stylePointsView, trackRecordView } from "#domains/reputation/views";
+import { pageQuery } from "#shared/paging";
+import { isoTime } from "#shared/routes";
+
+export const designerSettingsView = z
+  .object({
+    isDesigner: z.boolean(),
+    priceTierId: tierId,
+    turnaroundDays: z.int(),
+    accepting: z.boolean(),
+    payoutContact: z.string(),
+    /** The highest fee of the stores in use, for working out take-home pay. */
+    storeFeePercent: z.int(),
+  })
+  .meta({ id: "DesignerSettings" });
+export type DesignerSettingsView = z.output<typeof designerSettingsView>;
+
+export const designerView = personView
+  .extend(trackRecordView.shape)
+  .extend({
+    bio: z.string(),
+    styles: z.array(styleId),
+    priceTierId: tierId,
+    turnaroundDays: z.int(),
+    accepting: z.boolean(),
+    isFollowing: z.boolean(),
+    points: z.int(),
+    peopleHelped: z.int(),
+    /** Where their points were earned, best first. */
+    bestStyles: stylePointsView,
+  })
+  .meta({ id: "Designer" });
+export type DesignerView = z.output<typeof designerView>;
+
+export const feedbackCardView = z
+  .object({
+    id: z.string(),
+    author: personView,
+    body: z.string(),
+    image: annotatedImageView.nullable(),
+    dilemma: z.object({ id: z.string(), title: z.string(), styles: z.array(styleId) }),
+    createdAt: isoTime,
+  })
+  .meta({ id: "PublicFeedback" });
+export type FeedbackCardView = z.output<typeof feedbackCardView>;
+
+/** Without `style`, designers are ranked for the viewer's styles. `forStyles` ranks without filtering. */
+export const directoryQuery = pageQuery.extend({
+  style: styleId.optional(),
+  forStyles: z
+    .preprocess((value) => [value].flat(), listOf(styleId, COUNT_LIMITS.interestStyles))
+    .optional(),
+  maxTier: tierId.optional(),
+  maxDays: z.coerce
+    .number()
+    .int()
+    .min(COUNT_LIMITS.turnaroundDays.min)
+    .max(COUNT_LIMITS.turnaroundDays.max)
+    .optional(),
+  accepting: z.enum(["true", "false"]).optional(),
+});
+export type DirectoryQuery = z.output<typeof directoryQuery>;

@@ -1,0 +1,144 @@
+import { and, desc, eq, not, sql } from "drizzle-orm";
+import { comments } from "#domains/comments/tables";
+import { audienceOf, IS_OPEN_TO_ALL } from "#domains/dilemmas/access";
+import { dilemmas } from "#domains/dilemmas/tables";
+import { mediaFactsOf, presentMedia } from "#domains/media/present";
+import { personColumns, presentPerson } from "#domains/people/present";
+import { requirePerson } from "#domains/people/profiles";
+import { users } from "#domains/people/tables";
+import { feedbackRequests } from "#domains/requests/tables";
+import { param, statement } from "#lib/database/statements";
+import type { Context } from "#shared/context";
+import {
+  isBeforeCursor,
+  mapPage,
+  PAGE_FETCH,
+  type Page,
+  readNewestFirstCursor,
+  toPage,
+} from "#shared/paging";
+import type { Viewer } from "#shared/viewer";
+import { asViewer, canListDilemma, canSeeComment } from "#shared/visibility";
+import { reputationEvents } from "./tables";
+import type { HistoryLineView, PortfolioPieceView, ReviewView } from "./views";
+
+type List<Item> = (
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+  cursor?: string,
+) => Promise<Page<Item>>;
+
+const PERSON_ID = param("id", "uuid");
+const dilemmaLink = { id: dilemmas.id, title: dilemmas.title };
+
+/** A list about one person, newest first, which is a 404 if the viewer may not see them. */
+const listAbout =
+  <Row extends { id: string; at: Date | null }, Item>(
+    select: (ctx: Context, values: Record<string, unknown>) => Promise<Row[]>,
+    present: (row: Row, ctx: Context, viewer: Viewer) => Item,
+  ): List<Item> =>
+  async (ctx, viewer, id, cursor) => {
+    await requirePerson(ctx, viewer, id);
+    const rows = await select(ctx, { id, ...readNewestFirstCursor(cursor), ...asViewer(viewer) });
+    return mapPage(
+      toPage(rows, (row) => [row.at, row.id]),
+      (row) => present(row, ctx, viewer),
+    );
+  };
+
+/** Every line shows, so that they add up. A line names its dilemma only if the viewer may see that. */
+export const listHistory: List<HistoryLineView> = listAbout(
+  statement((db) =>
+    db
+      .select({
+        id: reputationEvents.id,
+        kind: reputationEvents.kind,
+        points: reputationEvents.points,
+        at: reputationEvents.createdAt,
+        dilemma: sql<
+          HistoryLineView["dilemma"]
+        >`(select json_build_object('id', dilemmas.id, 'title', title) from dilemmas
+        where dilemmas.id = reputation_events.dilemma_id and ${canListDilemma()})`,
+      })
+      .from(reputationEvents)
+      .where(
+        and(
+          eq(reputationEvents.userId, PERSON_ID),
+          not(reputationEvents.isWithdrawn),
+          isBeforeCursor(reputationEvents.createdAt, reputationEvents.id),
+        ),
+      )
+      .orderBy(desc(reputationEvents.createdAt), desc(reputationEvents.id))
+      .limit(PAGE_FETCH),
+  ),
+  ({ at, ...line }) => ({ ...line, createdAt: at.toISOString() }),
+);
+
+/** A review shows only where the feedback that it speaks of does. Every rating counts in the average. */
+export const listReviews: List<ReviewView> = listAbout(
+  statement((db) =>
+    db
+      .select({
+        id: feedbackRequests.id,
+        rating: sql<number>`rating`,
+        review: feedbackRequests.review,
+        author: personColumns,
+        dilemma: dilemmaLink,
+        at: sql`rated_at`.mapWith(feedbackRequests.ratedAt),
+      })
+      .from(feedbackRequests)
+      .innerJoin(comments, eq(comments.requestId, feedbackRequests.id))
+      .innerJoin(dilemmas, eq(dilemmas.id, feedbackRequests.dilemmaId))
+      .innerJoin(users, eq(users.id, feedbackRequests.requesterId))
+      .where(
+        and(
+          eq(feedbackRequests.designerId, PERSON_ID),
+          isBeforeCursor(feedbackRequests.ratedAt, feedbackRequests.id),
+          canListDilemma(),
+          canSeeComment(),
+        ),
+      )
+      .orderBy(desc(feedbackRequests.ratedAt), desc(feedbackRequests.id))
+      .limit(PAGE_FETCH),
+  ),
+  ({ at, author, ...review }) => ({
+    ...review,
+    author: presentPerson(author),
+    createdAt: at.toISOString(),
+  }),
+);
+
+export const listPortfolio: List<PortfolioPieceView> = listAbout(
+  statement((db) =>
+    db
+      .select({
+        id: comments.id,
+        advice: comments.body,
+        at: comments.creditedAt,
+        dilemma: dilemmaLink,
+        isOpenToAll: IS_OPEN_TO_ALL,
+        before: mediaFactsOf(sql`dilemmas.cover_media_id`),
+        after: mediaFactsOf(sql`dilemmas.after_media_id`),
+      })
+      .from(comments)
+      .innerJoin(dilemmas, eq(dilemmas.id, comments.dilemmaId))
+      .where(
+        and(
+          eq(comments.authorId, PERSON_ID),
+          isBeforeCursor(comments.creditedAt, comments.id),
+          canListDilemma(),
+          canSeeComment(),
+        ),
+      )
+      .orderBy(desc(comments.creditedAt), desc(comments.id))
+      .limit(PAGE_FETCH),
+  ),
+  (row, ctx, viewer) => ({
+    id: row.id,
+    advice: row.advice,
+    dilemma: row.dilemma,
+    before: row.before && presentMedia(ctx, row.before, audienceOf(row, viewer)),
+    after: row.after && presentMedia(ctx, row.after, audienceOf(row, viewer)),
+  }),
+);

@@ -1,0 +1,150 @@
+import { designerShareOf } from "@dfc/rules/money";
+import { and, eq, type SQL, sql } from "drizzle-orm";
+import * as z from "zod";
+import { type ImageFacts, imageFactsOf, presentImages } from "#domains/comments/images";
+import { dilemmas } from "#domains/dilemmas/tables";
+import { mediaFactsOf, presentMedia } from "#domains/media/present";
+import { personColumns, presentPerson } from "#domains/people/present";
+import { users } from "#domains/people/tables";
+import { param, statement } from "#lib/database/statements";
+import type { Context } from "#shared/context";
+import { LAST_ID, mapPage, PAGE_FETCH, type Page, readCursor, toPage } from "#shared/paging";
+import { found } from "#shared/refusal";
+import type { Viewer } from "#shared/viewer";
+import { asViewer, canSeeDilemma, canSeePerson, VIEWER } from "#shared/visibility";
+import { endStrandedRequests, settleRequests } from "./settling";
+import { feedbackRequests, orders, purchases } from "./tables";
+import type { RequestSummaryView, RequestView } from "./views";
+
+const IS_PARTY = sql`${VIEWER.id} in (feedback_requests.requester_id, feedback_requests.designer_id)`;
+const OTHER_ID = sql`case when feedback_requests.requester_id = ${VIEWER.id} then feedback_requests.designer_id else feedback_requests.requester_id end`;
+
+/** Open requests by what is due next, then ended ones, newest first. */
+const PLACE = sql<number>`(1000 * coalesce(extract(epoch from deadline), 1e11 - extract(epoch from feedback_requests.created_at)))::float8`;
+
+const requestsWhere = (condition: SQL, images: SQL<ImageFacts[] | null>) =>
+  statement((db) =>
+    db
+      .select({
+        request: feedbackRequests,
+        order: orders,
+        purchase: purchases,
+        other: personColumns,
+        title: dilemmas.title,
+        cover: mediaFactsOf(sql`dilemmas.cover_media_id`),
+        images,
+        place: PLACE,
+      })
+      .from(feedbackRequests)
+      .innerJoin(orders, eq(orders.id, feedbackRequests.orderId))
+      .innerJoin(purchases, eq(purchases.id, feedbackRequests.purchaseId))
+      .leftJoin(users, and(eq(users.id, OTHER_ID), canSeePerson(users.id)))
+      .leftJoin(dilemmas, and(eq(dilemmas.id, feedbackRequests.dilemmaId), canSeeDilemma()))
+      .where(and(IS_PARTY, condition))
+      .orderBy(PLACE, feedbackRequests.id)
+      .limit(PAGE_FETCH),
+  );
+
+const selectOne = requestsWhere(
+  eq(feedbackRequests.id, param("id", "uuid")),
+  imageFactsOf(sql`feedback_requests.id`),
+);
+
+const selectPage = requestsWhere(
+  sql`(feedback_requests.requester_id = ${VIEWER.id}) = any(${param("isSent", "boolean[]")})
+    and (${PLACE}, feedback_requests.id) > (${param("place", "float8")}, ${param("afterId", "uuid")})`,
+  sql`null`,
+);
+
+type Row = Awaited<ReturnType<typeof selectOne>>[number];
+
+const summarise = (
+  ctx: Context,
+  viewer: Viewer,
+  { request, order, purchase, other, title, cover }: Row,
+): RequestSummaryView => {
+  const isRequester = request.requesterId === viewer.id;
+  const {
+    id,
+    status,
+    dilemmaId,
+    requesterId,
+    designerId,
+    declineReason,
+    refundState,
+    refundReason,
+  } = request;
+  return {
+    id,
+    status,
+    dilemmaId,
+    requesterId,
+    designerId,
+    declineReason,
+    role: isRequester ? "requester" : "designer",
+    other: other && presentPerson(other),
+    title: title ?? (isRequester ? order.dilemmaTitle : null),
+    cover: cover && presentMedia(ctx, cover, viewer),
+    note: order.note,
+    keepPrivate: order.keepPrivate,
+    turnaroundDays: order.turnaroundDays,
+    priceTierId: order.priceTierId,
+    amountMinor: purchase.amountMinor,
+    currency: purchase.currency,
+    earningMinor: isRequester ? null : designerShareOf(purchase.grossMinor),
+    storeTransactionId: isRequester ? purchase.storeTransactionId : null,
+    createdAt: request.createdAt.toISOString(),
+    dueAt: request.dueAt.toISOString(),
+    deadline: request.deadline?.toISOString() ?? null,
+    refund: refundState && refundReason && { state: refundState, reason: refundReason },
+  };
+};
+
+/** A 404 for anyone but the two. */
+export const findRequest = async (ctx: Context, viewer: Viewer, id: string): Promise<Row> =>
+  found(await selectOne(ctx, { id, ...asViewer(viewer) }));
+
+const settleLapsed = async (ctx: Context, viewer: Viewer): Promise<void> => {
+  if (await endStrandedRequests(ctx, viewer.id)) await settleRequests(ctx, viewer.id);
+};
+
+export const getRequest = async (
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+): Promise<RequestView> => {
+  await settleLapsed(ctx, viewer);
+  const row = await findRequest(ctx, viewer, id);
+  const { feedbackBody, deliveredAt, rating, review } = row.request;
+  return {
+    ...summarise(ctx, viewer, row),
+    feedback: deliveredAt && {
+      body: feedbackBody ?? "",
+      images: presentImages(ctx, viewer, row.images),
+      deliveredAt: deliveredAt.toISOString(),
+      rating,
+      review,
+    },
+  };
+};
+
+const placeKey = z.tuple([z.number(), z.guid()]);
+
+export const listRequests = async (
+  ctx: Context,
+  viewer: Viewer,
+  { role, cursor }: { role?: "sent" | "received"; cursor?: string },
+): Promise<Page<RequestSummaryView>> => {
+  const [place, afterId] = readCursor(cursor, placeKey, [0, LAST_ID]);
+  await settleLapsed(ctx, viewer);
+  const rows = await selectPage(ctx, {
+    isSent: role ? [role === "sent"] : [true, false],
+    place,
+    afterId,
+    ...asViewer(viewer),
+  });
+  return mapPage(
+    toPage(rows, (row) => [row.place, row.request.id]),
+    (row) => summarise(ctx, viewer, row),
+  );
+};

@@ -1,0 +1,58 @@
+import { and, desc, eq } from "drizzle-orm";
+import { endFollow, lockPeople } from "#domains/people/follows";
+import { personColumns, presentPerson } from "#domains/people/present";
+import { blocks, users } from "#domains/people/tables";
+import type { PersonView } from "#domains/people/views";
+import { settleRequests } from "#domains/requests/settling";
+import type { Context } from "#shared/context";
+import {
+  isBeforeCursor,
+  mapPage,
+  PAGE_FETCH,
+  type Page,
+  readNewestFirstCursor,
+  toPage,
+} from "#shared/paging";
+import { found, Refusal } from "#shared/refusal";
+import type { Viewer } from "#shared/viewer";
+
+export const block = async (ctx: Context, viewer: Viewer, id: string): Promise<void> => {
+  if (id === viewer.id) throw new Refusal("not_yourself");
+  await ctx.transaction(async () => {
+    await lockPeople(ctx, [viewer.id, id]);
+    found(await ctx.db.select({ id: users.id }).from(users).where(eq(users.id, id)));
+    await ctx.db
+      .insert(blocks)
+      .values({ blockerId: viewer.id, blockedId: id, createdAt: ctx.clock.now() })
+      .onConflictDoNothing();
+    await endFollow(ctx, viewer.id, id);
+    await endFollow(ctx, id, viewer.id);
+    // What either has cached of the other must go.
+    for (const userId of [viewer.id, id])
+      ctx.signals.send({ kind: "person", userId, event: { type: "resync" } });
+  });
+  await settleRequests(ctx, viewer.id);
+};
+
+export const unblock = async (ctx: Context, viewer: Viewer, id: string): Promise<void> => {
+  await ctx.db.delete(blocks).where(and(eq(blocks.blockerId, viewer.id), eq(blocks.blockedId, id)));
+};
+
+export const listBlocked = async (
+  ctx: Context,
+  viewer: Viewer,
+  cursor?: string,
+): Promise<Page<PersonView>> => {
+  const rows = await ctx.db
+    .select({ person: personColumns, since: blocks.createdAt })
+    .from(blocks)
+    .innerJoin(users, eq(users.id, blocks.blockedId))
+    .where(and(eq(blocks.blockerId, viewer.id), isBeforeCursor(blocks.createdAt, users.id)))
+    .orderBy(desc(blocks.createdAt), desc(users.id))
+    .limit(PAGE_FETCH)
+    .execute(readNewestFirstCursor(cursor));
+  return mapPage(
+    toPage(rows, (row) => [row.since, row.person.id]),
+    (row) => ({ ...presentPerson(row.person), avatarUrl: null }),
+  );
+};
