@@ -47,7 +47,7 @@ const fakeFetch = async (request, { signal }) => {
   if (reply instanceof Response) return reply.clone();
   return reply === undefined || reply === null
     ? new Response(null, { status: 204 })
-    : new Response(JSON.stringify(reply));
+    : new Response(JSON.stringify(reply), { headers: { "Content-Type": "application/json" } });
 };
 
 export const resetServer = () => {
