@@ -1,1 +1,1 @@
-export { MissingScreen as default } from "@/pages/shell/screens/MissingScreen";
+export { OnboardingScreen as default } from "@/pages/auth/screens/OnboardingScreen";

@@ -2,6 +2,7 @@ import { type Href, router, Stack } from "expo-router";
 import { type ReactElement, useEffect } from "react";
 import { Platform } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
+import { useIncomingNotifications } from "@/pages/notifications/hooks/useIncomingNotifications";
 import { useAccount } from "@/pages/shell/hooks/useAccount";
 import { takeWaitingLink } from "@/shared/navigation/waiting-link";
 
@@ -11,6 +12,7 @@ export const unstable_settings = Platform.OS === "web" ? {} : { anchor: "(tabs)"
 const MemberLayout = (): ReactElement => {
   const isMotionReduced = useReducedMotion();
   useAccount();
+  useIncomingNotifications();
 
   useEffect(() => {
     const path = takeWaitingLink();

@@ -3,6 +3,9 @@ import { Platform } from "react-native";
 
 const LOCAL_PORT = 3000;
 
+/** Where the server puts the web build. */
+export const WEB_BASE_PATH = "/app";
+
 const defaultAddress = (): string => {
   if (Platform.OS === "web") return window.location.origin;
   // In development, the machine that serves the bundle also runs the server.

@@ -6,7 +6,7 @@ import { create } from "zustand";
 import { queryClient } from "@/lib/api/query-client";
 import { openSavedCache } from "@/lib/api/saved-cache";
 import { readJson } from "@/lib/storage/account-storage";
-import { forgetPictures } from "@/lib/storage/saved-pictures";
+import { forgetPictures } from "@/lib/storage/offline-files";
 import { eraseToken, readToken, writeToken } from "./vault";
 
 const USER_KEY = "session-user";

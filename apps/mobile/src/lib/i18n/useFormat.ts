@@ -1,6 +1,7 @@
 import { toMajorUnits } from "@dfc/rules/money";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@dfc/rules/time";
 import { useTranslation } from "react-i18next";
+import { serverNow } from "@/lib/api/server-clock";
 
 type Time = string | number | Date;
 
@@ -41,12 +42,12 @@ export const useFormat = (): Format => {
     span,
     date,
     ago: (time, now) => {
-      const elapsed = (now ?? Date.now()) - toMs(time);
+      const elapsed = (now ?? serverNow()) - toMs(time);
       if (elapsed < MINUTE_MS) return t("common.time.now");
       if (elapsed >= RELATIVE_UNTIL_MS) return date(time);
       return t("common.time.ago", { span: span(elapsed) });
     },
-    until: (time, now) => span(toMs(time) - (now ?? Date.now())),
+    until: (time, now) => span(toMs(time) - (now ?? serverNow())),
     dateTime: (time) => new Date(time).toLocaleString(language, DATE_TIME),
     number: (value, fractionDigits) =>
       value.toLocaleString(language, {

@@ -1,12 +1,12 @@
 import { setStringAsync } from "expo-clipboard";
 import { Platform, Share } from "react-native";
-import { SERVER_URL } from "@/lib/api/server-address";
+import { SERVER_URL, WEB_BASE_PATH } from "@/lib/api/server-address";
 import { i18n } from "@/lib/i18n/i18n";
 import { showToast } from "@/lib/toast";
 
 /** Shares a screen's web address: through the system's sheet, or the clipboard on the web. */
 export const shareLink = async (path: string, title: string): Promise<void> => {
-  const url = `${SERVER_URL}/app${path}`;
+  const url = `${SERVER_URL}${WEB_BASE_PATH}${path}`;
   if (Platform.OS === "web") {
     await setStringAsync(url);
     showToast(i18n.t("common.linkCopied"), "success");

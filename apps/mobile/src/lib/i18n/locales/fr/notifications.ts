@@ -1,3 +1,27 @@
 import type { notifications as english } from "../en/notifications";
 
-export const notifications: typeof english = {};
+export const notifications: typeof english = {
+  empty: "Les votes, commentaires, abonnements et nouvelles de vos demandes s’afficheront ici.",
+  post: "Publier un dilemme",
+  markAllRead: "Tout marquer comme lu",
+  unread: "Non lu",
+  view: "Voir",
+  someone: "Quelqu’un",
+  vote_one: "Votre sondage compte {{count}} vote",
+  vote_other: "Votre sondage compte {{count}} votes",
+  comment: "{{name}} a commenté votre dilemme",
+  reply: "{{name}} a répondu à votre commentaire",
+  status: "{{name}} a passé un dilemme à l’étape {{stage}}",
+  helpful: "{{name}} a trouvé votre conseil utile",
+  credit: "{{name}} a suivi votre conseil",
+  follow: "{{name}} vous suit désormais",
+  level: "Vous avez atteint le niveau {{level}}",
+  request_paid: "{{name}} a payé pour recevoir votre avis",
+  request_accepted: "{{name}} a accepté votre demande",
+  request_declined: "{{name}} a refusé votre demande, qui vous est remboursée",
+  request_expired: "Une demande n’a pas été acceptée à temps et a expiré",
+  request_refunded: "Une demande s’est terminée par un remboursement",
+  request_delivered: "{{name}} a livré son avis",
+  request_message: "{{name}} vous a envoyé un message",
+  request_rated: "{{name}} a noté votre avis",
+};

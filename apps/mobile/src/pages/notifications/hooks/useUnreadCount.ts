@@ -1,0 +1,4 @@
+import { countUnreadOptions } from "@dfc/client/queries";
+import { useQuery } from "@tanstack/react-query";
+
+export const useUnreadCount = (): number => useQuery(countUnreadOptions()).data?.count ?? 0;

@@ -1,0 +1,16 @@
+import type { Notification } from "@dfc/client/types";
+import { NOTIFICATION_TARGETS } from "@dfc/rules/notifications";
+import { createURL, openURL } from "expo-linking";
+import { type Href, router } from "expo-router";
+import { Platform } from "react-native";
+import { paths } from "@/shared/navigation/paths";
+
+export const targetPathOf = ({ type, targetId }: Notification): string =>
+  paths[NOTIFICATION_TARGETS[type]](targetId);
+
+export const openTarget = (notification: Notification): void => {
+  const path = targetPathOf(notification);
+  // On the web, opening a URL would load the whole app again.
+  if (Platform.OS === "web") router.push(path as Href);
+  else openURL(createURL(path));
+};
