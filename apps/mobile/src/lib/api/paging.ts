@@ -20,3 +20,12 @@ export const mapItems = <Data extends InfiniteData<Page<unknown>>>(
   ...data,
   pages: data.pages.map((page) => ({ ...page, items: page.items.map(change) })),
 });
+
+/** A cached list without the items that `isGone` picks. */
+export const dropItems = <Item>(
+  data: InfiniteData<Page<Item>>,
+  isGone: (item: Item) => boolean,
+): InfiniteData<Page<Item>> => ({
+  ...data,
+  pages: data.pages.map((page) => ({ ...page, items: page.items.filter((item) => !isGone(item)) })),
+});

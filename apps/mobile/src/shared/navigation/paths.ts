@@ -9,6 +9,8 @@ export const paths = {
   drafts: "/drafts",
   camera: "/camera",
   dilemma: (id: string) => `/dilemmas/${id}` as const,
+  editDilemma: (id: string) => `/compose?edit=${id}` as const,
+  newUpdate: (id: string) => `/dilemmas/${id}/update` as const,
   person: (id: string) => `/people/${id}` as const,
   reputation: (id: string) => `/people/${id}/reputation` as const,
   request: (id: string) => `/requests/${id}` as const,

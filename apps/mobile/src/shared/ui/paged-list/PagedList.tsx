@@ -17,6 +17,8 @@ import { usePullToRefresh } from "./usePullToRefresh";
 
 type PagedListProps<Item> = {
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>, unknown>;
+  /** Shown in place of the query's own items, for a list that adds to them or reorders them. */
+  items?: readonly Item[];
   renderItem: (item: Item, index: number) => ReactElement | null;
   /** A `StateView`'s props, or any element. */
   empty: StateViewProps | ReactElement;
@@ -40,6 +42,7 @@ const FOLLOW_TOP = { disabled: true };
 
 export const PagedList = <Item,>({
   query,
+  items,
   renderItem,
   empty,
   header,
@@ -80,7 +83,7 @@ export const PagedList = <Item,>({
       )}
       <FlashList
         ref={ref}
-        data={itemsOf(data)}
+        data={items ?? itemsOf(data)}
         keyExtractor={(item) => keyOf(item)}
         numColumns={columns}
         renderItem={({ item, index }) =>

@@ -5,7 +5,7 @@ import { absoluteUrl } from "@/lib/api/server-address";
 
 export type PictureSize = "thumb" | "card" | "large";
 
-type PictureProps = Omit<ImageProps, "source" | "placeholder"> & {
+type PictureProps = Omit<ImageProps, "source"> & {
   media: Pick<Media, "id" | "pictures">;
   size?: PictureSize;
   /** What a screen reader says. Without it the picture is decoration. */

@@ -7,7 +7,6 @@ export const comments = {
   designerFeedback: "Designer feedback",
   used: "Used in the project",
   hidden: "Hidden",
-  readMore: "Read more",
   reply: "Reply",
   helpful: "Helpful",
   helpfulCount: "Helpful · {{count}}",
@@ -25,7 +24,6 @@ export const comments = {
   },
   pin: {
     add: "Pin a spot on a photo",
-    title: "Pin a spot",
     hint: "Tap the spot that you mean. Pinch to zoom in.",
     use: "Use this spot",
     placed: "Pinned on photo {{number}}",

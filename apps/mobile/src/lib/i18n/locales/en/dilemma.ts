@@ -35,7 +35,7 @@ export const dilemma = {
     afterPhotoHint: "Take it from the same spot as your first photo, for a before and after.",
     credit: "Credit the advice you used",
     creditHint: "Choose up to {{count}}. A credit builds its author’s reputation.",
-    later: "Not now",
+    more: "Show more comments",
   },
   updates: {
     title: "Progress",
@@ -43,9 +43,6 @@ export const dilemma = {
     body: "What has changed?",
     resultBody: "How did it turn out?",
     media: "Photos and videos",
-    isResult: "This is the result",
-    isResultHint: "Its first photo becomes the after photo.",
-    needsPhoto: "Add a photo of the result.",
     send: "Post",
     posted: "Update posted.",
     alreadyPosted: "An earlier version of this update was posted. Post again to add this one too.",

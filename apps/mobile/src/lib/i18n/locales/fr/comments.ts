@@ -9,7 +9,6 @@ export const comments: typeof english = {
   designerFeedback: "Avis de designer",
   used: "Suivi dans le projet",
   hidden: "Masqué",
-  readMore: "Lire la suite",
   reply: "Répondre",
   helpful: "Utile",
   helpfulCount: "Utile · {{count}}",
@@ -27,7 +26,6 @@ export const comments: typeof english = {
   },
   pin: {
     add: "Placer un repère sur une photo",
-    title: "Placer un repère",
     hint: "Touchez l’endroit voulu. Pincez pour zoomer.",
     use: "Choisir cet endroit",
     placed: "Repère sur la photo {{number}}",

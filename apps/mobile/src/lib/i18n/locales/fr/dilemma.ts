@@ -37,7 +37,7 @@ export const dilemma: typeof english = {
     afterPhotoHint: "Prenez-la du même endroit que votre première photo, pour un avant-après.",
     credit: "Citez les conseils suivis",
     creditHint: "Choisissez-en {{count}} au plus. Chacun renforce la réputation de son auteur.",
-    later: "Plus tard",
+    more: "Afficher plus de commentaires",
   },
   updates: {
     title: "Avancement",
@@ -45,9 +45,6 @@ export const dilemma: typeof english = {
     body: "Qu’est-ce qui a changé ?",
     resultBody: "Comment est le résultat ?",
     media: "Photos et vidéos",
-    isResult: "C’est le résultat",
-    isResultHint: "Sa première photo devient la photo « après ».",
-    needsPhoto: "Ajoutez une photo du résultat.",
     send: "Publier",
     posted: "Nouvelles publiées.",
     alreadyPosted: "Une version précédente a été publiée. Publiez encore pour ajouter celle-ci.",

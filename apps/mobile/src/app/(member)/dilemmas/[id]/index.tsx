@@ -1,0 +1,1 @@
+export { DilemmaScreen as default } from "@/pages/dilemma/screens/DilemmaScreen";

@@ -1,0 +1,112 @@
+import { closePollMutation } from "@dfc/client/queries";
+import type { Poll } from "@dfc/client/types";
+import { useMutation } from "@tanstack/react-query";
+import Columns2 from "lucide-react-native/icons/columns-2";
+import TimerOff from "lucide-react-native/icons/timer-off";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { useOnlineAction } from "@/shared/hooks/useOnlineAction";
+import { Column } from "@/shared/ui/column/Column";
+import { askToConfirm } from "@/shared/ui/confirm/confirm";
+import { Row } from "@/shared/ui/row/Row";
+import { Text } from "@/shared/ui/text/Text";
+import { changeDilemma } from "../../data/dilemma-cache";
+import { useBallot } from "../../hooks/useBallot";
+import { PollChoice } from "../poll-choice/PollChoice";
+import { PollCompare } from "../poll-compare/PollCompare";
+import { QuietButton } from "../quiet-button/QuietButton";
+import { OptionFace } from "./OptionFace";
+
+type PollCardProps = { saved: Poll; isOwner: boolean };
+
+export const PollCard = ({ saved, isOwner }: PollCardProps): ReactElement => {
+  const { t } = useTranslation();
+  const { until } = useFormat();
+  const { isOffline, whenOnline } = useOnlineAction();
+  const ballot = useBallot(saved);
+  const { poll, isClosed, now } = ballot;
+  const [isComparing, setIsComparing] = useState(false);
+  const closing = useMutation({
+    ...closePollMutation(),
+    onSuccess: (closed) => changeDilemma(saved.dilemmaId, (old) => ({ ...old, poll: closed })),
+  });
+
+  const askToClose = async (): Promise<void> => {
+    const isConfirmed = await askToConfirm({
+      title: t("poll.close.title"),
+      message: t("poll.close.message"),
+      confirmLabel: t("poll.close.confirm"),
+    });
+    if (isConfirmed) closing.mutate({ path: { id: poll.id } });
+  };
+
+  const title = poll.question || t("poll.title");
+  const isVisual = poll.options.some(({ media, swatch }) => media || swatch);
+  const timeLeft =
+    poll.closesAt && !isClosed && t("poll.timeLeft", { span: until(poll.closesAt, now) });
+  const facts = [t("poll.votes", { count: poll.voteCount }), isClosed ? t("poll.final") : timeLeft];
+  const hint = poll.myOptionId ? t("poll.changeHint") : t("poll.hint");
+
+  return (
+    <Column gap="sm">
+      <Column gap="xs">
+        <Text variant="heading" role="heading" aria-level={2}>
+          {title}
+        </Text>
+        <Text variant="mono" tone="muted">
+          {facts.filter(Boolean).join(" · ")}
+        </Text>
+      </Column>
+      <Row role="radiogroup" aria-label={title} gap="sm" align="stretch" canWrap>
+        {poll.options.map((option) => (
+          <PollChoice
+            key={option.id}
+            ballot={ballot}
+            option={option}
+            style={
+              isVisual ? [styles.tile, poll.options.length === 3 && styles.third] : styles.line
+            }
+          >
+            {isVisual && <OptionFace option={option} />}
+          </PollChoice>
+        ))}
+      </Row>
+      <Column>
+        {Boolean(timeLeft) && (
+          <Text variant="small" tone="muted">
+            {isOffline ? t("poll.offline") : hint}
+          </Text>
+        )}
+        <Row gap="xl" canWrap>
+          {isVisual && (
+            <QuietButton
+              icon={Columns2}
+              tone="accent"
+              text={t("poll.compare")}
+              onPress={() => setIsComparing(true)}
+            />
+          )}
+          {isOwner && Boolean(timeLeft) && (
+            <QuietButton
+              icon={TimerOff}
+              text={t("poll.close.action")}
+              isDisabled={closing.isPending}
+              onPress={whenOnline(askToClose)}
+            />
+          )}
+        </Row>
+      </Column>
+      {isComparing && (
+        <PollCompare title={title} ballot={ballot} onClose={() => setIsComparing(false)} />
+      )}
+    </Column>
+  );
+};
+
+const styles = StyleSheet.create({
+  line: { width: "100%" },
+  tile: { flexGrow: 1, flexBasis: "40%" },
+  third: { flexBasis: "30%" },
+});
