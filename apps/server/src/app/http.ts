@@ -18,6 +18,8 @@ import { toRefusal, validateInput } from "./failures";
 import { isDirectLocalRequest } from "./local-guard";
 import { describeRoutes } from "./openapi";
 import { ROUTES } from "./routes";
+import { securityHeaders } from "./security-headers";
+import { serveSites } from "./web";
 
 const BODY_LIMIT_BYTES = 256 * 1024;
 const SOCKET_MESSAGE_LIMIT_BYTES = 4096;
@@ -62,6 +64,12 @@ export const createHttp = async (ctx: Context, serializer = plainJson): Promise<
     (request, body, done) => (body === "" ? done(null, undefined) : parseJson(request, body, done)),
   );
 
+  const headers = securityHeaders(settings);
+  app.addHook("onRequest", (_request, reply, done) => {
+    reply.headers(headers);
+    done();
+  });
+
   await app.register(websocket, { options: { maxPayload: SOCKET_MESSAGE_LIMIT_BYTES } });
   if (settings.MODE === "local") {
     app.addHook("onRequest", (request, _reply, done) =>
@@ -79,5 +87,6 @@ export const createHttp = async (ctx: Context, serializer = plainJson): Promise<
     await guardRoutes(api, ctx);
     for (const routes of ROUTES) await api.register(async (scope: Api) => routes(scope, ctx));
   });
+  await serveSites(app);
   return app;
 };

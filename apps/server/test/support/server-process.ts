@@ -1,0 +1,85 @@
+import { type ChildProcess, spawn } from "node:child_process";
+import { once } from "node:events";
+import { type AddressInfo, createServer } from "node:net";
+import { fileURLToPath } from "node:url";
+
+const BUILT_COMMAND = [
+  process.execPath,
+  fileURLToPath(new URL("../../../../dist/server/cli.js", import.meta.url)),
+];
+
+export type CommandOptions = {
+  args?: string[];
+  env?: Record<string, string>;
+  /** Replaces the built server's command. */
+  command?: string[];
+  cwd?: string;
+};
+
+export type ServerProcess = {
+  url: string;
+  port: number;
+  /** Everything that it has printed so far. */
+  output: () => string;
+  /** Resolves with its exit status, which is null when the signal killed it. */
+  stop: (signal?: NodeJS.Signals) => Promise<number | null>;
+};
+
+export const freePort = async (): Promise<number> => {
+  const probe = createServer().listen(0, "127.0.0.1");
+  await once(probe, "listening");
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), "close");
+  return port;
+};
+
+type Launched = { child: ChildProcess; output: () => string; exit: Promise<number | null> };
+
+const launch = ({ args = [], env, command = BUILT_COMMAND, cwd }: CommandOptions): Launched => {
+  // Only PATH is passed on, so that a developer's own DATABASE_URL is never written to.
+  const child = spawn(command[0] as string, [...command.slice(1), ...args], {
+    cwd,
+    env: { PATH: process.env.PATH, ...env },
+    stdio: ["ignore", "pipe", "pipe"],
+  });
+  let printed = "";
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.setEncoding("utf8").on("data", (text) => {
+      printed += text;
+    });
+  }
+  return { child, output: () => printed, exit: once(child, "close").then(([status]) => status) };
+};
+
+/** Runs the command to its end. */
+export const runCommand = async (
+  options: CommandOptions,
+): Promise<{ status: number | null; output: string }> => {
+  const { exit, output } = launch(options);
+  return { status: await exit, output: output() };
+};
+
+/** Starts the server as an operator would, and waits until it says that it is ready. */
+export const spawnServer = async (options: CommandOptions): Promise<ServerProcess> => {
+  const port = Number(options.env?.PORT ?? (await freePort()));
+  const env = { RATE_LIMITS: "off", ...options.env, PORT: String(port) };
+  const { child, output, exit } = launch({ ...options, env });
+  await new Promise<void>((resolve, reject) => {
+    const check = (): void => {
+      if (!output().includes(" is ready")) return;
+      child.stdout?.off("data", check);
+      resolve();
+    };
+    child.stdout?.on("data", check);
+    exit.then(() => reject(new Error(`The server did not start:\n${output()}`)), reject);
+  });
+  return {
+    url: `http://127.0.0.1:${port}`,
+    port,
+    output,
+    stop: (signal = "SIGTERM") => {
+      child.kill(signal);
+      return exit;
+    },
+  };
+};

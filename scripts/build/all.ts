@@ -1,0 +1,7 @@
+import { serverTarget } from "./server";
+import { type BuildKind, ensureBuilt } from "./target";
+import { appTarget } from "./web";
+
+export const buildAll = async (kind: BuildKind): Promise<void> => {
+  await Promise.all([ensureBuilt(serverTarget, "release"), ensureBuilt(appTarget, kind)]);
+};
