@@ -28,13 +28,11 @@ const OPTIONS = {
 const serve = async (settings: Settings, demo?: { photoFolder?: string }): Promise<void> => {
   if (demo) await fillDemo(settings, demo.photoFolder);
   const server = await startServer(settings);
-  let closing: Promise<void> | undefined;
-  for (const signal of ["SIGINT", "SIGTERM"]) {
-    process.on(signal, () => {
-      closing ??= server.close().then(() => process.exit());
-    });
-  }
+  const stopAsked = new Promise((done) => process.on("SIGINT", done).on("SIGTERM", done));
   console.log(welcome(settings, server.url));
+  await stopAsked;
+  await server.close();
+  process.exit();
 };
 
 const main = async (): Promise<void> => {
