@@ -34,7 +34,9 @@ export const canCredit = (status: DilemmaStatus): boolean =>
 export const GIVER_CAP = { points: 75, windowMs: 30 * DAY_MS } as const;
 export const MEMBERS_CAP = { points: 40, windowMs: DAY_MS } as const;
 
-export const LEVEL_NEEDS: Record<Level, { points: number; peopleHelped: number }> = {
+export type Standing = { points: number; peopleHelped: number };
+
+export const LEVEL_NEEDS: Record<Level, Standing> = {
   newcomer: { points: 0, peopleHelped: 0 },
   contributor: { points: 25, peopleHelped: 2 },
   trusted: { points: 150, peopleHelped: 8 },
@@ -87,11 +89,34 @@ export const bestStyles = (
     .filter(({ points }) => points > 0)
     .sort((a, b) => b.points - a.points);
 
-export const levelOf = (standing: { points: number; peopleHelped: number }): Level =>
+export const levelOf = (standing: Standing): Level =>
   LEVELS.filter(
     (level) =>
       standing.points >= LEVEL_NEEDS[level].points &&
       standing.peopleHelped >= LEVEL_NEEDS[level].peopleHelped,
   ).at(-1) ?? "newcomer";
 
-export const levelAfter = (level: Level): Level | undefined => LEVELS[LEVELS.indexOf(level) + 1];
+const levelAfter = (level: Level): Level | undefined => LEVELS[LEVELS.indexOf(level) + 1];
+
+export type Progress = {
+  next: Level;
+  missingPoints: number;
+  missingPeople: number;
+  /** From 0 to 1. Points and people each fill half, so it is full only when both are met. */
+  share: number;
+};
+
+/** The way to the next level. A master has none. */
+export const progressOf = (standing: Standing): Progress | undefined => {
+  const next = levelAfter(levelOf(standing));
+  if (!next) return undefined;
+  const needs = LEVEL_NEEDS[next];
+  const shareOf = (key: keyof Standing): number =>
+    Math.min(1, Math.max(0, standing[key] / needs[key]));
+  return {
+    next,
+    missingPoints: Math.max(0, needs.points - standing.points),
+    missingPeople: Math.max(0, needs.peopleHelped - standing.peopleHelped),
+    share: (shareOf("points") + shareOf("peopleHelped")) / 2,
+  };
+};

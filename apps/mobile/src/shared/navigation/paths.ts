@@ -11,6 +11,7 @@ export const paths = {
   dilemma: (id: string) => `/dilemmas/${id}` as const,
   editDilemma: (id: string) => `/compose?edit=${id}` as const,
   newUpdate: (id: string) => `/dilemmas/${id}/update` as const,
+  comment: (dilemmaId: string, id: string) => `/dilemmas/${dilemmaId}?comment=${id}` as const,
   person: (id: string) => `/people/${id}` as const,
   reputation: (id: string) => `/people/${id}/reputation` as const,
   request: (id: string) => `/requests/${id}` as const,

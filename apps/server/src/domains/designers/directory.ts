@@ -4,6 +4,7 @@ import { bestStyles } from "@dfc/rules/reputation";
 import { addMs, DAY_MS } from "@dfc/rules/time";
 import { and, desc, eq, type SQL, sql } from "drizzle-orm";
 import * as z from "zod";
+import { MEDIA_FACTS_JSON, type MediaFacts, presentMedia } from "#domains/media/present";
 import { IS_FOLLOWED, personColumns, presentPerson, termsColumns } from "#domains/people/present";
 import { designerProfiles, users } from "#domains/people/tables";
 import { presentTrack, trackColumns } from "#domains/reputation/summary";
@@ -13,11 +14,12 @@ import type { Context } from "#shared/context";
 import { LAST_ID, mapPage, PAGE_FETCH, type Page, readCursor, toPage } from "#shared/paging";
 import { found } from "#shared/refusal";
 import type { Viewer } from "#shared/viewer";
-import { asViewer, canSeePerson, VIEWER } from "#shared/visibility";
+import { asViewer, canDiscoverDilemma, canSeePerson, VIEWER } from "#shared/visibility";
 import type { DesignerView, DirectoryQuery } from "./views";
 
 const NEW_FOR_MS = 60 * DAY_MS;
 const RISING_COUNT = 6;
+const RESULT_COUNT = 3;
 const WANTED_SLOTS = Array.from(
   { length: COUNT_LIMITS.interestStyles.max },
   (_, slot) => `wanted${slot}`,
@@ -34,6 +36,17 @@ const WANTED_POINTS = sql.join(
 const SCORE = sql<number>`(1000 * (
   ln((1 + greatest(0, ${WANTED_POINTS}))::float8) + 0.5::float8 * ln((1 + greatest(0, reputations.points))::float8)
   + 4 * (rating_sum + 20)::float8 / (rating_count + 5)))::int`;
+
+const RESULTS = sql<MediaFacts[] | null>`(
+  select json_agg(${MEDIA_FACTS_JSON} order by latest.credited_at desc) from (
+    select after_media_id, credited_at from comments join dilemmas on dilemmas.id = comments.dilemma_id
+    where author_id = users.id and credited_at is not null and comments.hidden_at is null
+      and after_media_id is not null and ${canDiscoverDilemma()}
+      and not exists (select from comments later where later.dilemma_id = dilemmas.id
+        and later.author_id = users.id and later.seq > comments.seq
+        and later.credited_at is not null and later.hidden_at is null)
+    order by credited_at desc limit ${sql.raw(String(RESULT_COUNT))}) latest
+  join media_items on media_items.id = latest.after_media_id)`;
 
 const designersBy = (score: SQL<number>, condition: SQL, personCondition: SQL = sql`true`) =>
   statement((db) => {
@@ -52,6 +65,7 @@ const designersBy = (score: SQL<number>, condition: SQL, personCondition: SQL = 
         person: personColumns,
         track: trackColumns,
         stylePoints: reputations.stylePoints,
+        results: RESULTS,
         facts: {
           ...termsColumns,
           bio: users.bio,
@@ -95,11 +109,15 @@ const selectStyles = statement((db) =>
   db.select({ styles: users.styles }).from(users).where(eq(users.id, VIEWER.id)),
 );
 
-const presentDesigner = (row: Awaited<ReturnType<typeof selectRising>>[number]): DesignerView => ({
+const presentDesigner = (
+  ctx: Context,
+  row: Awaited<ReturnType<typeof selectRising>>[number],
+): DesignerView => ({
   ...presentPerson(row.person),
   ...presentTrack(row.track),
   ...row.facts,
   bestStyles: bestStyles(row.stylePoints),
+  results: (row.results ?? []).map((photo) => presentMedia(ctx, photo, "public")),
 });
 
 const TOP: [number, string] = [2 ** 31 - 1, LAST_ID];
@@ -130,7 +148,7 @@ export const listDesigners = async (
   });
   return mapPage(
     toPage(rows, (row) => [row.score, row.person.id]),
-    presentDesigner,
+    (row) => presentDesigner(ctx, row),
   );
 };
 
@@ -144,5 +162,8 @@ export const listRising = async (ctx: Context, viewer: Viewer): Promise<Page<Des
     none: 0,
     ...asViewer(viewer),
   });
-  return { items: rows.slice(0, RISING_COUNT).map(presentDesigner), nextCursor: null };
+  return {
+    items: rows.slice(0, RISING_COUNT).map((row) => presentDesigner(ctx, row)),
+    nextCursor: null,
+  };
 };

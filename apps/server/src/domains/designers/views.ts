@@ -2,6 +2,7 @@ import { listOf, styleId, tierId } from "@dfc/rules/inputs/fields";
 import { COUNT_LIMITS } from "@dfc/rules/limits";
 import * as z from "zod";
 import { annotatedImageView } from "#domains/comments/views";
+import { mediaView } from "#domains/media/views";
 import { personView } from "#domains/people/views";
 import { stylePointsView, trackRecordView } from "#domains/reputation/views";
 import { pageQuery } from "#shared/paging";
@@ -33,6 +34,8 @@ export const designerView = personView
     peopleHelped: z.int(),
     /** Where their points were earned, best first. */
     bestStyles: stylePointsView,
+    /** After photos of public rooms where their advice was used, newest first. */
+    results: z.array(mediaView),
   })
   .meta({ id: "Designer" });
 export type DesignerView = z.output<typeof designerView>;

@@ -1,1 +1,33 @@
-export const designers = {};
+export const designers = {
+  follow: "Follow",
+  following: "Following",
+  within_one: "within {{count}} day",
+  within_other: "within {{count}} days",
+  notAccepting: "Not taking requests",
+  views: { label: "Designers or their feedback", directory: "Directory", stream: "Feedback" },
+  rising: "Rising",
+  ranked: {
+    forYou: "Best for your styles",
+    forStyle: "Best at {{style}}",
+    overall: "Best overall",
+  },
+  filters: {
+    title: "Filters",
+    style: "Style",
+    price: "Price",
+    turnaround: "Turnaround",
+    accepting: "Taking requests",
+    upTo: "Up to {{price}}",
+    days_one: "Within {{count}} day",
+    days_other: "Within {{count}} days",
+    clear: "Clear filters",
+  },
+  empty: {
+    directory: "Nobody offers paid feedback yet. You could be the first.",
+    become: "Become a designer",
+    filtered: "No designer matches these filters.",
+    stream: "No public designer feedback in your styles and stores yet.",
+    interests: "Edit interests",
+  },
+  stream: { open: "Read the feedback on “{{title}}”" },
+};

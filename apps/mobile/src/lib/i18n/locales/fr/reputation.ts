@@ -1,3 +1,92 @@
 import type { reputation as english } from "../en/reputation";
 
-export const reputation: typeof english = {};
+export const reputation: typeof english = {
+  title: "Réputation",
+  views: { points: "Points", portfolio: "Portfolio", reviews: "Évaluations" },
+  points_one: "{{count, number}} point",
+  points_other: "{{count, number}} points",
+  peopleHelped_one: "{{count, number}} personne aidée",
+  peopleHelped_other: "{{count, number}} personnes aidées",
+  progress: "Progression vers le niveau suivant",
+  toNext: "Encore {{missing}} pour le niveau {{level}}.",
+  topLevel: "Le plus haut niveau.",
+  missing: {
+    points_one: "{{count, number}} point",
+    points_other: "{{count, number}} points",
+    people_one: "{{count}} personne à aider",
+    people_other: "{{count}} personnes à aider",
+    and: " et ",
+  },
+  bestAt: "Styles de prédilection",
+  unrated: "Pas encore de note",
+  rated_one: "Note de {{rating}} sur 5, d’après {{count}} évaluation",
+  rated_other: "Note de {{rating}} sur 5, d’après {{count}} évaluations",
+  stars_one: "{{count}} étoile sur 5",
+  stars_other: "{{count}} étoiles sur 5",
+  track: {
+    delivered: "Avis livrés",
+    outOfFive: "{{rating}} / 5",
+    ratings_one: "{{count, number}} note",
+    ratings_other: "{{count, number}} notes",
+    percent: "{{percent}} %",
+    onTime: "Dans les délais",
+    turnaround: "Délai moyen",
+  },
+  chart: {
+    title: "{{count}} dernières semaines",
+    label: "Les points sont passés de {{from}} à {{to}} en {{count}} semaines",
+    start: "Il y a {{count}} semaines",
+    end: "Aujourd’hui",
+  },
+  history: {
+    title: "Historique",
+    open: "Voir l’historique",
+    emptyOwn: "Pas encore de points. Donnez un conseil sur un dilemme : s’il aide, vous en gagnez.",
+    empty: "Pas encore de points.",
+    find: "Trouver un dilemme",
+    unseen: "Privé ou supprimé",
+    capped: "plafond atteint",
+  },
+  events: {
+    member_helpful: "Jugé utile par un membre",
+    owner_helpful: "Jugé utile par l’auteur du dilemme",
+    credit: "Conseil suivi par l’auteur du dilemme",
+    delivered: "Avis payant livré",
+    rated_5: "Noté 5 étoiles",
+    rated_4: "Noté 4 étoiles",
+    rated_3: "Noté 3 étoiles",
+    rated_2: "Noté 2 étoiles",
+    rated_1: "Noté 1 étoile",
+    missed: "Non livré dans les délais",
+    hidden: "Commentaire masqué par la modération",
+  },
+  portfolio: {
+    open: "Voir le portfolio",
+    used: "Ce conseil a été suivi",
+    empty: "Les conseils qui ont été suivis s’affichent ici, avec l’avant et l’après.",
+  },
+  reviews: {
+    open: "Voir les évaluations",
+    empty:
+      "Aucune évaluation à afficher. Celles des avis privés comptent dans la note et restent privées.",
+  },
+  rules: {
+    title: "Comment gagner des points",
+    levels: "Niveaux",
+    helped:
+      "Vous aidez une personne quand elle juge utile ou suit votre conseil sur son dilemme, ou reçoit votre avis payant.",
+    limits: "Équité",
+    giverCap: "Une même personne peut vous apporter {{points}} points en {{days}} jours.",
+    membersCap: "Les mentions « utile » des membres rapportent jusqu’à {{points}} points par jour.",
+    credits: "L’auteur d’un dilemme peut créditer {{count}} commentaires.",
+    own: "Vos propres dilemmes ne rapportent rien, et refuser une demande ne coûte rien.",
+    undo: "Retirer une mention ou supprimer le commentaire reprend ses points.",
+  },
+  invitation: {
+    title: "Vos conseils sont suivis",
+    message:
+      "Activez le mode designer pour figurer dans l’annuaire et être payé pour vos avis, au prix de votre choix.",
+    accept: "Configurer le mode designer",
+    decline: "Non merci",
+  },
+};
