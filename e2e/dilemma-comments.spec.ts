@@ -1,0 +1,154 @@
+import { PAGE_SIZE } from "@dfc/rules/limits";
+import { comment, POLL, publish } from "@dfc/server/test/dilemmas";
+import { publishWithPhotos } from "./support/dilemmas";
+import { expect, test } from "./support/fixtures";
+import { loseNextReply } from "./support/network";
+
+const button = (scope, name) => scope.getByRole("button", { name, exact: true });
+const composer = (page) => page.getByRole("textbox", { name: "Comment" });
+const commentBy = (page, { handle }) =>
+  page.getByRole("article", { name: `Comment by @${handle}` });
+const commentsOf = async (person, { id }) => (await person.get(`/dilemmas/${id}/comments`)).items;
+
+const send = async (page, text) => {
+  await composer(page).fill(text);
+  await button(page, "Send").click();
+};
+
+/** Where the middle of `inner` is within `outer`, from 0 to 1. */
+const spotOf = async (inner, outer) => {
+  const [mark, frame] = await Promise.all([inner.boundingBox(), outer.boundingBox()]);
+  return {
+    x: (mark.x + mark.width / 2 - frame.x) / frame.width,
+    y: (mark.y + mark.height / 2 - frame.y) / frame.height,
+  };
+};
+
+test("a pin stays on its spot under zoom and at another size, and leads to its comment", async ({
+  world,
+  open,
+}) => {
+  const [owner, adviser] = await Promise.all([world.join(), world.join()]);
+  const dilemma = await publishWithPhotos(owner, 2);
+  const spot = { x: expect.closeTo(0.25, 1), y: expect.closeTo(0.7, 1) };
+  const pinIn = (scope) => button(scope, `Pin by @${adviser.handle}`);
+
+  const page = await open(adviser, `/dilemmas/${dilemma.id}`);
+  await button(page, "Pin a spot on a photo").click();
+  await button(page, "Next picture").click();
+  const picture = page.getByTestId("zoom-picture");
+  await expect(picture).toHaveCSS("width", "390px");
+  await picture.click({ position: { x: 390 * 0.25, y: 292 * 0.7 } });
+  await button(page, "Use this spot").click();
+  await send(page, "A floor lamp here.");
+
+  await button(page, "Show on photo 2").click();
+  const viewer = page.getByRole("dialog", { name: "Photo 2 of 2" });
+  await expect(viewer.getByText("A floor lamp here.")).toBeVisible();
+  await pinIn(viewer).hover();
+  await page.mouse.wheel(0, -300);
+  await expect.poll(async () => (await picture.boundingBox()).width).toBeCloseTo(780, -1);
+  expect(await spotOf(pinIn(viewer), picture)).toEqual(spot);
+  await expect.poll(async () => (await pinIn(viewer).boundingBox()).width).toBeCloseTo(44, 0);
+
+  const wide = await open(owner, `/dilemmas/${dilemma.id}`, {
+    viewport: { width: 1280, height: 800 },
+  });
+  await button(wide, "Show picture 2").click();
+  await pinIn(wide).click();
+  await expect(commentBy(wide, adviser)).toHaveAttribute("aria-current", "true");
+  expect(await spotOf(pinIn(wide), button(wide, "Photo 2 of 2"))).toEqual(spot);
+});
+
+test("a reply joins its thread, markup stays text, and a deletion reaches everyone", async ({
+  world,
+  open,
+}) => {
+  const [owner, first, second] = await Promise.all([world.join(), world.join(), world.join()]);
+  const dilemma = await publish(owner);
+  const markup = "<b>Bold</b> **rug** {{count}} $t(common.back)";
+  const parent = await comment(first, dilemma, markup);
+  await comment(second, dilemma, "Paint the door.");
+  const page = await open(owner, `/dilemmas/${dilemma.id}`);
+  await expect(page.getByText(markup)).toBeVisible();
+
+  await button(commentBy(page, first), "Reply").click();
+  await expect(page.getByText(`Replying to @${first.handle}`)).toBeVisible();
+  await send(page, "How large?");
+  await expect(commentBy(page, owner)).toContainText("How large?");
+  const topOf = async (person) => (await commentBy(page, person).boundingBox()).y;
+  await expect.poll(async () => (await topOf(owner)) < (await topOf(second))).toBe(true);
+  expect((await commentsOf(owner, dilemma))[1]).toMatchObject({ parentId: parent.id });
+
+  const theirs = await open(second, `/dilemmas/${dilemma.id}`);
+  await button(commentBy(theirs, second), "Comment actions").click();
+  await button(theirs, "Delete").click();
+  await button(theirs.getByRole("dialog", { name: "Delete this" }), "Delete").click();
+  await expect(theirs.getByText("Paint the door.")).toBeHidden();
+  await expect(page.getByText("Paint the door.")).toBeHidden();
+});
+
+test("a comment whose reply is lost is kept, and sending it again makes one", async ({
+  world,
+  open,
+}) => {
+  const [owner, adviser] = await Promise.all([world.join(), world.join()]);
+  const dilemma = await publish(owner);
+  const page = await open(adviser, `/dilemmas/${dilemma.id}`);
+  await loseNextReply(page, "**/comments");
+
+  await send(page, "Move the sofa off the wall.");
+  await expect(page.getByRole("alert").last()).toBeVisible();
+  await page.reload();
+  await expect(composer(page)).toHaveValue("Move the sofa off the wall.");
+  await button(page, "Send").click();
+
+  await expect(composer(page)).toHaveValue("");
+  await expect(commentBy(page, adviser)).toHaveCount(1);
+  expect(await commentsOf(owner, dilemma)).toHaveLength(1);
+});
+
+test("in a long thread, a new comment and a linked one show at once, and the rest page in", async ({
+  world,
+  open,
+}) => {
+  const [owner, talker, reader] = await Promise.all([world.join(), world.join(), world.join()]);
+  const dilemma = await publishWithPhotos(owner);
+  const ideas = [];
+  while (ideas.length < 3 * PAGE_SIZE)
+    ideas.push(await comment(talker, dilemma, `Idea ${ideas.length + 1}.`));
+
+  const page = await open(reader, `/dilemmas/${dilemma.id}`);
+  await expect(page.getByText("Idea 1.")).toBeAttached();
+  await send(page, "Late, but here.");
+  await expect(commentBy(page, reader)).toBeInViewport();
+  await page.mouse.move(195, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByText("Idea 60.")).toBeInViewport({ timeout: 300 });
+  }).toPass();
+  expect(await page.getByRole("article").count()).toBeLessThan(2 * PAGE_SIZE);
+
+  const linked = await open(owner, `/dilemmas/${dilemma.id}?comment=${ideas[49].id}`);
+  await expect(linked.getByText("Idea 50.")).toBeInViewport();
+});
+
+test("offline, the dilemma stays on screen while voting and commenting wait", async ({
+  world,
+  open,
+}) => {
+  const [owner, reader] = await Promise.all([world.join(), world.join()]);
+  const dilemma = await publish(owner, { poll: POLL });
+  const page = await open(reader, `/dilemmas/${dilemma.id}`);
+  await composer(page).fill("Linen.");
+
+  await page.context().setOffline(true);
+  await expect(page.getByText("Reconnect to vote.")).toBeVisible();
+  await expect(page.getByText("Reconnect to comment.")).toBeVisible();
+  await expect(page.getByRole("radio", { name: "Linen" })).toBeDisabled();
+  await expect(button(page, "Send")).toBeDisabled();
+
+  await page.context().setOffline(false);
+  await button(page, "Send").click();
+  await expect(commentBy(page, reader)).toContainText("Linen.");
+});
