@@ -172,6 +172,7 @@ CREATE TABLE "users" (
 	"level" text DEFAULT 'newcomer' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"payout_contact" text DEFAULT '' NOT NULL,
+	"cache_stamp" text DEFAULT '' NOT NULL,
 	"onboarded_at" timestamp (3) with time zone,
 	"hidden_at" timestamp (3) with time zone,
 	"deleted_at" timestamp (3) with time zone,

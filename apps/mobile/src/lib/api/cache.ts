@@ -15,8 +15,19 @@ export const invalidate = async (...targets: Target[]): Promise<void> => {
   await Promise.all(targets.map((target) => queryClient.invalidateQueries(filterOf(target))));
 };
 
-/** For changes that reach everywhere, such as a block: nothing cached before may show again. */
-export const forgetQueries = (): Promise<void> => queryClient.resetQueries();
+/**
+ * For changes that reach everywhere, such as a block: nothing cached before may show again.
+ * What is on screen is replaced and not emptied first, which would lose a half-typed form.
+ */
+export const forgetQueries = async (): Promise<void> => {
+  const shown = queryClient.getQueryCache().findAll({ type: "active" });
+  const updatesBefore = new Map(shown.map((query) => [query, query.state.dataUpdateCount]));
+  queryClient.resetQueries({ type: "inactive" });
+  await queryClient.refetchQueries({ type: "active" });
+  await queryClient.resetQueries({
+    predicate: (query) => updatesBefore.get(query) === query.state.dataUpdateCount,
+  });
+};
 
 /** Changes cached data at once, and returns the way back. */
 export const patchCache = <Data>(target: Target, change: (data: Data) => Data): Rollback => {

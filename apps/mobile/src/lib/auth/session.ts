@@ -3,6 +3,7 @@ import { signOut as revokeToken } from "@dfc/client/sdk";
 import type { Me } from "@dfc/client/types";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
+import { forgetQueries } from "@/lib/api/cache";
 import { queryClient } from "@/lib/api/query-client";
 import { openSavedCache } from "@/lib/api/saved-cache";
 import { readJson } from "@/lib/storage/account-storage";
@@ -43,6 +44,7 @@ export const setMe = (user: Me): void => {
   if (!session.token || session.user?.id !== user.id) return;
   queryClient.setQueryData(getMeQueryKey(), user);
   rememberUser(user);
+  if (user.cacheStamp !== session.user.cacheStamp) forgetQueries();
 };
 
 export const beginSession = async (token: string, user: Me): Promise<void> => {

@@ -9,8 +9,10 @@ export const targetPathOf = ({ type, targetId }: Notification): string =>
   paths[NOTIFICATION_TARGETS[type]](targetId);
 
 export const openTarget = (notification: Notification): void => {
+  const { commentId } = notification;
   const path = targetPathOf(notification);
+  const queryParams = commentId ? { comment: commentId } : {};
   // On the web, opening a URL would load the whole app again.
-  if (Platform.OS === "web") router.push(path as Href);
-  else openURL(createURL(path));
+  if (Platform.OS === "web") router.push({ pathname: path, params: queryParams } as Href);
+  else openURL(createURL(path, { queryParams }));
 };

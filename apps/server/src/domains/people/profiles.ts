@@ -61,6 +61,7 @@ export const getMe = async (ctx: Context, viewer: Viewer): Promise<MeView> => {
     stores: row.user.stores,
     isNew: row.user.onboardedAt === null,
     isStaff: viewer.isStaff,
+    cacheStamp: row.user.cacheStamp,
   };
 };
 

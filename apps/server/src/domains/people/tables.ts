@@ -37,6 +37,8 @@ export const users = pgTable(
     createdAt: instant().notNull(),
     /** Where the operator sends their money. Only they and staff see it. */
     payoutContact: text().notNull().default(""),
+    /** Changes when what the person's devices have cached must go, as after a block. */
+    cacheStamp: text().notNull().default(""),
     onboardedAt: instant(),
     hiddenAt: instant(),
     deletedAt: instant(),

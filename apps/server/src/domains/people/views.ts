@@ -37,6 +37,8 @@ export const meView = profileView
     /** True until the person has chosen a handle. */
     isNew: z.boolean(),
     isStaff: z.boolean(),
+    /** When this changes, a client drops what it has cached. */
+    cacheStamp: z.string(),
   })
   .meta({ id: "Me" });
 export type MeView = z.output<typeof meView>;

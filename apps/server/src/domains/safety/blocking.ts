@@ -1,4 +1,4 @@
-import { and, desc, eq } from "drizzle-orm";
+import { and, desc, eq, inArray, sql } from "drizzle-orm";
 import { endFollow, lockPeople } from "#domains/people/follows";
 import { personColumns, presentPerson } from "#domains/people/present";
 import { blocks, users } from "#domains/people/tables";
@@ -27,7 +27,11 @@ export const block = async (ctx: Context, viewer: Viewer, id: string): Promise<v
       .onConflictDoNothing();
     await endFollow(ctx, viewer.id, id);
     await endFollow(ctx, id, viewer.id);
-    // What either has cached of the other must go.
+    // What either has cached of the other must go, also on a device that is offline now.
+    await ctx.db
+      .update(users)
+      .set({ cacheStamp: sql`gen_random_uuid()` })
+      .where(inArray(users.id, [viewer.id, id]));
     for (const userId of [viewer.id, id])
       ctx.signals.send({ kind: "person", userId, event: { type: "resync" } });
   });

@@ -18,6 +18,40 @@ export const settings = {
   account: "Signed in as @{{handle}}",
   deleteAccount: "Delete account",
   signOut: "Sign out",
+  blockedIntro: "You and the people that you block can’t see each other, anywhere in the app.",
+  noneBlocked: "You haven’t blocked anyone. You can block someone from their profile.",
+  unblock: "Unblock",
+  unblockPerson: "Unblock @{{handle}}",
+  unblocked: "@{{handle}} is unblocked.",
+  deletion: {
+    effects: "What happens",
+    removed: {
+      label: "Your profile and content are removed",
+      hint: "Dilemmas, photos, comments, votes and reputation, and the drafts on this device.",
+    },
+    refunded: {
+      label: "Open requests are refunded",
+      hint: "Those that you sent, and those that you haven’t delivered yet.",
+    },
+    kept: {
+      label: "A few records stay, without your name",
+      hint: "Payments, and feedback that other people paid you for.",
+    },
+    owed: "Money owed to you",
+    nothingOwed: "You have no unpaid earnings or unused credit.",
+    payable: { label: "Earnings ready to pay", hint: "Sent with the next payout." },
+    pending: { label: "Pending earnings", hint: "Paid for delivered feedback only." },
+    credit: { label: "Unused credit", hint: "Paid back to you." },
+    contact: "Payout contact",
+    contactHint: "Where the operator can send your money. It is erased once you are paid.",
+    start: "Delete my account",
+    question: "Delete @{{handle}}?",
+    final: "This can’t be undone.",
+    finalUnpaid:
+      "This can’t be undone. You gave no payout contact, so money owed to you can’t reach you.",
+    confirm: "Delete for good",
+    done: "Your account is deleted.",
+  },
   rules: {
     title: "Community rules",
     kind: {

@@ -21,6 +21,40 @@ export const settings: typeof english = {
   account: "Compte @{{handle}}",
   deleteAccount: "Supprimer le compte",
   signOut: "Se déconnecter",
+  blockedIntro: "Vous et les personnes que vous bloquez ne vous voyez plus nulle part dans l’app.",
+  noneBlocked: "Vous n’avez bloqué personne. Vous pouvez bloquer quelqu’un depuis son profil.",
+  unblock: "Débloquer",
+  unblockPerson: "Débloquer @{{handle}}",
+  unblocked: "Vous avez débloqué @{{handle}}.",
+  deletion: {
+    effects: "Ce qui va se passer",
+    removed: {
+      label: "Votre profil et vos contenus sont supprimés",
+      hint: "Dilemmes, photos, commentaires, votes, réputation et brouillons de cet appareil.",
+    },
+    refunded: {
+      label: "Les demandes en cours sont remboursées",
+      hint: "Celles que vous avez envoyées et celles que vous n’avez pas encore livrées.",
+    },
+    kept: {
+      label: "Quelques traces restent, sans votre nom",
+      hint: "Les paiements, et les avis que d’autres vous ont achetés.",
+    },
+    owed: "Sommes qui vous sont dues",
+    nothingOwed: "Vous n’avez ni revenus à percevoir ni avoir inutilisé.",
+    payable: { label: "Revenus à verser", hint: "Envoyés avec le prochain versement." },
+    pending: { label: "Revenus en attente", hint: "Versés pour les avis livrés seulement." },
+    credit: { label: "Avoir inutilisé", hint: "Il vous est reversé." },
+    contact: "Contact de versement",
+    contactHint: "Où l’exploitant peut vous envoyer l’argent. Il est effacé après le versement.",
+    start: "Supprimer mon compte",
+    question: "Supprimer @{{handle}} ?",
+    final: "Cette action est définitive.",
+    finalUnpaid:
+      "Cette action est définitive. Sans contact de versement, les sommes dues ne pourront pas vous parvenir.",
+    confirm: "Supprimer définitivement",
+    done: "Votre compte est supprimé.",
+  },
   rules: {
     title: "Règles de la communauté",
     kind: {
