@@ -1,14 +1,1 @@
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { Screen } from "@/shared/ui/screen/Screen";
-
-const Tab = (): ReactElement => {
-  const { t } = useTranslation();
-  return (
-    <Screen isTab title={t("common.tabs.home")}>
-      {null}
-    </Screen>
-  );
-};
-
-export default Tab;
+export { HomeScreen as default } from "@/pages/home/screens/HomeScreen";

@@ -13,6 +13,7 @@ import { home } from "./en/home";
 import { notifications } from "./en/notifications";
 import { poll } from "./en/poll";
 import { profile } from "./en/profile";
+import { reports } from "./en/reports";
 import { reputation } from "./en/reputation";
 import { requests } from "./en/requests";
 import { safety } from "./en/safety";
@@ -40,6 +41,7 @@ export const en = {
   requests,
   billing,
   annotate,
+  reports,
   reputation,
   designers,
 };

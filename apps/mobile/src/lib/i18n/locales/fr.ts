@@ -14,6 +14,7 @@ import { home } from "./fr/home";
 import { notifications } from "./fr/notifications";
 import { poll } from "./fr/poll";
 import { profile } from "./fr/profile";
+import { reports } from "./fr/reports";
 import { reputation } from "./fr/reputation";
 import { requests } from "./fr/requests";
 import { safety } from "./fr/safety";
@@ -41,6 +42,7 @@ export const fr: typeof en = {
   requests,
   billing,
   annotate,
+  reports,
   reputation,
   designers,
 };

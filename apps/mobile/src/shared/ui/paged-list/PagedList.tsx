@@ -15,7 +15,7 @@ import { useColors } from "@/theme/appearance";
 import { COLUMN_WIDTH, CONTENT_WIDTH, SPACE } from "@/theme/scales";
 import { usePullToRefresh } from "./usePullToRefresh";
 
-type PagedListProps<Item> = {
+export type PagedListProps<Item> = {
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>, unknown>;
   /** Shown in place of the query's own items, for a list that adds to them or reorders them. */
   items?: readonly Item[];

@@ -1,1 +1,36 @@
-export const home = {};
+export const home = {
+  views: {
+    label: "Home views",
+    forYou: "For you",
+    following: "Following",
+    trending: "Trending",
+    requests: "Requests",
+  },
+  post: "Post",
+  drafts: "Drafts",
+  forYouEmpty: "Nothing matches your styles and stores yet.",
+  editInterests: "Edit interests",
+  followingEmpty: "Follow people to see their dilemmas here.",
+  findPeople: "Find people to follow",
+  trends: {
+    styles: "Styles this week",
+    stores: "Stores this week",
+    empty: "Nothing is trending yet. Trends are counted every hour.",
+    score_one: "{{count}} post, vote or comment",
+    score_other: "{{count}} posts, votes and comments",
+    follow: "Follow",
+    following: "Following",
+    followName: "Follow {{name}}",
+    unfollowName: "Unfollow {{name}}",
+    swap: "Swap which for {{name}}?",
+  },
+  card: {
+    votes_one: "{{count}} vote",
+    votes_other: "{{count}} votes",
+    comments_one: "{{count}} comment",
+    comments_other: "{{count}} comments",
+    pollOpen: "Poll",
+    video: "Video",
+    followersOnly: "Followers",
+  },
+};

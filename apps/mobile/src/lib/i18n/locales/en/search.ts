@@ -1,1 +1,17 @@
-export const search = {};
+export const search = {
+  label: "Search",
+  kinds: "What to search",
+  dilemmas: "Dilemmas",
+  people: "People",
+  dilemmasHint: "Sofa, paint, small kitchen…",
+  peopleHint: "@handle",
+  clear: "Clear the search",
+  style: "Style",
+  store: "Store",
+  room: "Room",
+  noDilemmas: "No dilemma matches. Try fewer words or filters.",
+  noneYet: "Nobody has posted a public dilemma yet.",
+  typeHandle: "Type a handle to find someone.",
+  noPeople: "Nobody has that handle.",
+  browseDesigners: "Browse designers",
+};

@@ -1,3 +1,40 @@
 import type { profile as english } from "../en/profile";
 
-export const profile: typeof english = {};
+export const profile: typeof english = {
+  title: "Profil",
+  editTitle: "Modifier le profil",
+  handle: "Pseudo",
+  bio: "Présentation",
+  newPhoto: "Nouvelle photo",
+  removePhoto: "Retirer la photo",
+  discard: "Abandonner vos modifications ?",
+  discardConfirm: "Abandonner",
+  followers: "Abonnés",
+  following: "Abonnements",
+  followerCount_one: "{{count}} abonné",
+  followerCount_other: "{{count}} abonnés",
+  followingCount_one: "{{count}} abonnement",
+  followingCount_other: "{{count}} abonnements",
+  noFollowers: "Aucun abonné pour l’instant.",
+  noFollowing: "Aucun abonnement pour l’instant.",
+  removeFollower: "Retirer @{{handle}} de vos abonnés ?",
+  removeFollowerHint:
+    "Cette personne ne verra plus vos dilemmes réservés aux abonnés, et n’en sera pas avertie.",
+  settings: "Réglages",
+  designerSettings: "Réglages designer",
+  share: "Partager le profil",
+  dilemmas: "Dilemmes",
+  noOwnDilemmas: "Vous n’avez pas encore publié de dilemme.",
+  postFirst: "Publier le premier",
+  noDilemmas: "Aucun dilemme à afficher.",
+  offer: "Avis payant",
+  promise_one: "Sous {{count}} jour",
+  promise_other: "Sous {{count}} jours",
+  request: "Demander un avis",
+  notAccepting: "Ne prend pas de demandes pour le moment.",
+  block: "Bloquer",
+  blockQuestion: "Bloquer @{{handle}} ?",
+  blockHint:
+    "Vous ne vous verrez plus nulle part. Les abonnements prennent fin et toute demande en cours entre vous est remboursée.",
+  blocked: "@{{handle}} est bloqué.",
+};

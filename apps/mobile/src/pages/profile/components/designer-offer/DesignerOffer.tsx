@@ -1,0 +1,44 @@
+import type { Profile } from "@dfc/client/types";
+import { TIER_CURRENCY, TIER_PRICES } from "@dfc/rules/catalog";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useFormat } from "@/lib/i18n/useFormat";
+import { paths } from "@/shared/navigation/paths";
+import { Button } from "@/shared/ui/button/Button";
+import { Column } from "@/shared/ui/column/Column";
+import { Notice } from "@/shared/ui/notice/Notice";
+import { Panel } from "@/shared/ui/panel/Panel";
+import { Row } from "@/shared/ui/row/Row";
+import { Text } from "@/shared/ui/text/Text";
+
+type DesignerOfferProps = {
+  designerId: string;
+  terms: NonNullable<Profile["designer"]>;
+  isMine: boolean;
+};
+
+export const DesignerOffer = ({ designerId, terms, isMine }: DesignerOfferProps): ReactElement => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Panel>
+      <Row justify="space-between" gap="md">
+        <Column>
+          <Text variant="label" tone="muted">
+            {t("profile.offer")}
+          </Text>
+          <Text tone="soft">{t("profile.promise", { count: terms.turnaroundDays })}</Text>
+        </Column>
+        <Text variant="title">{format.money(TIER_PRICES[terms.priceTierId], TIER_CURRENCY)}</Text>
+      </Row>
+      {!terms.accepting && <Notice message={t("profile.notAccepting")} />}
+      {terms.accepting && !isMine && (
+        <Button
+          label={t("profile.request")}
+          onPress={() => router.push(paths.newRequest(designerId))}
+        />
+      )}
+    </Panel>
+  );
+};

@@ -1,0 +1,30 @@
+import { searchDilemmasInfiniteOptions } from "@dfc/client/queries";
+import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+import SearchIcon from "lucide-react-native/icons/search";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { BY_CURSOR } from "@/lib/api/paging";
+import type { SearchFilters } from "@/pages/search/hooks/useSearchFilters";
+import { DilemmaList } from "@/shared/cards/dilemma-list/DilemmaList";
+
+export const DilemmaResults = ({
+  q,
+  filters,
+}: {
+  q: string;
+  filters: SearchFilters;
+}): ReactElement => {
+  const { t } = useTranslation();
+  const query = useInfiniteQuery({
+    ...searchDilemmasInfiniteOptions({ query: { q, ...filters } }),
+    ...BY_CURSOR,
+    placeholderData: keepPreviousData,
+  });
+  const isNarrowed = [q, ...Object.values(filters)].some(Boolean);
+  return (
+    <DilemmaList
+      query={query}
+      empty={{ icon: SearchIcon, message: t(isNarrowed ? "search.noDilemmas" : "search.noneYet") }}
+    />
+  );
+};

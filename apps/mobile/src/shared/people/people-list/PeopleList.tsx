@@ -1,0 +1,27 @@
+import type { Person } from "@dfc/client/types";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Divider } from "@/shared/ui/divider/Divider";
+import { PagedList } from "@/shared/ui/paged-list/PagedList";
+import { PersonLine } from "@/shared/ui/person-line/PersonLine";
+import { SPACE } from "@/theme/scales";
+
+type PeopleListProps = Omit<PagedListProps<Person>, "renderItem"> & {
+  actionFor?: (person: Person) => ReactNode;
+};
+
+export const PeopleList = ({ actionFor, ...list }: PeopleListProps): ReactElement => (
+  <PagedList
+    separator={Divider}
+    {...list}
+    renderItem={(person) => (
+      <View style={styles.row}>
+        <PersonLine person={person}>{actionFor?.(person)}</PersonLine>
+      </View>
+    )}
+  />
+);
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+});
