@@ -1,7 +1,7 @@
 import type { DilemmaSummary } from "@dfc/client/types";
 import type { ReactElement } from "react";
 import { DilemmaCard } from "@/shared/cards/dilemma-card/DilemmaCard";
-import { PagedList } from "@/shared/ui/paged-list/PagedList";
+import { PagedList, type PagedListProps } from "@/shared/ui/paged-list/PagedList";
 
 type DilemmaListProps = Omit<PagedListProps<DilemmaSummary>, "renderItem">;
 

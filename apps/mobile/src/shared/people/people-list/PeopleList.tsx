@@ -2,7 +2,7 @@ import type { Person } from "@dfc/client/types";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Divider } from "@/shared/ui/divider/Divider";
-import { PagedList } from "@/shared/ui/paged-list/PagedList";
+import { PagedList, type PagedListProps } from "@/shared/ui/paged-list/PagedList";
 import { PersonLine } from "@/shared/ui/person-line/PersonLine";
 import { SPACE } from "@/theme/scales";
 
