@@ -12,6 +12,7 @@ export const router = {
 const navigation = {
   addListener: jest.fn(() => () => {}),
   setOptions: jest.fn(),
+  setParams: jest.fn(),
   dispatch: jest.fn(),
 };
 

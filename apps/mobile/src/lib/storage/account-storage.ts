@@ -27,6 +27,13 @@ export const accountSlot = <Value>(name: string, schema: z.ZodType<Value>): Acco
   remove: (userId) => AsyncStorage.removeItem(accountKey(userId, name)),
 });
 
+/** What follows `prefix` in the name of each of the account's slots that starts with it. */
+export const slotNames = async (userId: string, prefix: string): Promise<string[]> => {
+  const start = accountKey(userId, prefix);
+  const keys = await AsyncStorage.getAllKeys();
+  return keys.filter((key) => key.startsWith(start)).map((key) => key.slice(start.length));
+};
+
 export const wipeAccountStorage = async (userId: string): Promise<void> => {
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(accountKey(userId, ""))));

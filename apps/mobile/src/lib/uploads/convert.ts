@@ -1,11 +1,16 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { getThumbnailAsync } from "expo-video-thumbnails";
 import { getVideoMetaData, Video } from "react-native-compressor";
-import { JPEG_QUALITY, PHOTO_LONG_SIDE, reducedSize, VIDEO_LONG_SIDE } from "./sizes";
+import {
+  JPEG_QUALITY,
+  PHOTO_LONG_SIDE,
+  reducedSize,
+  VIDEO_BITS_PER_SECOND,
+  VIDEO_LONG_SIDE,
+} from "./sizes";
 
 export type VideoFacts = { posterUri: string; seconds: number; byteSize: number };
 
-const VIDEO_BITS_PER_SECOND = 6_000_000;
 /** Well above what the compressor makes, so that its output is never compressed again. */
 const HEAVY_BYTES_PER_SECOND = (1.5 * VIDEO_BITS_PER_SECOND) / 8;
 const LENGTH_TOLERANCE_SECONDS = 1;

@@ -17,6 +17,13 @@ export const keepSource = async (source: Source, path: string): Promise<void> =>
   });
 };
 
+/** A kept file as the source of another attachment. Undefined if the device doesn't have it. */
+export const sourceOfKept = async ({ kind, path }: Attachment): Promise<Source | undefined> => {
+  const file = path && (await findFile(path));
+  if (!path || !file) return undefined;
+  return { uri: file.uri, kind, mimeType: needsTransparency(path) ? "image/png" : undefined };
+};
+
 /** Shrinks a kept file in place, and makes a video's poster. Doing it again changes nothing. */
 export const prepareFile = async (
   { kind, path }: Attachment,

@@ -3,6 +3,7 @@ export type Size = { width: number; height: number };
 export const PHOTO_LONG_SIDE = 2560;
 export const VIDEO_LONG_SIDE = 1920;
 export const JPEG_QUALITY = 0.85;
+export const VIDEO_BITS_PER_SECOND = 6_000_000;
 
 /** The size that fits within `longSide`, or undefined if this one does already. */
 export const reducedSize = ({ width, height }: Size, longSide: number): Size | undefined => {

@@ -7,6 +7,7 @@ export const paths = {
   profile: "/profile",
   compose: "/compose",
   drafts: "/drafts",
+  draft: (id: string) => `/compose?draft=${id}` as const,
   camera: "/camera",
   dilemma: (id: string) => `/dilemmas/${id}` as const,
   editDilemma: (id: string) => `/compose?edit=${id}` as const,

@@ -5,20 +5,34 @@ import { Text } from "@/shared/ui/text/Text";
 import { BORDER, RADIUS, SPACE } from "@/theme/scales";
 import { themed } from "@/theme/themed";
 
-type AddTileProps = { icon: Glyph; label: string; isLarge?: boolean; onPress: () => void };
+type AddTileProps = {
+  icon: Glyph;
+  label: string;
+  isLarge?: boolean;
+  isLabelHidden?: boolean;
+  onPress: () => void;
+};
 
 /** An empty slot: a dashed square as wide as its parent. */
-export const AddTile = ({ icon, label, isLarge, onPress }: AddTileProps): ReactElement => (
+export const AddTile = ({
+  icon,
+  label,
+  isLarge,
+  isLabelHidden,
+  onPress,
+}: AddTileProps): ReactElement => (
   <Tap label={label} style={useStyles().slot} onPress={() => onPress()}>
     <Icon icon={icon} size={isLarge ? "xl" : "md"} tone={isLarge ? "accent" : "soft"} />
-    <Text
-      variant={isLarge ? "heading" : "label"}
-      tone={isLarge ? "text" : "soft"}
-      align="center"
-      numberOfLines={2}
-    >
-      {label}
-    </Text>
+    {!isLabelHidden && (
+      <Text
+        variant={isLarge ? "heading" : "label"}
+        tone={isLarge ? "text" : "soft"}
+        align="center"
+        numberOfLines={2}
+      >
+        {label}
+      </Text>
+    )}
   </Tap>
 );
 

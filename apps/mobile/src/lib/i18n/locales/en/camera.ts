@@ -1,1 +1,27 @@
-export const camera = {};
+export const camera = {
+  title: "Camera",
+  viewfinder: "Viewfinder",
+  mode: "Camera mode",
+  modes: { photo: "Photo", video: "Video" },
+  takePhoto: "Take photo",
+  startRecording: "Start recording",
+  stopRecording: "Stop recording",
+  timeLeft: "{{count}} s left",
+  flip: "Flip camera",
+  flash: { off: "Flash: off", auto: "Flash: automatic", on: "Flash: on" },
+  retake: "Retake",
+  takeAnother: "Take another",
+  use: { photo: "Use photo", video: "Use video" },
+  shot: { photo: "The photo that you took", video: "The video that you recorded" },
+  added_one: "{{count}} added",
+  added_other: "{{count}} added",
+  failed: "That didn’t work. Try again.",
+  silent: "The microphone is off, so videos will have no sound.",
+  denied:
+    "The camera is turned off for this app. Allow it in settings to take photos and videos of your space.",
+  unavailable: "The camera can’t be started. Another app may be using it.",
+  openSettings: "Open settings",
+  browserSettings:
+    "Select the icon beside this page’s address, then allow the camera and microphone.",
+  useLibrary: "Choose from library",
+};

@@ -1,0 +1,1 @@
+export { DraftsScreen as default } from "@/pages/compose/screens/DraftsScreen";

@@ -1,0 +1,32 @@
+import { Image } from "expo-image";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { Source } from "@/lib/uploads/attachment";
+import { COLORS } from "@/theme/colors";
+import { ClipReplay } from "./ClipReplay";
+
+/** Covers the viewfinder, which keeps running so that the next shot needs no wait. */
+export const ShotPreview = ({ shot: { uri, kind } }: { shot: Source }): ReactElement => {
+  const { t } = useTranslation();
+  const label = t(`camera.shot.${kind}`);
+  return (
+    <View style={styles.cover}>
+      {kind === "video" ? (
+        <ClipReplay uri={uri} label={label} />
+      ) : (
+        <Image
+          source={{ uri }}
+          accessible
+          accessibilityLabel={label}
+          contentFit="contain"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  cover: { ...StyleSheet.absoluteFill, backgroundColor: COLORS.dark.page },
+});
