@@ -23,7 +23,9 @@ export const Column = ({
   <View
     {...rest}
     style={[
-      { gap: SPACE[gap], alignItems: align, justifyContent: justify },
+      { alignItems: align, justifyContent: justify },
+      // On the web even a zero here would beat a `rowGap` or `columnGap` in `style`.
+      gap !== "none" && { gap: SPACE[gap] },
       padding && { padding: SPACE[padding] },
       isFill && { flex: 1 },
       style,
