@@ -15,6 +15,7 @@ export const comments = {
   composer: {
     label: "Comment",
     placeholder: "Share your advice…",
+    ownerPlaceholder: "Add a comment…",
     replyPlaceholder: "Write a reply…",
     send: "Send",
     offline: "You’re offline. Reconnect to comment.",

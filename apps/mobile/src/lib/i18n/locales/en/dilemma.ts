@@ -32,7 +32,8 @@ export const dilemma = {
     in_progress: "Work has started",
     done: "It’s done",
     afterPhoto: "Add an after photo",
-    afterPhotoHint: "Take it from the same spot as your first photo, for a before and after.",
+    afterPhotoHint:
+      "A photo taken from the same spot as your first makes the best before and after.",
     credit: "Credit the advice you used",
     creditHint: "Choose up to {{count}}. A credit builds its author’s reputation.",
     more: "Show more comments",

@@ -17,6 +17,7 @@ export const comments: typeof english = {
   composer: {
     label: "Commentaire",
     placeholder: "Donnez votre conseil…",
+    ownerPlaceholder: "Ajoutez un commentaire…",
     replyPlaceholder: "Écrivez une réponse…",
     send: "Envoyer",
     offline: "Vous êtes hors ligne. Reconnectez-vous pour commenter.",

@@ -34,7 +34,8 @@ export const dilemma: typeof english = {
     in_progress: "C’est parti",
     done: "C’est terminé",
     afterPhoto: "Ajouter une photo « après »",
-    afterPhotoHint: "Prenez-la du même endroit que votre première photo, pour un avant-après.",
+    afterPhotoHint:
+      "Une photo prise du même endroit que la première donne le meilleur avant-après.",
     credit: "Citez les conseils suivis",
     creditHint: "Choisissez-en {{count}} au plus. Chacun renforce la réputation de son auteur.",
     more: "Afficher plus de commentaires",

@@ -4,9 +4,8 @@ import Reply from "lucide-react-native/icons/reply";
 import ThumbsUp from "lucide-react-native/icons/thumbs-up";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useMe } from "@/lib/auth/session";
-import { Row } from "@/shared/ui/row/Row";
 import { SPACE } from "@/theme/scales";
 import type { Marks } from "../../hooks/useMarks";
 import { QuietButton } from "../quiet-button/QuietButton";
@@ -28,7 +27,7 @@ export const CommentButtons = ({
   const isMine = useMe().id === comment.authorId;
   const { helpfulCount: count, isMarkedHelpful, isCredited } = comment;
   return (
-    <Row canWrap style={styles.buttons}>
+    <View style={styles.buttons}>
       {(!isMine || count > 0) && (
         <QuietButton
           role="checkbox"
@@ -52,8 +51,11 @@ export const CommentButtons = ({
           onPress={() => marks.toggleCredit(comment)}
         />
       )}
-    </Row>
+    </View>
   );
 };
 
-const styles = StyleSheet.create({ buttons: { columnGap: SPACE.lg }, readable: { opacity: 1 } });
+const styles = StyleSheet.create({
+  buttons: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.lg },
+  readable: { opacity: 1 },
+});

@@ -10,6 +10,7 @@ import { type ReactElement, type Ref, useImperativeHandle, useState } from "reac
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Platform, type TextStyle } from "react-native";
+import { useMe } from "@/lib/auth/session";
 import { useIsOnline } from "@/lib/network/connection";
 import { Column } from "@/shared/ui/column/Column";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
@@ -59,6 +60,8 @@ export const CommentComposer = ({ dilemma, onSent, ref }: CommentComposerProps):
   const [firstPhoto] = photos;
   const pinnedNumber = dilemma.media.findIndex(({ id }) => id === pin?.mediaId) + 1;
   const length = measureText(value);
+  const canSend = isOnline && !isSending && length > 0;
+  const invitation = useMe().id === dilemma.ownerId ? "ownerPlaceholder" : "placeholder";
   const error = fieldState.error?.message;
 
   return (
@@ -99,9 +102,7 @@ export const CommentComposer = ({ dilemma, onSent, ref }: CommentComposerProps):
             label={t("comments.composer.label")}
             isLabelHidden
             multiline
-            placeholder={t(
-              replyTo ? "comments.composer.replyPlaceholder" : "comments.composer.placeholder",
-            )}
+            placeholder={t(`comments.composer.${replyTo ? "replyPlaceholder" : invitation}`)}
             value={value}
             // The field is emptied once this is sent, and would take later typing with it.
             onChangeText={(text) => !isSending && onChange(text)}
@@ -111,10 +112,10 @@ export const CommentComposer = ({ dilemma, onSent, ref }: CommentComposerProps):
         </Column>
         <IconButton
           icon={ArrowUp}
-          variant="primary"
+          variant={canSend ? "primary" : "inset"}
           label={t("comments.composer.send")}
           aria-busy={isSending}
-          isDisabled={!isOnline || isSending || length === 0}
+          isDisabled={!canSend}
           style={styles.button}
           onPress={send}
         />

@@ -51,14 +51,24 @@ export const PollCard = ({ saved, isOwner }: PollCardProps): ReactElement => {
 
   return (
     <Column gap="sm">
-      <Column gap="xs">
-        <Text variant="heading" role="heading" aria-level={2}>
-          {title}
-        </Text>
-        <Text variant="mono" tone="muted">
-          {facts.filter(Boolean).join(" · ")}
-        </Text>
-      </Column>
+      <Row gap="md" align="flex-end">
+        <Column gap="xs" isFill>
+          <Text variant="heading" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          <Text variant="mono" tone="muted">
+            {facts.filter(Boolean).join(" · ")}
+          </Text>
+        </Column>
+        {isVisual && (
+          <QuietButton
+            icon={Columns2}
+            tone="accent"
+            text={t("poll.compare")}
+            onPress={() => setIsComparing(true)}
+          />
+        )}
+      </Row>
       <Row role="radiogroup" aria-label={title} gap="sm" align="stretch" canWrap>
         {poll.options.map((option) => (
           <PollChoice
@@ -73,22 +83,14 @@ export const PollCard = ({ saved, isOwner }: PollCardProps): ReactElement => {
           </PollChoice>
         ))}
       </Row>
-      <Column>
-        {Boolean(timeLeft) && (
-          <Text variant="small" tone="muted">
-            {isOffline ? t("poll.offline") : hint}
-          </Text>
-        )}
-        <Row gap="xl" canWrap>
-          {isVisual && (
-            <QuietButton
-              icon={Columns2}
-              tone="accent"
-              text={t("poll.compare")}
-              onPress={() => setIsComparing(true)}
-            />
-          )}
-          {isOwner && Boolean(timeLeft) && (
+      {Boolean(timeLeft) && (
+        <Row gap="md">
+          <Column isFill>
+            <Text variant="small" tone="muted">
+              {isOffline ? t("poll.offline") : hint}
+            </Text>
+          </Column>
+          {isOwner && (
             <QuietButton
               icon={TimerOff}
               text={t("poll.close.action")}
@@ -97,7 +99,7 @@ export const PollCard = ({ saved, isOwner }: PollCardProps): ReactElement => {
             />
           )}
         </Row>
-      </Column>
+      )}
       {isComparing && (
         <PollCompare title={title} ballot={ballot} onClose={() => setIsComparing(false)} />
       )}

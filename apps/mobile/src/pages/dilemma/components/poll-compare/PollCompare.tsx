@@ -1,14 +1,12 @@
 import type { PollOption } from "@dfc/client/types";
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { Column } from "@/shared/ui/column/Column";
 import { Row } from "@/shared/ui/row/Row";
 import { FullScreen } from "@/shared/zoom/full-screen/FullScreen";
-import { ZoomFrame } from "@/shared/zoom/zoom-frame/ZoomFrame";
 import type { Ballot } from "../../hooks/useBallot";
-import { LayeredPicture } from "../layered-picture/LayeredPicture";
 import { PollChoice } from "../poll-choice/PollChoice";
-import { VideoClip } from "../video-clip/VideoClip";
+import { LargeFace } from "./LargeFace";
 
 /** Up to this many options share one line. More make a grid of two lines. */
 const LINE_LIMIT = 3;
@@ -28,27 +26,15 @@ export const PollCompare = ({ title, ballot, onClose }: PollCompareProps): React
       <Column role="radiogroup" aria-label={title} gap="sm" padding="sm" isFill>
         {splitIntoRows(ballot.poll.options, height > width).map((row) => (
           <Row key={row[0]?.id} gap="sm" align="stretch" isFill>
-            {row.map((option) => {
-              const { id, media, swatch } = option;
-              return (
-                <Column key={id} isFill>
-                  <View style={[styles.picture, swatch !== null && { backgroundColor: swatch }]}>
-                    {media?.kind === "video" && <VideoClip media={media} />}
-                    {media?.kind === "photo" && (
-                      <ZoomFrame picture={media}>
-                        <LayeredPicture media={media} />
-                      </ZoomFrame>
-                    )}
-                  </View>
-                  <PollChoice ballot={ballot} option={option} />
-                </Column>
-              );
-            })}
+            {row.map((option) => (
+              <Column key={option.id} isFill>
+                <LargeFace option={option} />
+                <PollChoice ballot={ballot} option={option} />
+              </Column>
+            ))}
           </Row>
         ))}
       </Column>
     </FullScreen>
   );
 };
-
-const styles = StyleSheet.create({ picture: { flex: 1 } });

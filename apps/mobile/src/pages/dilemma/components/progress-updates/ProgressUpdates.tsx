@@ -5,7 +5,6 @@ import { View } from "react-native";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useNow } from "@/shared/hooks/useNow";
 import { Column } from "@/shared/ui/column/Column";
-import { Group } from "@/shared/ui/group/Group";
 import { Text } from "@/shared/ui/text/Text";
 import { BORDER, RADIUS, SPACE } from "@/theme/scales";
 import { themed } from "@/theme/themed";
@@ -17,7 +16,10 @@ export const ProgressUpdates = ({ updates }: { updates: ProgressUpdate[] }): Rea
   const { ago } = useFormat();
   const now = useNow();
   return (
-    <Group title={t("dilemma.updates.title")}>
+    <Column gap="md">
+      <Text variant="heading" role="heading" aria-level={2}>
+        {t("dilemma.updates.title")}
+      </Text>
       <Column role="list" aria-label={t("dilemma.updates.title")} gap="lg" style={styles.timeline}>
         {updates.map(({ id, body, media, createdAt }) => (
           <Column key={id} role="listitem" gap="xs" style={styles.update}>
@@ -30,7 +32,7 @@ export const ProgressUpdates = ({ updates }: { updates: ProgressUpdate[] }): Rea
           </Column>
         ))}
       </Column>
-    </Group>
+    </Column>
   );
 };
 

@@ -1,0 +1,37 @@
+import type { PollOption } from "@dfc/client/types";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { ZoomFrame } from "@/shared/zoom/zoom-frame/ZoomFrame";
+import { SPACE } from "@/theme/scales";
+import { themed } from "@/theme/themed";
+import { LayeredPicture } from "../layered-picture/LayeredPicture";
+import { VideoClip } from "../video-clip/VideoClip";
+
+/** Fills its parent with an option's whole picture, its colour, or both. */
+export const LargeFace = ({ option: { media, swatch } }: { option: PollOption }): ReactElement => {
+  const styles = useStyles();
+  return (
+    <View style={styles.face}>
+      {media && (
+        <View style={styles.fill}>
+          {media.kind === "video" ? (
+            <VideoClip media={media} />
+          ) : (
+            <ZoomFrame picture={media}>
+              <LayeredPicture media={media} />
+            </ZoomFrame>
+          )}
+        </View>
+      )}
+      {swatch !== null && (
+        <View style={[media ? styles.band : styles.fill, { backgroundColor: swatch }]} />
+      )}
+    </View>
+  );
+};
+
+const useStyles = themed((colors) => ({
+  face: { flex: 1, backgroundColor: colors.inset },
+  fill: { flex: 1 },
+  band: { height: SPACE.xxl },
+}));
