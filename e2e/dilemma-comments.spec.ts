@@ -129,7 +129,9 @@ test("in a long thread, a new comment and a linked one show at once, and the res
   }).toPass();
   expect(await page.getByRole("article").count()).toBeLessThan(2 * PAGE_SIZE);
 
-  const linked = await open(owner, `/dilemmas/${dilemma.id}?comment=${ideas[49].id}`);
+  const reply = await comment(reader, dilemma, "Seconded.", { parentId: ideas[49].id });
+  const linked = await open(owner, `/dilemmas/${dilemma.id}?comment=${reply.id}`);
+  await expect(linked.getByText("Seconded.")).toBeInViewport();
   await expect(linked.getByText("Idea 50.")).toBeInViewport();
 });
 

@@ -6,7 +6,7 @@ type Sources = {
   /** Comments fetched one by one since: new, or newer than their paged copies. */
   fresh: readonly Comment[];
   goneIds: readonly string[];
-  /** The viewer's new comments whose real place is on a page that isn't loaded. */
+  /** Comments that must stay in view, though their real place is on a later page. */
   liftedIds: readonly string[];
 };
 
@@ -23,9 +23,9 @@ export const arrangeComments = ({ paged, fresh, goneIds, liftedIds }: Sources): 
     threads.set(rootId, comment.parentId ? [...thread, comment] : [comment, ...thread]);
   }
 
-  const rankOf = (rootId: string): number => {
-    if (latest.get(rootId)?.isDesignerFeedback) return 0;
-    return liftedIds.includes(rootId) ? 1 : 2;
+  const rankOf = (thread: Comment[]): number => {
+    if (thread[0]?.isDesignerFeedback) return 0;
+    return thread.some(({ id }) => liftedIds.includes(id)) ? 1 : 2;
   };
-  return [...threads].sort(([a], [b]) => rankOf(a) - rankOf(b)).flatMap(([, thread]) => thread);
+  return [...threads.values()].sort((a, b) => rankOf(a) - rankOf(b)).flat();
 };

@@ -56,6 +56,11 @@ export const useThread = (dilemmaId: string, linkedId?: string): Thread => {
     combine,
   });
 
+  // A linked reply makes no sense without what it answers.
+  const linkedParentId = fresh.find(({ data }) => data && data.id === linkedId)?.data?.parentId;
+  if (linkedParentId && !freshIds.includes(linkedParentId)) setFreshIds(including(linkedParentId));
+  const isLinkFar = linkedId && !query.data?.pages[0]?.items.some(({ id }) => id === linkedId);
+
   const track = (id: string): void => {
     setFreshIds(including(id));
     // The pages lack this change, so the next visit must not trust them.
@@ -87,10 +92,10 @@ export const useThread = (dilemmaId: string, linkedId?: string): Thread => {
       paged: itemsOf(query.data),
       fresh: fresh.flatMap(({ data }) => (data?.dilemmaId === dilemmaId ? [data] : [])),
       goneIds: [...deletedIds, ...freshIds.filter((_, index) => fresh[index]?.isGone)],
-      liftedIds,
+      liftedIds: isLinkFar ? [linkedId, ...liftedIds] : liftedIds,
     }),
     add: (comment) => {
-      if (query.hasNextPage) setLiftedIds(including(comment.id));
+      if (query.hasNextPage && !comment.parentId) setLiftedIds(including(comment.id));
       replace(comment);
     },
     remove: (id) => {

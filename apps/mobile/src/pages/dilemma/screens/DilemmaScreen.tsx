@@ -25,7 +25,9 @@ export const DilemmaScreen = (): ReactElement => {
       width="wide"
       actions={dilemma && <DilemmaActions dilemma={dilemma} />}
     >
-      {dilemma && <DilemmaBody key={id} dilemma={dilemma} linkedCommentId={comment} />}
+      {dilemma && (
+        <DilemmaBody key={`${id} ${comment}`} dilemma={dilemma} linkedCommentId={comment} />
+      )}
       {card && <DilemmaPreview card={card}>{fallback}</DilemmaPreview>}
       {!dilemma && !card && fallback}
     </Screen>
