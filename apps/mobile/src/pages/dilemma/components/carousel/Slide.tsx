@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Tap } from "@/shared/ui/tap/Tap";
 import { fitInside, type Size } from "@/shared/zoom/geometry";
-import { LayeredPicture } from "../layered-picture/LayeredPicture";
+import { LayeredPicture } from "@/shared/zoom/layered-picture/LayeredPicture";
 import { VideoClip } from "../video-clip/VideoClip";
 
 type SlideProps = {

@@ -8,9 +8,9 @@ import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
 import { FullScreen } from "@/shared/zoom/full-screen/FullScreen";
 import type { Point } from "@/shared/zoom/geometry";
+import { LayeredPicture } from "@/shared/zoom/layered-picture/LayeredPicture";
 import { ZoomFrame } from "@/shared/zoom/zoom-frame/ZoomFrame";
 import { useMediaLabel } from "../../hooks/useMediaLabel";
-import { LayeredPicture } from "../layered-picture/LayeredPicture";
 import { VideoClip } from "../video-clip/VideoClip";
 
 type MediaViewerProps = {

@@ -1,10 +1,10 @@
 import type { PollOption } from "@dfc/client/types";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { LayeredPicture } from "@/shared/zoom/layered-picture/LayeredPicture";
 import { ZoomFrame } from "@/shared/zoom/zoom-frame/ZoomFrame";
 import { SPACE } from "@/theme/scales";
 import { themed } from "@/theme/themed";
-import { LayeredPicture } from "../layered-picture/LayeredPicture";
 import { VideoClip } from "../video-clip/VideoClip";
 
 /** Fills its parent with an option's whole picture, its colour, or both. */

@@ -1,0 +1,45 @@
+import type { AnnotatedImage } from "@dfc/client/types";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Picture } from "@/shared/ui/picture/Picture";
+import { themed } from "@/theme/themed";
+import { LineLayer } from "../line-layer/LineLayer";
+import { PIN_SIZE, PinDisc } from "../pin-disc/PinDisc";
+import { numberPins } from "../pins";
+
+const MAX_HEIGHT = 520;
+
+/** The whole photo at its parent's width. It is never cropped, since any corner may be marked. */
+export const AnnotatedPicture = ({ image }: { image: AnnotatedImage }): ReactElement => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { media, annotations } = image;
+  const aspectRatio = media.width / media.height;
+  return (
+    <View style={styles.mount}>
+      <View
+        accessible
+        role="img"
+        aria-label={t("annotate.picture", { count: annotations.length })}
+        style={[styles.photo, { aspectRatio, maxWidth: MAX_HEIGHT * aspectRatio }]}
+      >
+        <Picture media={media} style={StyleSheet.absoluteFill} />
+        <LineLayer picture={media} annotations={annotations} />
+        {numberPins(annotations).map((pin) => (
+          <PinDisc
+            key={pin.number}
+            pin={pin}
+            style={[styles.pin, { left: `${pin.x * 100}%`, top: `${pin.y * 100}%` }]}
+          />
+        ))}
+      </View>
+    </View>
+  );
+};
+
+const useStyles = themed((colors) => ({
+  mount: { alignItems: "center", overflow: "hidden", backgroundColor: colors.inset },
+  photo: { width: "100%" },
+  pin: { position: "absolute", marginLeft: -PIN_SIZE / 2, marginTop: -PIN_SIZE / 2 },
+}));

@@ -1,0 +1,62 @@
+import type { AnnotatedImage } from "@dfc/client/types";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Picture } from "@/shared/ui/picture/Picture";
+import { Row } from "@/shared/ui/row/Row";
+import { Tap } from "@/shared/ui/tap/Tap";
+import { Text } from "@/shared/ui/text/Text";
+import { RADIUS, SPACE } from "@/theme/scales";
+import { themed } from "@/theme/themed";
+
+const THUMB_SIZE = 64;
+
+type PhotoStripProps = {
+  images: readonly AnnotatedImage[];
+  current: number;
+  onShow: (index: number) => void;
+};
+
+/** Switches between a delivery's photos. Each shows how many annotations it has. */
+export const PhotoStrip = ({ images, current, onShow }: PhotoStripProps): ReactElement => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Row role="tablist" aria-label={t("annotate.photos")} gap="xs">
+      {images.map(({ media, annotations }, index) => (
+        <Tap
+          key={media.id}
+          role="tab"
+          label={t("annotate.photoOf", { number: index + 1, total: images.length })}
+          aria-selected={index === current}
+          style={[styles.thumb, index === current && styles.current]}
+          onPress={() => onShow(index)}
+        >
+          <View style={styles.fill}>
+            <Picture media={media} size="thumb" style={StyleSheet.absoluteFill} />
+            {annotations.length > 0 && (
+              <Text variant="label" tone="onScrim" allowFontScaling={false} style={styles.count}>
+                {annotations.length}
+              </Text>
+            )}
+          </View>
+        </Tap>
+      ))}
+    </Row>
+  );
+};
+
+const useStyles = themed((colors) => ({
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE - SPACE.sm,
+    flexShrink: 1,
+    padding: 2,
+    borderWidth: 2,
+    borderColor: "transparent",
+    borderRadius: RADIUS.sm,
+  },
+  current: { borderColor: colors.accentFill },
+  fill: { flex: 1, alignItems: "flex-end", justifyContent: "flex-end" },
+  count: { paddingHorizontal: SPACE.xs, backgroundColor: colors.scrim },
+}));
