@@ -184,3 +184,20 @@ test("the owner shares and edits, and is told why a deletion is refused", async 
   expect(await screen.findByText(/paid request on this dilemma is still open/)).toBeOnTheScreen();
   expect(router.back).not.toHaveBeenCalled();
 });
+
+test("anyone else can report the dilemma or a comment, and can delete neither", async () => {
+  await show({}, [comment("a")]);
+  serve({ "POST /reports": { ok: true } });
+  for (const menu of ["More actions", "Comment actions"]) {
+    press(menu);
+    expect(screen.queryByRole("button", { name: "Delete" })).toBeNull();
+    press("Report");
+    press(/Spam/);
+  }
+  await waitFor(() =>
+    expect(callsTo("POST /reports").map(({ body }) => body)).toEqual([
+      { targetType: "dilemma", targetId: "sofa", reason: "spam" },
+      { targetType: "comment", targetId: "a", reason: "spam" },
+    ]),
+  );
+});

@@ -48,7 +48,6 @@ export const dilemma = {
     posted: "Update posted.",
     alreadyPosted: "An earlier version of this update was posted. Post again to add this one too.",
   },
-  menu: { report: "Report" },
   deletion: {
     title: "Delete this dilemma?",
     message: "Its photos, poll and comments go with it. This can’t be undone.",

@@ -50,7 +50,6 @@ export const dilemma: typeof english = {
     posted: "Nouvelles publiées.",
     alreadyPosted: "Une version précédente a été publiée. Publiez encore pour ajouter celle-ci.",
   },
-  menu: { report: "Signaler" },
   deletion: {
     title: "Supprimer ce dilemme ?",
     message: "Ses photos, son sondage et ses commentaires disparaîtront pour de bon.",

@@ -1,12 +1,14 @@
 import { deleteCommentMutation } from "@dfc/client/queries";
 import type { Comment } from "@dfc/client/types";
 import { useMutation } from "@tanstack/react-query";
+import Flag from "lucide-react-native/icons/flag";
 import Trash from "lucide-react-native/icons/trash";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { invalidate } from "@/lib/api/cache";
 import { useMe } from "@/lib/auth/session";
 import { useOnlineAction } from "@/shared/hooks/useOnlineAction";
+import { ReportSheet } from "@/shared/reports/report-sheet/ReportSheet";
 import { ActionSheet } from "@/shared/ui/action-menu/ActionSheet";
 import { askToConfirm } from "@/shared/ui/confirm/confirm";
 import { dilemmaKey } from "../../data/dilemma-cache";
@@ -28,6 +30,7 @@ export const CommentMenu = ({
   const { t } = useTranslation();
   const { whenOnline } = useOnlineAction();
   const isMine = useMe().id === comment.authorId;
+  const [isReporting, setIsReporting] = useState(false);
   const deletion = useMutation({
     ...deleteCommentMutation(),
     onSuccess: (_, { path }) => {
@@ -47,18 +50,30 @@ export const CommentMenu = ({
   };
 
   return (
-    <ActionSheet
-      title={t("comments.actions")}
-      isOpen={isOpen}
-      onClose={onClose}
-      actions={[
-        isMine && {
-          label: t("common.delete"),
-          icon: Trash,
-          isDanger: true,
-          onPress: whenOnline(askToDelete),
-        },
-      ]}
-    />
+    <>
+      <ActionSheet
+        title={t("comments.actions")}
+        isOpen={isOpen}
+        onClose={onClose}
+        actions={[
+          isMine && {
+            label: t("common.delete"),
+            icon: Trash,
+            isDanger: true,
+            onPress: whenOnline(askToDelete),
+          },
+          !isMine && {
+            label: t("reports.report"),
+            icon: Flag,
+            onPress: () => setIsReporting(true),
+          },
+        ]}
+      />
+      <ReportSheet
+        target={{ targetType: "comment", targetId: comment.id }}
+        isOpen={isReporting}
+        onClose={() => setIsReporting(false)}
+      />
+    </>
   );
 };

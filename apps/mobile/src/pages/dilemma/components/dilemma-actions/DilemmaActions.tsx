@@ -2,10 +2,11 @@ import { deleteDilemmaMutation } from "@dfc/client/queries";
 import type { Dilemma } from "@dfc/client/types";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
+import Flag from "lucide-react-native/icons/flag";
 import Pencil from "lucide-react-native/icons/pencil";
 import Share2 from "lucide-react-native/icons/share-2";
 import Trash from "lucide-react-native/icons/trash";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { queryClient } from "@/lib/api/query-client";
 import { useMe } from "@/lib/auth/session";
@@ -14,6 +15,7 @@ import { useOnlineAction } from "@/shared/hooks/useOnlineAction";
 import { goBack } from "@/shared/navigation/go-back";
 import { paths } from "@/shared/navigation/paths";
 import { shareLink } from "@/shared/navigation/share-link";
+import { ReportSheet } from "@/shared/reports/report-sheet/ReportSheet";
 import { ActionMenu } from "@/shared/ui/action-menu/ActionMenu";
 import { askToConfirm } from "@/shared/ui/confirm/confirm";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
@@ -25,6 +27,7 @@ export const DilemmaActions = ({ dilemma }: { dilemma: Dilemma }): ReactElement 
   const { whenOnline } = useOnlineAction();
   const { id, title } = dilemma;
   const isOwner = useMe().id === dilemma.ownerId;
+  const [isReporting, setIsReporting] = useState(false);
 
   const deletion = useMutation({
     ...deleteDilemmaMutation(),
@@ -65,7 +68,17 @@ export const DilemmaActions = ({ dilemma }: { dilemma: Dilemma }): ReactElement 
             isDanger: true,
             onPress: whenOnline(askToDelete),
           },
+          !isOwner && {
+            label: t("reports.report"),
+            icon: Flag,
+            onPress: () => setIsReporting(true),
+          },
         ]}
+      />
+      <ReportSheet
+        target={{ targetType: "dilemma", targetId: id }}
+        isOpen={isReporting}
+        onClose={() => setIsReporting(false)}
       />
     </Row>
   );
