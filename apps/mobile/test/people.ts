@@ -19,4 +19,5 @@ export const ME = {
   designer: null,
   isNew: false,
   isStaff: false,
+  cacheStamp: "",
 };

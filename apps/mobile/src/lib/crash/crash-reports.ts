@@ -6,11 +6,14 @@ const firebase: typeof Firebase | undefined = Constants.expoConfig?.extra?.hasFi
   ? require("@react-native-firebase/crashlytics")
   : undefined;
 
+// Making the instance installs the handler of uncaught errors, so it can't wait for sign-in.
+const crashlytics = firebase?.getCrashlytics();
+
 /** The user's id is the only thing about them that a report carries. */
 export const setCrashUser = (userId: string | undefined): void => {
-  firebase?.setUserId(firebase.getCrashlytics(), userId ?? "");
+  if (crashlytics) firebase?.setUserId(crashlytics, userId ?? "");
 };
 
 export const reportCrash = (error: Error): void => {
-  firebase?.recordError(firebase.getCrashlytics(), error);
+  if (crashlytics) firebase?.recordError(crashlytics, error);
 };
