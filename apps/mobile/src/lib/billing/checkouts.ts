@@ -1,0 +1,49 @@
+import * as z from "zod";
+import { create } from "zustand";
+import { accountSlot } from "@/lib/storage/account-storage";
+
+const checkout = z.object({
+  orderId: z.string(),
+  designerId: z.string(),
+  designerHandle: z.string(),
+  dilemmaId: z.string(),
+  /** In the store's sheet; awaiting approval; charged but not yet recorded; turned down by us. */
+  step: z.enum(["buying", "pending", "paid", "refused"]),
+});
+
+/**
+ * An order on its way to becoming a request. It is kept only to tell the person, and to stop them
+ * paying twice: the store's own list is what gets replayed, so losing this loses no money.
+ */
+export type Checkout = z.output<typeof checkout>;
+
+const slot = accountSlot("checkouts", z.array(checkout));
+const NONE: Checkout[] = [];
+
+const useCheckoutsByUser = create<Partial<Record<string, Checkout[]>>>(() => ({}));
+
+export const useCheckouts = (userId: string): Checkout[] =>
+  useCheckoutsByUser((byUser) => byUser[userId] ?? NONE);
+
+export const changeCheckouts = async (
+  userId: string,
+  change: (checkouts: Checkout[]) => Checkout[],
+): Promise<void> => {
+  const stored = useCheckoutsByUser.getState()[userId] ?? (await slot.read(userId));
+  const checkouts = change(useCheckoutsByUser.getState()[userId] ?? stored ?? NONE);
+  useCheckoutsByUser.setState({ [userId]: checkouts });
+  // A full disk must not stand between a payment and the server.
+  await slot.write(userId, checkouts).catch(() => undefined);
+};
+
+export const setCheckoutStep = (
+  userId: string,
+  orderId: string,
+  step: Checkout["step"],
+): Promise<void> =>
+  changeCheckouts(userId, (all) =>
+    all.map((one) => (one.orderId === orderId ? { ...one, step } : one)),
+  );
+
+export const dropCheckout = (userId: string, orderId: string): Promise<void> =>
+  changeCheckouts(userId, (all) => all.filter((one) => one.orderId !== orderId));
