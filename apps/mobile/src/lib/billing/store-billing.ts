@@ -1,4 +1,5 @@
 import { TIER_IDS } from "@dfc/rules/catalog";
+import { SECOND_MS } from "@dfc/rules/time";
 import {
   ErrorCode,
   fetchProducts,
@@ -8,6 +9,7 @@ import {
   initConnection,
   type PurchaseAndroid,
   type PurchaseIOS,
+  purchaseErrorListener,
   purchaseUpdatedListener,
   requestPurchase,
   type Purchase as StorePurchase,
@@ -21,7 +23,34 @@ const STATUS_OF_ERROR: Partial<Record<string, "cancelled" | "pending">> = {
   [ErrorCode.Pending]: "pending",
 };
 
-/** Apple hands the token back as a UUID of its own, which may be in capitals. */
+const REASON_WAIT_MS = SECOND_MS;
+
+type StoreError = { code?: string };
+
+const outcomeOf = ({ code = "" }: StoreError): PurchaseOutcome => ({
+  status: STATUS_OF_ERROR[code] ?? "failed",
+});
+
+const hearReason = (): { wait: () => Promise<StoreError>; stop: () => void } => {
+  let hear: (error: StoreError) => void;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const heard = new Promise<StoreError>((resolve) => {
+    hear = resolve;
+  });
+  const subscription = purchaseErrorListener((error) => hear(error));
+  return {
+    wait: () => {
+      timer = setTimeout(() => hear({}), REASON_WAIT_MS);
+      return heard;
+    },
+    stop: () => {
+      clearTimeout(timer);
+      subscription.remove();
+    },
+  };
+};
+
+/** Apple hands the token back in capitals. */
 const orderIdOf = (bought: StorePurchase): string | undefined =>
   (
     (bought as PurchaseIOS).appAccountToken ??
@@ -59,17 +88,23 @@ export const openStoreBilling = (userId: string): Billing | undefined => {
 
   const buy = async (sku: string, orderId: string): Promise<PurchaseOutcome> => {
     await connect();
-    const result = await requestPurchase({
-      type: "in-app",
-      request: {
-        apple: { sku, appAccountToken: orderId },
-        google: { skus: [sku], obfuscatedAccountId: userId, obfuscatedProfileId: orderId },
-      },
-    });
-    const bought = [result ?? []].flat().find((one) => orderIdOf(one) === orderId);
-    if (!bought) return { status: "failed" };
-    const [purchase] = adopt(bought);
-    return purchase ? { status: "purchased", purchase } : { status: "pending" };
+    // Google Play resolves with no purchase and sends the reason as an event, which may come later.
+    const reason = hearReason();
+    try {
+      const result = await requestPurchase({
+        type: "in-app",
+        request: {
+          apple: { sku, appAccountToken: orderId },
+          google: { skus: [sku], obfuscatedAccountId: userId, obfuscatedProfileId: orderId },
+        },
+      });
+      const bought = [result ?? []].flat().find((one) => orderIdOf(one) === orderId);
+      if (!bought) return outcomeOf(await reason.wait());
+      const [purchase] = adopt(bought);
+      return purchase ? { status: "purchased", purchase } : { status: "pending" };
+    } finally {
+      reason.stop();
+    }
   };
 
   return {
@@ -84,10 +119,7 @@ export const openStoreBilling = (userId: string): Billing | undefined => {
       });
     },
 
-    purchase: (tierId, orderId) =>
-      buy(tierId, orderId).catch((error: { code?: string }) => ({
-        status: STATUS_OF_ERROR[error.code ?? ""] ?? "failed",
-      })),
+    purchase: (tierId, orderId) => buy(tierId, orderId).catch(outcomeOf),
 
     // Apple's "available" purchases are entitlements, which leave out consumables.
     listUnfinished: async () => {
