@@ -7,8 +7,8 @@ const checkout = z.object({
   designerId: z.string(),
   designerHandle: z.string(),
   dilemmaId: z.string(),
-  /** In the store's sheet; awaiting approval; charged but not yet recorded; turned down by us. */
-  step: z.enum(["buying", "pending", "paid", "refused"]),
+  /** Awaiting approval; charged but not yet recorded; turned down by the server. */
+  step: z.enum(["pending", "paid", "refused"]),
 });
 
 /**
@@ -20,7 +20,7 @@ export type Checkout = z.output<typeof checkout>;
 const slot = accountSlot("checkouts", z.array(checkout));
 const NONE: Checkout[] = [];
 
-const useCheckoutsByUser = create<Partial<Record<string, Checkout[]>>>(() => ({}));
+export const useCheckoutsByUser = create<Partial<Record<string, Checkout[]>>>(() => ({}));
 
 export const useCheckouts = (userId: string): Checkout[] =>
   useCheckoutsByUser((byUser) => byUser[userId] ?? NONE);
@@ -28,22 +28,26 @@ export const useCheckouts = (userId: string): Checkout[] =>
 export const changeCheckouts = async (
   userId: string,
   change: (checkouts: Checkout[]) => Checkout[],
-): Promise<void> => {
+): Promise<Checkout[]> => {
   const stored = useCheckoutsByUser.getState()[userId] ?? (await slot.read(userId));
   const checkouts = change(useCheckoutsByUser.getState()[userId] ?? stored ?? NONE);
   useCheckoutsByUser.setState({ [userId]: checkouts });
   // A full disk must not stand between a payment and the server.
   await slot.write(userId, checkouts).catch(() => undefined);
+  return checkouts;
 };
+
+export const putCheckout = (userId: string, put: Checkout): Promise<unknown> =>
+  changeCheckouts(userId, (all) => [...all.filter(({ orderId }) => orderId !== put.orderId), put]);
 
 export const setCheckoutStep = (
   userId: string,
   orderId: string,
   step: Checkout["step"],
-): Promise<void> =>
+): Promise<unknown> =>
   changeCheckouts(userId, (all) =>
     all.map((one) => (one.orderId === orderId ? { ...one, step } : one)),
   );
 
-export const dropCheckout = (userId: string, orderId: string): Promise<void> =>
+export const dropCheckout = (userId: string, orderId: string): Promise<unknown> =>
   changeCheckouts(userId, (all) => all.filter((one) => one.orderId !== orderId));

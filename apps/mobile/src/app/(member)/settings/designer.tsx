@@ -1,0 +1,1 @@
+export { DesignerSettingsScreen as default } from "@/pages/designer-settings/screens/DesignerSettingsScreen";

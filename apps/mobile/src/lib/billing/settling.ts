@@ -1,0 +1,84 @@
+import { getRequestQueryKey } from "@dfc/client/queries";
+import { confirmOrder } from "@dfc/client/sdk";
+import type { FeedbackRequest } from "@dfc/client/types";
+import { invalidate } from "@/lib/api/cache";
+import { CallFailure, type FailureCode, isFailure } from "@/lib/api/failure";
+import { queryClient } from "@/lib/api/query-client";
+import { useSession } from "@/lib/auth/session";
+import type { Billing, Purchase } from "./billing";
+import { changeCheckouts, dropCheckout, setCheckoutStep } from "./checkouts";
+
+/** One account at one store. */
+export type Till = { userId: string; billing: Billing };
+
+/** The server's last word on a purchase. Left unfinished, it stays the store's to refund. */
+const FINAL_REFUSALS: FailureCode[] = ["purchase_invalid", "purchase_mismatch", "purchase_used"];
+
+const listeners = new Set<(request: FeedbackRequest) => void>();
+const announced = new Set<string>();
+const settling = new Map<string, Promise<void>>();
+
+const isSignedIn = (userId: string): boolean => {
+  const { token, user } = useSession.getState();
+  return Boolean(token) && user?.id === userId;
+};
+
+/** Hears of each request that a payment makes, once, however late that happens. */
+export const onRequestMade = (handle: (request: FeedbackRequest) => void): (() => void) => {
+  listeners.add(handle);
+  return () => listeners.delete(handle);
+};
+
+export const announceRequest = (request: FeedbackRequest): void => {
+  if (!isSignedIn(request.requesterId) || announced.has(request.id)) return;
+  announced.add(request.id);
+  queryClient.setQueryData(getRequestQueryKey({ path: { id: request.id } }), request);
+  invalidate("listRequests", "getBilling");
+  for (const listener of listeners) listener(request);
+};
+
+const stepAfter = (error: unknown): "pending" | "refused" | "paid" => {
+  if (isFailure(error, "purchase_pending")) return "pending";
+  return error instanceof CallFailure && FINAL_REFUSALS.includes(error.code) ? "refused" : "paid";
+};
+
+const confirmThenFinish = async ({ userId, billing }: Till, purchase: Purchase): Promise<void> => {
+  const { orderId, ...body } = purchase;
+  try {
+    const { data } = await confirmOrder({ path: { id: orderId }, body, throwOnError: true });
+    announceRequest(data);
+  } catch (error) {
+    // This includes another account's order, which is not found, and so waits for that account.
+    if (!isFailure(error, "purchase_cancelled")) {
+      await setCheckoutStep(userId, orderId, stepAfter(error));
+      return;
+    }
+  }
+  await dropCheckout(userId, orderId);
+  // If this fails the store offers the purchase again, and the server knows it already.
+  await billing.finish(purchase).catch(() => undefined);
+};
+
+/** Tells the server of a purchase, and only then lets the store forget it. Never rejects. */
+export const settlePurchase = (till: Till, purchase: Purchase): Promise<void> => {
+  const key = `${till.userId}:${purchase.storeTransactionId}`;
+  const work =
+    settling.get(key) ?? confirmThenFinish(till, purchase).finally(() => settling.delete(key));
+  settling.set(key, work);
+  return work;
+};
+
+/** Settles whatever the store still holds. */
+export const replayPurchases = async (till: Till): Promise<void> => {
+  const { userId, billing } = till;
+  const known = await changeCheckouts(userId, (all) => all);
+  const unfinished = await billing.listUnfinished().catch(() => undefined);
+  if (!unfinished || !isSignedIn(userId)) return;
+
+  // The store has refunded these by itself, or never charged. It doesn't list a pending one.
+  const gone = known.filter(
+    ({ orderId, step }) => step !== "pending" && !unfinished.some((one) => one.orderId === orderId),
+  );
+  await changeCheckouts(userId, (all) => all.filter((one) => !gone.includes(one)));
+  await Promise.all(unfinished.map((purchase) => settlePurchase(till, purchase)));
+};

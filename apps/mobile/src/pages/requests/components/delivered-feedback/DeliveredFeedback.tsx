@@ -1,0 +1,34 @@
+import type { FeedbackRequest } from "@dfc/client/types";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { AnnotatedGallery } from "@/shared/annotations/annotated-gallery/AnnotatedGallery";
+import { Group } from "@/shared/ui/group/Group";
+import { Text } from "@/shared/ui/text/Text";
+import { RatingForm } from "../rating-form/RatingForm";
+import { Stars } from "../stars/Stars";
+
+type DeliveredFeedbackProps = {
+  request: FeedbackRequest;
+  feedback: NonNullable<FeedbackRequest["feedback"]>;
+};
+
+export const DeliveredFeedback = ({ request, feedback }: DeliveredFeedbackProps): ReactElement => {
+  const { t } = useTranslation();
+  const { body, images, rating, review } = feedback;
+  const canRate = request.role === "requester" && request.status === "delivered" && rating === null;
+  return (
+    <>
+      <Group title={t("requests.feedback")} gap="md">
+        <Text selectable>{body}</Text>
+        {images.length > 0 && <AnnotatedGallery images={images} />}
+      </Group>
+      {canRate && <RatingForm requestId={request.id} />}
+      {rating !== null && (
+        <Group title={t(`requests.rating.given.${request.role}`)}>
+          <Stars value={rating} />
+          {review !== "" && <Text tone="soft">{t("requests.quote", { text: review })}</Text>}
+        </Group>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,78 @@
+import { getDilemmaOptions } from "@dfc/client/queries";
+import type { FeedbackRequest } from "@dfc/client/types";
+import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import { paths } from "@/shared/navigation/paths";
+import { CoverSquare } from "@/shared/requests/cover-square/CoverSquare";
+import { Column } from "@/shared/ui/column/Column";
+import { Group } from "@/shared/ui/group/Group";
+import { Icon } from "@/shared/ui/icon/Icon";
+import { Picture } from "@/shared/ui/picture/Picture";
+import { Row } from "@/shared/ui/row/Row";
+import { Tap } from "@/shared/ui/tap/Tap";
+import { Text } from "@/shared/ui/text/Text";
+import { RADIUS, SPACE } from "@/theme/scales";
+
+const BRIEF_FIELDS = ["budget", "measurements", "mustKeep"] as const;
+const PHOTO_HEIGHT = 200;
+
+/** A link to the dilemma. A designer with work to do gets its photos and brief here as well. */
+export const DilemmaAtHand = ({ request }: { request: FeedbackRequest }): ReactElement => {
+  const { t } = useTranslation();
+  const { dilemmaId, title, cover } = request;
+  const isToDo = request.role === "designer" && request.deadline !== null;
+  const { data } = useQuery({ ...getDilemmaOptions({ path: { id: dilemmaId } }), enabled: isToDo });
+  const dilemma = isToDo ? data : undefined;
+  const open = (): void => router.push(paths.dilemma(dilemmaId));
+
+  return (
+    <Group title={t("requests.ask.dilemma")}>
+      <Tap role="link" isDisabled={title === null} onPress={open}>
+        <Row gap="md">
+          {!isToDo && <CoverSquare cover={cover} />}
+          <Column isFill>
+            <Text variant={isToDo ? "heading" : "strong"}>{title ?? t("requests.dilemmaGone")}</Text>
+          </Column>
+          {title !== null && <Icon icon={ChevronRight} size="sm" tone="muted" />}
+        </Row>
+      </Tap>
+      {dilemma && dilemma.media.length > 0 && (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
+          {dilemma.media.map((media, index) => (
+            <Tap
+              key={media.id}
+              role="link"
+              label={t("requests.photo", { number: index + 1, count: dilemma.media.length })}
+              onPress={open}
+            >
+              <Picture
+                media={media}
+                style={[styles.photo, { aspectRatio: (media.width ?? 1) / (media.height ?? 1) }]}
+              />
+            </Tap>
+          ))}
+        </ScrollView>
+      )}
+      {Boolean(dilemma?.description) && (
+        <Text tone="soft" numberOfLines={4}>
+          {dilemma?.description}
+        </Text>
+      )}
+      {BRIEF_FIELDS.filter((name) => dilemma?.brief[name]).map((name) => (
+        <Text key={name} variant="small">
+          <Text variant="label" tone="muted">{`${t(`requests.brief.${name}`)}  `}</Text>
+          {dilemma?.brief[name]}
+        </Text>
+      ))}
+    </Group>
+  );
+};
+
+const styles = StyleSheet.create({
+  strip: { gap: SPACE.sm },
+  photo: { height: PHOTO_HEIGHT, borderRadius: RADIUS.sm },
+});

@@ -1,0 +1,33 @@
+import { getRequestQueryKey, listMessagesInfiniteQueryKey } from "@dfc/client/queries";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { invalidate } from "@/lib/api/cache";
+import { onRequestMade } from "@/lib/billing/settling";
+import { usePurchaseReplay } from "@/lib/billing/usePurchaseReplay";
+import { useLiveEvent } from "@/lib/realtime/live";
+import { showToast } from "@/lib/toast";
+import { haptic } from "@/shared/hooks/haptics";
+import { requestDraftSlot } from "../form/request-draft";
+
+/** Whatever the screen: sees purchases through, and keeps requests and earnings current. */
+export const useRequestsInBackground = (): void => {
+  const { t } = useTranslation();
+  usePurchaseReplay();
+
+  useLiveEvent("request", ({ requestId }) => {
+    const one = { path: { id: requestId } };
+    invalidate(getRequestQueryKey(one), listMessagesInfiniteQueryKey(one));
+    invalidate("listRequests", "listLedger", "getBilling");
+  });
+
+  useEffect(
+    () =>
+      onRequestMade(async ({ refund, requesterId, dilemmaId }) => {
+        haptic(refund ? "error" : "success");
+        showToast(t(refund ? "billing.returned" : "billing.sent"), refund ? "info" : "success");
+        const draft = await requestDraftSlot.read(requesterId);
+        if (!refund && draft?.dilemmaId === dilemmaId) await requestDraftSlot.remove(requesterId);
+      }),
+    [t],
+  );
+};

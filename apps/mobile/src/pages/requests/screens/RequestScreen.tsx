@@ -1,0 +1,56 @@
+import { getRequestOptions } from "@dfc/client/queries";
+import { useQuery } from "@tanstack/react-query";
+import { router, useLocalSearchParams } from "expo-router";
+import ArrowRight from "lucide-react-native/icons/arrow-right";
+import PenLine from "lucide-react-native/icons/pen-line";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { itemsOf } from "@/lib/api/paging";
+import { paths } from "@/shared/navigation/paths";
+import { useRequestList } from "@/shared/requests/useRequestList";
+import { Button } from "@/shared/ui/button/Button";
+import { QueryBoundary } from "@/shared/ui/query-boundary/QueryBoundary";
+import { Screen } from "@/shared/ui/screen/Screen";
+import { AnswerButtons } from "../components/answer-buttons/AnswerButtons";
+import { RequestBody } from "../components/request-body/RequestBody";
+
+export const RequestScreen = (): ReactElement => {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useQuery(getRequestOptions({ path: { id } }));
+  const request = query.data;
+  const toDo = itemsOf(useRequestList("received").data).filter(
+    (other) => other.deadline !== null && other.id !== id,
+  );
+
+  const mainAction = (): ReactElement | undefined => {
+    if (!request) return undefined;
+    if (request.role === "requester") {
+      if (!request.refund || request.feedback) return undefined;
+      const onPress = (): void => router.navigate(paths.designers);
+      return <Button variant="outlined" label={t("requests.findAnother")} onPress={onPress} />;
+    }
+    if (request.status === "paid") return <AnswerButtons requestId={id} />;
+    if (request.status === "accepted") {
+      const onPress = (): void => router.push(paths.deliver(id));
+      return <Button icon={PenLine} label={t("requests.deliver")} onPress={onPress} />;
+    }
+    // A designer working through the day's requests goes straight on to the one due next.
+    const [next] = toDo;
+    return (
+      next && (
+        <Button
+          icon={ArrowRight}
+          label={t("requests.next", { count: toDo.length })}
+          onPress={() => router.replace(paths.request(next.id))}
+        />
+      )
+    );
+  };
+
+  return (
+    <Screen title={t("requests.title")} isScroll width="wide" footer={mainAction()}>
+      <QueryBoundary query={query}>{(shown) => <RequestBody key={id} request={shown} />}</QueryBoundary>
+    </Screen>
+  );
+};
