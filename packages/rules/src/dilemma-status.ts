@@ -22,6 +22,10 @@ export const neighbouringStatuses = (
 export const canMoveStatus = (from: DilemmaStatus, to: PublishedStatus): boolean =>
   Object.values(neighbouringStatuses(from)).includes(to);
 
+/** Whether a designer can be asked about a dilemma. */
+export const canAskAbout = (status: DilemmaStatus): boolean =>
+  status === "open" || status === "in_progress";
+
 /** `hasFeedback` means that someone other than the owner has voted or commented. */
 export const stageOf = (status: DilemmaStatus, hasFeedback: boolean): Stage => {
   if (status === "in_progress" || status === "done") return status;

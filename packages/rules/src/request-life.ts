@@ -70,6 +70,12 @@ export const timingAtPayment = (paidAt: Date, turnaroundDays: number): RequestTi
   return { status: "paid", acceptBy, dueAt: dueAfterAccepting(acceptBy, turnaroundDays) };
 };
 
+/** Accepting always brings `dueAt` forward, so `dueAt` tells whether and when that happened. */
+export const acceptedAtOf = (paidAt: Date, dueAt: Date, turnaroundDays: number): Date | null =>
+  dueAt < timingAtPayment(paidAt, turnaroundDays).dueAt
+    ? addMs(dueAt, -turnaroundDays * DAY_MS)
+    : null;
+
 /** When the designer must next have acted, or null once the request has ended. */
 export const nextDeadline = ({ status, acceptBy, dueAt }: RequestTiming): Date | null => {
   if (!isRequestOpen(status)) return null;

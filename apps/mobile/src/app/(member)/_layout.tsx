@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from "react";
 import { Platform } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useIncomingNotifications } from "@/pages/notifications/hooks/useIncomingNotifications";
+import { useRequestsInBackground } from "@/pages/requests/hooks/useRequestsInBackground";
 import { useAccount } from "@/pages/shell/hooks/useAccount";
 import { takeWaitingLink } from "@/shared/navigation/waiting-link";
 
@@ -13,6 +14,7 @@ const MemberLayout = (): ReactElement => {
   const isMotionReduced = useReducedMotion();
   useAccount();
   useIncomingNotifications();
+  useRequestsInBackground();
 
   useEffect(() => {
     const path = takeWaitingLink();

@@ -10,6 +10,7 @@ import { TrendList } from "@/pages/home/components/trend-list/TrendList";
 import { HOME_VIEWS, useHomeView } from "@/pages/home/hooks/useHomeView";
 import { paths } from "@/shared/navigation/paths";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
+import { RequestsView } from "@/shared/requests/requests-view/RequestsView";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { Switcher } from "@/shared/ui/switcher/Switcher";
 import { CONTENT_WIDTH, SPACE } from "@/theme/scales";
@@ -44,7 +45,7 @@ export const HomeScreen = (): ReactElement => {
       {view === "forYou" && <ForYouFeed />}
       {view === "following" && <FollowingFeed />}
       {view === "trending" && <TrendList />}
-      {view === "requests" && null}
+      {view === "requests" && <RequestsView endSpace={POST_BUTTON_SPACE} />}
       <PostButton />
     </Screen>
   );
