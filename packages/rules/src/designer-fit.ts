@@ -21,7 +21,9 @@ const WELL_RATED = { rating: 4.5, count: 3 } as const;
 /** The strongest reason why a designer suits the wanted styles. What was earned beats what is claimed. */
 export const fitReason = (designer: FitFacts, wanted: readonly StyleId[]): FitReason => {
   const { ratingAvg: rating, ratingCount: count, peopleHelped } = designer;
-  const proven = designer.bestStyles.find(({ style, points }) => points > 0 && wanted.includes(style));
+  const proven = designer.bestStyles.find(
+    ({ style, points }) => points > 0 && wanted.includes(style),
+  );
   if (proven) return { type: "style_points", ...proven };
   const listed = designer.styles.find((style) => wanted.includes(style));
   if (listed) return { type: "listed_style", style: listed };

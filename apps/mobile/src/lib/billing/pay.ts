@@ -24,7 +24,10 @@ export const pay = async ({
   source,
 }: Payment): Promise<PaymentResult> => {
   // A new order for each try, so that a late approval can never meet an order already paid.
-  const { data: order } = await createOrder({ body: { ...asked, id: newId() }, throwOnError: true });
+  const { data: order } = await createOrder({
+    body: { ...asked, id: newId() },
+    throwOnError: true,
+  });
   if (order.priceTierId !== tierId) return "price_changed";
 
   if (source === "credit") {

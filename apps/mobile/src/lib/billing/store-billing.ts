@@ -124,7 +124,9 @@ export const openStoreBilling = (userId: string): Billing | undefined => {
     // Apple's "available" purchases are entitlements, which leave out consumables.
     listUnfinished: async () => {
       await connect();
-      return (await (isApple ? getPendingTransactionsIOS() : getAvailablePurchases())).flatMap(adopt);
+      return (await (isApple ? getPendingTransactionsIOS() : getAvailablePurchases())).flatMap(
+        adopt,
+      );
     },
 
     finish: async (purchase) => {

@@ -32,7 +32,13 @@ export const AskDesignerButton = ({
   };
   return (
     <>
-      <Button label={title} icon={PenTool} variant={variant} style={style} onPress={() => setIsOpen(true)} />
+      <Button
+        label={title}
+        icon={PenTool}
+        variant={variant}
+        style={style}
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <FittingDesigners styles={dilemma.styles} isOwner={isOwner} onChoose={choose} />
       </Sheet>

@@ -10,8 +10,8 @@ import { invalidate } from "@/lib/api/cache";
 import { describeFailure, isFailure } from "@/lib/api/failure";
 import { newId } from "@/lib/new-id";
 import { haptic } from "@/shared/hooks/haptics";
+import { useKeptForm } from "@/shared/hooks/useKeptForm";
 import { dilemmaKey } from "../data/dilemma-cache";
-import { useKeptForm } from "./useKeptForm";
 
 const draftSchema = z.object({
   id: z.string(),

@@ -14,10 +14,10 @@ import { showToast } from "@/lib/toast";
 import { attachmentSchema } from "@/lib/uploads/attachment";
 import { releaseUploads } from "@/lib/uploads/uploads";
 import { haptic } from "@/shared/hooks/haptics";
+import { useKeptForm } from "@/shared/hooks/useKeptForm";
 import { type MediaList, useMediaList } from "@/shared/media-input/useMediaList";
 import { paths } from "@/shared/navigation/paths";
 import { dilemmaKey } from "../data/dilemma-cache";
-import { useKeptForm } from "./useKeptForm";
 
 const draftSchema = z.object({
   id: z.string(),

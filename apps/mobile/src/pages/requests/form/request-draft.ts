@@ -1,8 +1,18 @@
 import * as z from "zod";
 import { accountSlot } from "@/lib/storage/account-storage";
 
-const draft = z.object({ dilemmaId: z.string(), note: z.string(), keepPrivate: z.boolean() });
-export type RequestDraft = z.output<typeof draft>;
+export const requestDraft = z.object({
+  dilemmaId: z.string(),
+  note: z.string(),
+  keepPrivate: z.boolean(),
+});
 
-/** Not tied to a designer, so the note follows the person who goes back to pick another. */
-export const requestDraftSlot = accountSlot("request-draft", draft);
+/** By the dilemma that the form opened on, so the note follows a person who picks another designer. */
+export const draftNameOf = (dilemmaId = ""): string => `request-draft:${dilemmaId}`;
+
+export const forgetRequestDraft = async (userId: string, dilemmaId: string): Promise<void> => {
+  for (const name of [draftNameOf(dilemmaId), draftNameOf()]) {
+    const slot = accountSlot(name, requestDraft);
+    if ((await slot.read(userId))?.dilemmaId === dilemmaId) await slot.remove(userId);
+  }
+};

@@ -1,10 +1,10 @@
 import { getDilemmaOptions, listUserDilemmasInfiniteOptions } from "@dfc/client/queries";
 import type { DilemmaSummary } from "@dfc/client/types";
+import { canAskAbout } from "@dfc/rules/dilemma-status";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { BY_CURSOR, itemsOf } from "@/lib/api/paging";
 import { useMe } from "@/lib/auth/session";
-import { canAskAbout } from "@dfc/rules/dilemma-status";
 import type { QueryProgress } from "@/shared/ui/query-boundary/QueryFallback";
 
 export type DilemmaChoice = Pick<DilemmaSummary, "id" | "title" | "cover" | "roomType">;
@@ -30,9 +30,10 @@ export const useOwnDilemmas = (firstId: string | undefined): OwnDilemmas => {
   }).data;
 
   const others = itemsOf(list.data).filter(({ id }) => id !== first?.id);
-  const choices = [...(first ? [{ ...first, cover: first.media[0] ?? null }] : []), ...others].filter(
-    ({ ownerId, status }) => ownerId === me.id && canAskAbout(status),
-  );
+  const choices = [
+    ...(first ? [{ ...first, cover: first.media[0] ?? null }] : []),
+    ...others,
+  ].filter(({ ownerId, status }) => ownerId === me.id && canAskAbout(status));
   const { hasNextPage, isFetching, isError, fetchNextPage } = list;
   const isStillLooking = choices.length === 0 && (!list.data || hasNextPage);
 

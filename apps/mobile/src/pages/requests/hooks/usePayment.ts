@@ -53,5 +53,8 @@ export const usePayment = (designerId: string, dilemmaId: string | undefined): P
   const paying = { start, isPaying: isPending };
   if (error) return { ...paying, setback: { message: describeFailure(error), tone: "danger" } };
   if (!data || data === "underway") return paying;
-  return { ...paying, setback: { message: t(`billing.results.${data}`), tone: SETBACK_TONES[data] } };
+  return {
+    ...paying,
+    setback: { message: t(`billing.results.${data}`), tone: SETBACK_TONES[data] },
+  };
 };

@@ -31,7 +31,8 @@ export const usePaymentSource = (tierId: TierId): PaymentSource => {
   });
   const hasCredit = account.data?.credits.some(({ priceTierId }) => priceTierId === tierId);
   const isSold = !tiers.isError && tiers.data?.some(({ id }) => id === tierId);
-  const source = hasCredit ? "credit" : isSold ? till : undefined;
+  const seller = isSold ? till : undefined;
+  const source = hasCredit ? "credit" : seller;
 
   if (isOffline) return { source, obstacle: warn(t("billing.offline")) };
   if (source) return { source };

@@ -7,7 +7,7 @@ import { usePurchaseReplay } from "@/lib/billing/usePurchaseReplay";
 import { useLiveEvent } from "@/lib/realtime/live";
 import { showToast } from "@/lib/toast";
 import { haptic } from "@/shared/hooks/haptics";
-import { requestDraftSlot } from "../form/request-draft";
+import { forgetRequestDraft } from "../form/request-draft";
 
 /** Whatever the screen: sees purchases through, and keeps requests and earnings current. */
 export const useRequestsInBackground = (): void => {
@@ -22,11 +22,10 @@ export const useRequestsInBackground = (): void => {
 
   useEffect(
     () =>
-      onRequestMade(async ({ refund, requesterId, dilemmaId }) => {
+      onRequestMade(({ refund, requesterId, dilemmaId }) => {
         haptic(refund ? "error" : "success");
         showToast(t(refund ? "billing.returned" : "billing.sent"), refund ? "info" : "success");
-        const draft = await requestDraftSlot.read(requesterId);
-        if (!refund && draft?.dilemmaId === dilemmaId) await requestDraftSlot.remove(requesterId);
+        if (!refund) forgetRequestDraft(requesterId, dilemmaId);
       }),
     [t],
   );

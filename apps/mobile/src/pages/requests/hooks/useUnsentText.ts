@@ -9,5 +9,9 @@ export const useUnsentText = (
   field: "message" | "review" | "reason",
 ): [text: string, setText: (text: string) => void, readText: () => string] => {
   const key = `${useMe().id}:${requestId}:${field}`;
-  return [useTexts((texts) => texts[key] ?? ""), (text) => useTexts.setState({ [key]: text }), () => useTexts.getState()[key] ?? ""];
+  return [
+    useTexts((texts) => texts[key] ?? ""),
+    (text) => useTexts.setState({ [key]: text }),
+    () => useTexts.getState()[key] ?? "",
+  ];
 };

@@ -34,7 +34,10 @@ export const NewRequestScreen = (): ReactElement => {
   );
   if (!designer) return frame(<QueryFallback query={profile} />);
   if (!designer.designer || designer.id === me.id) {
-    const refusal = designer.id === me.id ? "requests.ask.pickDesigner" : "errors.refusals.designer_not_accepting";
+    const refusal =
+      designer.id === me.id
+        ? "requests.ask.pickDesigner"
+        : "errors.refusals.designer_not_accepting";
     const action = {
       label: t("requests.list.emptyAction.sent"),
       onPress: () => router.navigate(paths.designers),

@@ -50,7 +50,9 @@ export const RequestScreen = (): ReactElement => {
 
   return (
     <Screen title={t("requests.title")} isScroll width="wide" footer={mainAction()}>
-      <QueryBoundary query={query}>{(shown) => <RequestBody key={id} request={shown} />}</QueryBoundary>
+      <QueryBoundary query={query}>
+        {(shown) => <RequestBody key={id} request={shown} />}
+      </QueryBoundary>
     </Screen>
   );
 };

@@ -29,7 +29,10 @@ export const FitLine = ({ designer, styles }: FitLineProps): ReactElement => {
       case "listed_style":
         return t("requests.sheet.fit.listed_style", { style: styleName(reason.style) });
       case "well_rated":
-        return t("requests.sheet.fit.well_rated", { rating: number(reason.rating, 1), count: reason.count });
+        return t("requests.sheet.fit.well_rated", {
+          rating: number(reason.rating, 1),
+          count: reason.count,
+        });
       default:
         return t(`requests.sheet.fit.${reason.type}`, { count: reason.count });
     }

@@ -21,7 +21,11 @@ type FittingDesignersProps = {
 };
 
 /** Designers who are taking requests, ranked for a dilemma's styles. */
-export const FittingDesigners = ({ styles, isOwner, onChoose }: FittingDesignersProps): ReactElement => {
+export const FittingDesigners = ({
+  styles,
+  isOwner,
+  onChoose,
+}: FittingDesignersProps): ReactElement => {
   const { t } = useTranslation();
   const { styleName } = useCatalogNames();
   const me = useMe();
@@ -32,7 +36,8 @@ export const FittingDesigners = ({ styles, isOwner, onChoose }: FittingDesigners
   const designers = itemsOf(query.data).filter(({ id }) => id !== me.id);
 
   if (!query.data) return <QueryFallback query={query} />;
-  if (designers.length === 0) return <StateView icon={CalendarOff} message={t("requests.sheet.empty")} />;
+  if (designers.length === 0)
+    return <StateView icon={CalendarOff} message={t("requests.sheet.empty")} />;
   return (
     <>
       <Text tone="soft">

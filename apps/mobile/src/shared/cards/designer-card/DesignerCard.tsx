@@ -1,9 +1,10 @@
 import type { Designer } from "@dfc/client/types";
-import { type StyleId, TIER_CURRENCY, TIER_PRICES } from "@dfc/rules/catalog";
+import type { StyleId } from "@dfc/rules/catalog";
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useTierPrice } from "@/lib/billing/useTiers";
 import { useCatalogNames } from "@/lib/i18n/useCatalogNames";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { paths } from "@/shared/navigation/paths";
@@ -37,7 +38,8 @@ export const DesignerCard = ({
   children,
 }: DesignerCardProps): ReactElement => {
   const { t } = useTranslation();
-  const { money, number } = useFormat();
+  const { number } = useFormat();
+  const priceOf = useTierPrice();
   const { styleName } = useCatalogNames();
   const earned = new Map(designer.bestStyles.map(({ style, points }) => [style, points]));
   const tags = [...new Set([...earned.keys(), ...designer.styles])]
@@ -101,7 +103,7 @@ export const DesignerCard = ({
             </Column>
             <Column align="flex-end" style={styles.terms}>
               <Text variant="heading" tone={designer.accepting ? "text" : "muted"}>
-                {money(TIER_PRICES[designer.priceTierId], TIER_CURRENCY)}
+                {priceOf(designer.priceTierId)}
               </Text>
               <Text variant="mono" tone={designer.accepting ? "muted" : "warning"} align="right">
                 {designer.accepting

@@ -69,7 +69,11 @@ export const CheckoutNotice = ({ checkout }: { checkout: Checkout }): ReactEleme
           <Button {...small} label={t("billing.stopWaiting.action")} onPress={stopWaiting} />
         )}
         {step === "refused" && (
-          <Button {...small} label={t("common.close")} onPress={() => dropCheckout(userId, orderId)} />
+          <Button
+            {...small}
+            label={t("common.close")}
+            onPress={() => dropCheckout(userId, orderId)}
+          />
         )}
       </Row>
     </Panel>

@@ -14,7 +14,9 @@ const TONES: Partial<Record<RequestSummary["status"], Tone>> = {
 type RequestBadgesProps = { request: Pick<RequestSummary, "status" | "refund"> };
 
 /** The status, and beside it the refund: a request can be both expired and refunded. */
-export const RequestBadges = ({ request: { status, refund } }: RequestBadgesProps): ReactElement => {
+export const RequestBadges = ({
+  request: { status, refund },
+}: RequestBadgesProps): ReactElement => {
   const { t } = useTranslation();
   const statusLabel =
     status === "refunded" && refund
@@ -25,7 +27,9 @@ export const RequestBadges = ({ request: { status, refund } }: RequestBadgesProp
   return (
     <Row gap="xs" canWrap accessible role="group" aria-label={t("requests.status", { statuses })}>
       <Badge label={statusLabel} tone={TONES[status]} />
-      {refundLabel && <Badge label={refundLabel} tone={refund.state === "due" ? "warning" : "soft"} />}
+      {refundLabel && (
+        <Badge label={refundLabel} tone={refund.state === "due" ? "warning" : "soft"} />
+      )}
     </Row>
   );
 };

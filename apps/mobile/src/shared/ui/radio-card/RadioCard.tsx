@@ -17,7 +17,12 @@ type RadioCardProps = {
 };
 
 /** One of several choices that each need more than a word. */
-export const RadioCard = ({ isChecked, onPress, children, ...tap }: RadioCardProps): ReactElement => {
+export const RadioCard = ({
+  isChecked,
+  onPress,
+  children,
+  ...tap
+}: RadioCardProps): ReactElement => {
   const styles = useStyles();
   const choose = (): void => {
     haptic("select");

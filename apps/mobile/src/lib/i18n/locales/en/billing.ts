@@ -14,32 +14,38 @@ export const billing = {
     price_changed: "This designer’s price has just changed. Nothing was charged.",
   },
   terms: {
-    credit: "You have a credit for this price from an earlier request. It is used first, so you pay nothing.",
+    credit:
+      "You have a credit for this price from an earlier request. It is used first, so you pay nothing.",
     what: "Written advice, with up to 6 photos marked up by the designer.",
     when_one: "They have {{hours}} hours to accept, then {{count}} day to deliver.",
     when_other: "They have {{hours}} hours to accept, then {{count}} days to deliver.",
-    refund: "A full refund if they decline or miss a deadline, or if you cancel before they accept.",
+    refund:
+      "A full refund if they decline or miss a deadline, or if you cancel before they accept.",
     appleRefund:
       "If they decline or miss a deadline, or you cancel before they accept, you get a credit for another request at this price. It never expires. Only Apple can return the money itself.",
   },
   checkout: {
     pending: {
       title: "Waiting for approval",
-      message: "Your request goes to @{{handle}} as soon as the purchase is approved. You can close the app and come back later.",
+      message:
+        "Your request goes to @{{handle}} as soon as the purchase is approved. You can close the app and come back later.",
     },
     paid: {
       title: "Paid, not sent yet",
-      message: "Your payment is safe. Your request goes to @{{handle}} by itself once the server can confirm it. Don’t pay again.",
+      message:
+        "Your payment is safe. Your request goes to @{{handle}} by itself once the server can confirm it. Don’t pay again.",
     },
     refused: {
       title: "Purchase not confirmed",
-      message: "The store didn’t confirm this purchase, so @{{handle}} has no request. If you were charged, ask the store for a refund.",
+      message:
+        "The store didn’t confirm this purchase, so @{{handle}} has no request. If you were charged, ask the store for a refund.",
     },
   },
   stopWaiting: {
     action: "Stop waiting",
     title: "Stop waiting?",
-    message: "Do this if the purchase was turned down. If it is approved later, the request is still sent.",
+    message:
+      "Do this if the purchase was turned down. If it is approved later, the request is still sent.",
   },
   sandbox: {
     label: "Sandbox store",

@@ -39,7 +39,8 @@ export const requests = {
     },
     designer: {
       paid: "Earn {{amount}} by delivering within {{days}} of accepting. Declining costs you nothing.",
-      accepted: "Deliver in time to earn {{amount}}. A missed deadline is refunded, and costs reputation.",
+      accepted:
+        "Deliver in time to earn {{amount}}. A missed deadline is refunded, and costs reputation.",
       delivered: "You earned {{amount}}.",
       declined: "You declined this request.",
       expired: "This request wasn’t accepted in time.",
@@ -57,7 +58,6 @@ export const requests = {
   note: { requester: "Your note", designer: "Their note" },
   dilemmaGone: "Dilemma no longer available",
   photo: "Photo {{number}} of {{count}}",
-  brief: { budget: "Budget", measurements: "Measurements", mustKeep: "Must keep" },
   feedback: "Feedback",
   accept: "Accept",
   deliver: "Deliver",
@@ -93,7 +93,8 @@ export const requests = {
     stars_one: "{{count}} star",
     stars_other: "{{count}} stars",
     review: "Review (optional)",
-    reviewHint: "It shows on the designer’s profile to those who can see the feedback. You can rate only once.",
+    reviewHint:
+      "It shows on the designer’s profile to those who can see the feedback. You can rate only once.",
     send: "Send rating",
     given: { requester: "Your rating", designer: "Their rating" },
   },

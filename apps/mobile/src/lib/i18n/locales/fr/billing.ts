@@ -7,7 +7,8 @@ export const billing: typeof english = {
   sent: "Votre demande est envoyée.",
   returned: "La demande n’a pas pu aboutir. Ouvrez-la pour voir votre remboursement.",
   offline: "Vous êtes hors ligne. Reconnectez-vous pour payer ; votre note est conservée.",
-  noStore: "Aucune boutique d’applications n’est disponible ici. Payez depuis l’app iPhone ou Android.",
+  noStore:
+    "Aucune boutique d’applications n’est disponible ici. Payez depuis l’app iPhone ou Android.",
   storeAway: "La boutique ne peut pas vendre cet article pour l’instant. Rien n’a été débité.",
   appleRefund: "Demander un remboursement à Apple",
   results: {
@@ -16,32 +17,38 @@ export const billing: typeof english = {
     price_changed: "Le prix de ce designer vient de changer. Rien n’a été débité.",
   },
   terms: {
-    credit: "Une demande précédente vous a laissé un avoir à ce prix. Il sert en premier : vous ne payez rien.",
+    credit:
+      "Une demande précédente vous a laissé un avoir à ce prix. Il sert en premier : vous ne payez rien.",
     what: "Des conseils écrits, avec jusqu’à 6 photos annotées par le designer.",
     when_one: "Le designer a {{hours}} heures pour accepter, puis {{count}} jour pour livrer.",
     when_other: "Le designer a {{hours}} heures pour accepter, puis {{count}} jours pour livrer.",
-    refund: "Remboursement intégral en cas de refus ou de retard, ou si vous annulez avant l’acceptation.",
+    refund:
+      "Remboursement intégral en cas de refus ou de retard, ou si vous annulez avant l’acceptation.",
     appleRefund:
       "En cas de refus ou de retard, ou si vous annulez avant l’acceptation, vous recevez un avoir sans date limite pour une autre demande à ce prix. Seul Apple peut rendre l’argent lui-même.",
   },
   checkout: {
     pending: {
       title: "En attente d’approbation",
-      message: "Votre demande partira chez @{{handle}} dès que l’achat sera approuvé. Vous pouvez fermer l’app et revenir plus tard.",
+      message:
+        "Votre demande partira chez @{{handle}} dès que l’achat sera approuvé. Vous pouvez fermer l’app et revenir plus tard.",
     },
     paid: {
       title: "Payée, pas encore envoyée",
-      message: "Votre paiement est en sécurité. La demande partira d’elle-même chez @{{handle}} dès que le serveur pourra le confirmer. Ne payez pas à nouveau.",
+      message:
+        "Votre paiement est en sécurité. La demande partira d’elle-même chez @{{handle}} dès que le serveur pourra le confirmer. Ne payez pas à nouveau.",
     },
     refused: {
       title: "Achat non confirmé",
-      message: "La boutique n’a pas confirmé cet achat : @{{handle}} n’a reçu aucune demande. En cas de débit, demandez un remboursement à la boutique.",
+      message:
+        "La boutique n’a pas confirmé cet achat : @{{handle}} n’a reçu aucune demande. En cas de débit, demandez un remboursement à la boutique.",
     },
   },
   stopWaiting: {
     action: "Ne plus attendre",
     title: "Ne plus attendre ?",
-    message: "À faire si l’achat a été refusé. S’il est approuvé plus tard, la demande partira quand même.",
+    message:
+      "À faire si l’achat a été refusé. S’il est approuvé plus tard, la demande partira quand même.",
   },
   sandbox: {
     label: "Boutique de test",

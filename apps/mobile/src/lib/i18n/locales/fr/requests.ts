@@ -41,7 +41,8 @@ export const requests: typeof english = {
     },
     designer: {
       paid: "Gagnez {{amount}} en livrant sous {{days}} après acceptation. Refuser ne vous coûte rien.",
-      accepted: "Livrez à temps pour gagner {{amount}}. Un retard est remboursé et coûte de la réputation.",
+      accepted:
+        "Livrez à temps pour gagner {{amount}}. Un retard est remboursé et coûte de la réputation.",
       delivered: "Vous avez gagné {{amount}}.",
       declined: "Vous avez refusé cette demande.",
       expired: "Cette demande n’a pas été acceptée à temps.",
@@ -59,7 +60,6 @@ export const requests: typeof english = {
   note: { requester: "Votre note", designer: "Sa note" },
   dilemmaGone: "Dilemme indisponible",
   photo: "Photo {{number}} sur {{count}}",
-  brief: { budget: "Budget", measurements: "Dimensions", mustKeep: "À garder" },
   feedback: "Avis",
   accept: "Accepter",
   deliver: "Livrer",
@@ -95,7 +95,8 @@ export const requests: typeof english = {
     stars_one: "{{count}} étoile",
     stars_other: "{{count}} étoiles",
     review: "Commentaire (facultatif)",
-    reviewHint: "Il paraît sur le profil du designer, pour qui peut voir l’avis. On ne note qu’une fois.",
+    reviewHint:
+      "Il paraît sur le profil du designer, pour qui peut voir l’avis. On ne note qu’une fois.",
     send: "Envoyer la note",
     given: { requester: "Votre évaluation", designer: "Son évaluation" },
   },

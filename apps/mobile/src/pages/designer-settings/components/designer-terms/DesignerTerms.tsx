@@ -56,7 +56,9 @@ export const DesignerTerms = ({ settings, hasEarnings }: DesignerTermsProps): Re
           onChange={(priceTierId) => change({ priceTierId })}
         />
       )}
-      {(isDesigner || hasEarnings) && <PayoutContact saved={settings.payoutContact} change={change} />}
+      {(isDesigner || hasEarnings) && (
+        <PayoutContact saved={settings.payoutContact} change={change} />
+      )}
     </>
   );
 };

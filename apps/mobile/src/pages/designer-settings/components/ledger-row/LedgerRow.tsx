@@ -9,7 +9,12 @@ import { Column } from "@/shared/ui/column/Column";
 import { OptionRow } from "@/shared/ui/option-row/OptionRow";
 import { Text } from "@/shared/ui/text/Text";
 
-const TONES = { pending: "warning", payable: "success", paid_out: "soft", reversed: "soft" } as const;
+const TONES = {
+  pending: "warning",
+  payable: "success",
+  paid_out: "soft",
+  reversed: "soft",
+} as const;
 
 export const LedgerRow = ({ entry }: { entry: LedgerEntry }): ReactElement => {
   const { t } = useTranslation();
@@ -22,7 +27,8 @@ export const LedgerRow = ({ entry }: { entry: LedgerEntry }): ReactElement => {
     if (entry.isTest) return t("billing.ledger.test");
     if (entry.kind === "clawback") return t("billing.ledger.clawback");
     if (state === "reversed") return t("billing.ledger.refunded");
-    if (state !== "pending") return t("billing.ledger.share", { gross: money(entry.grossMinor, currency) });
+    if (state !== "pending")
+      return t("billing.ledger.share", { gross: money(entry.grossMinor, currency) });
     return payableAt
       ? t("billing.ledger.payableOn", { date: date(payableAt) })
       : t("billing.ledger.afterDelivery");

@@ -33,7 +33,9 @@ export const PayoutContact = ({ saved, change }: PayoutContactProps): ReactEleme
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="done"
-      trailing={isChanged && <Button variant="bare" isCompact label={t("common.save")} onPress={save} />}
+      trailing={
+        isChanged && <Button variant="bare" isCompact label={t("common.save")} onPress={save} />
+      }
     />
   );
 };

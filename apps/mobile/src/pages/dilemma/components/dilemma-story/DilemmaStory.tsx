@@ -3,6 +3,7 @@ import type { PublishedStatus } from "@dfc/rules/dilemma-status";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useMe } from "@/lib/auth/session";
+import { AskDesignerButton } from "@/shared/ask-designer/AskDesignerButton";
 import { DilemmaBrief } from "@/shared/dilemma-brief/DilemmaBrief";
 import { Column } from "@/shared/ui/column/Column";
 import { Notice } from "@/shared/ui/notice/Notice";
@@ -41,6 +42,7 @@ export const DilemmaStory = ({ dilemma, result, onMovedOn }: DilemmaStoryProps):
       {dilemma.description !== "" && <Text selectable>{dilemma.description}</Text>}
       {dilemma.poll && <PollCard saved={dilemma.poll} isOwner={isOwner} />}
       <DilemmaBrief dilemma={dilemma} />
+      <AskDesignerButton dilemma={dilemma} />
       {dilemma.updates.length > 0 && <ProgressUpdates updates={dilemma.updates} />}
     </Column>
   );

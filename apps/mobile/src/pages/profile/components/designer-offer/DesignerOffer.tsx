@@ -1,9 +1,8 @@
 import type { Profile } from "@dfc/client/types";
-import { TIER_CURRENCY, TIER_PRICES } from "@dfc/rules/catalog";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useFormat } from "@/lib/i18n/useFormat";
+import { useTierPrice } from "@/lib/billing/useTiers";
 import { paths } from "@/shared/navigation/paths";
 import { Button } from "@/shared/ui/button/Button";
 import { Column } from "@/shared/ui/column/Column";
@@ -20,7 +19,7 @@ type DesignerOfferProps = {
 
 export const DesignerOffer = ({ designerId, terms, isMine }: DesignerOfferProps): ReactElement => {
   const { t } = useTranslation();
-  const format = useFormat();
+  const priceOf = useTierPrice();
   return (
     <Panel>
       <Row justify="space-between" gap="md">
@@ -30,7 +29,7 @@ export const DesignerOffer = ({ designerId, terms, isMine }: DesignerOfferProps)
           </Text>
           <Text tone="soft">{t("profile.promise", { count: terms.turnaroundDays })}</Text>
         </Column>
-        <Text variant="title">{format.money(TIER_PRICES[terms.priceTierId], TIER_CURRENCY)}</Text>
+        <Text variant="title">{priceOf(terms.priceTierId)}</Text>
       </Row>
       {!terms.accepting && <Notice message={t("profile.notAccepting")} />}
       {terms.accepting && !isMine && (

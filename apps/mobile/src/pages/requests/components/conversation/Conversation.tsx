@@ -18,7 +18,10 @@ export const Conversation = ({ request }: { request: FeedbackRequest }): ReactEl
   const { t } = useTranslation();
   const me = useMe();
   const { id, other, deadline } = request;
-  const query = useInfiniteQuery({ ...listMessagesInfiniteOptions({ path: { id } }), ...BY_CURSOR });
+  const query = useInfiniteQuery({
+    ...listMessagesInfiniteOptions({ path: { id } }),
+    ...BY_CURSOR,
+  });
   const messages = itemsOf(query.data).reverse();
   if (!deadline && messages.length === 0) return null;
 

@@ -6,6 +6,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
+import { DilemmaBrief } from "@/shared/dilemma-brief/DilemmaBrief";
 import { paths } from "@/shared/navigation/paths";
 import { CoverSquare } from "@/shared/requests/cover-square/CoverSquare";
 import { Column } from "@/shared/ui/column/Column";
@@ -17,7 +18,6 @@ import { Tap } from "@/shared/ui/tap/Tap";
 import { Text } from "@/shared/ui/text/Text";
 import { RADIUS, SPACE } from "@/theme/scales";
 
-const BRIEF_FIELDS = ["budget", "measurements", "mustKeep"] as const;
 const PHOTO_HEIGHT = 200;
 
 /** A link to the dilemma. A designer with work to do gets its photos and brief here as well. */
@@ -35,13 +35,19 @@ export const DilemmaAtHand = ({ request }: { request: FeedbackRequest }): ReactE
         <Row gap="md">
           {!isToDo && <CoverSquare cover={cover} />}
           <Column isFill>
-            <Text variant={isToDo ? "heading" : "strong"}>{title ?? t("requests.dilemmaGone")}</Text>
+            <Text variant={isToDo ? "heading" : "strong"}>
+              {title ?? t("requests.dilemmaGone")}
+            </Text>
           </Column>
           {title !== null && <Icon icon={ChevronRight} size="sm" tone="muted" />}
         </Row>
       </Tap>
       {dilemma && dilemma.media.length > 0 && (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.strip}
+        >
           {dilemma.media.map((media, index) => (
             <Tap
               key={media.id}
@@ -62,12 +68,7 @@ export const DilemmaAtHand = ({ request }: { request: FeedbackRequest }): ReactE
           {dilemma?.description}
         </Text>
       )}
-      {BRIEF_FIELDS.filter((name) => dilemma?.brief[name]).map((name) => (
-        <Text key={name} variant="small">
-          <Text variant="label" tone="muted">{`${t(`requests.brief.${name}`)}  `}</Text>
-          {dilemma?.brief[name]}
-        </Text>
-      ))}
+      {dilemma && <DilemmaBrief dilemma={dilemma} />}
     </Group>
   );
 };

@@ -20,7 +20,10 @@ export const RequestStanding = ({ request }: { request: FeedbackRequest }): Reac
   const isRefundMine = role === "requester" && refund !== null;
   const going = status === "paid" || status === "accepted" ? status : "delivered";
   const sentences = [
-    t(`requests.says.${role}.${refund?.reason ?? going}`, { amount, days: t("common.time.days", { count }) }),
+    t(`requests.says.${role}.${refund?.reason ?? going}`, {
+      amount,
+      days: t("common.time.days", { count }),
+    }),
     isRefundMine && t(`requests.refunds.${refund.state}`, { amount }),
   ];
 
