@@ -21,11 +21,7 @@ export type EventKind = keyof typeof EVENT_POINTS;
 export const EVENT_KINDS = Object.keys(EVENT_POINTS) as EventKind[];
 
 /** The events whose giver counts as a person helped. */
-export const HELPING_KINDS = [
-  "owner_helpful",
-  "credit",
-  "delivered",
-] as const satisfies EventKind[];
+const HELPING_KINDS: readonly EventKind[] = ["owner_helpful", "credit", "delivered"];
 
 export const CREDITS_PER_DILEMMA = 3;
 export const canCredit = (status: DilemmaStatus): boolean =>
@@ -73,14 +69,25 @@ export const scoreOf = (
 };
 
 /** `stylePoints` is in the order of `STYLE_IDS`. */
-export type Totals = { points: number; stylePoints: number[] };
+export type Totals = Standing & { stylePoints: number[] };
 
-export const addPoints = (totals: Totals, points: number, styles: readonly StyleId[]): Totals => ({
-  points: totals.points + points,
-  stylePoints: STYLE_IDS.map(
-    (id, index) => (totals.stylePoints[index] ?? 0) + (styles.includes(id) ? points : 0),
-  ),
-});
+type Line = Omit<Cause, "createdAt"> & {
+  points: number;
+  styles: readonly StyleId[];
+  isWithdrawn: boolean;
+};
+
+/** Everything that a history adds up to. */
+export const totalsOf = (history: readonly Line[]): Totals => {
+  const standing = history.filter((line) => !line.isWithdrawn);
+  const sum = (lines: Line[]): number => lines.reduce((total, line) => total + line.points, 0);
+  const helping = standing.filter((line) => HELPING_KINDS.includes(line.kind));
+  return {
+    points: sum(standing),
+    peopleHelped: new Set(helping.map((line) => line.giverId)).size,
+    stylePoints: STYLE_IDS.map((id) => sum(standing.filter((line) => line.styles.includes(id)))),
+  };
+};
 
 export const bestStyles = (
   stylePoints: readonly number[],

@@ -59,3 +59,6 @@ export const canSeeDilemma = (viewer: ViewerSql = VIEWER): SQL => sql`(
 export const canSeeComment = (viewer: ViewerSql = VIEWER): SQL => sql`(
   comments.deleted_at is null and (comments.hidden_at is null or ${viewer.isStaff})
   and ${canSeePerson(sql`comments.author_id`, viewer)})`;
+
+/** The same away from its dilemma, as in a portfolio, where staff get nothing extra. */
+export const canListComment = (): SQL => canSeeComment({ ...VIEWER, isStaff: sql`false` });

@@ -1,13 +1,13 @@
-import { CREDITS_PER_DILEMMA, canCredit, type EventKind } from "@dfc/rules/reputation";
-import { and, eq, isNotNull, isNull } from "drizzle-orm";
+import { canCredit, type EventKind } from "@dfc/rules/reputation";
+import { and, eq } from "drizzle-orm";
 import { notify } from "#domains/notifications/notify";
 import { award, withdraw } from "#domains/reputation/scoring";
 import type { Context } from "#shared/context";
 import { Refusal } from "#shared/refusal";
 import type { Viewer } from "#shared/viewer";
 import { getComment } from "./reading";
-import { awardFor, type LockedComment, lockComment, saveComment } from "./standing";
-import { comments, helpfulMarks } from "./tables";
+import { awardFor, hasCreditLeft, type LockedComment, lockComment, saveComment } from "./standing";
+import { helpfulMarks } from "./tables";
 import type { CommentView } from "./views";
 
 type Mark = (ctx: Context, viewer: Viewer, id: string, isOn: boolean) => Promise<CommentView>;
@@ -78,15 +78,7 @@ export const creditComment: Mark = (ctx, viewer, id, isOn) =>
     if (isOn === (comment.creditedAt !== null)) return;
     if (isOn) {
       if (!canCredit(dilemma.status)) throw new Refusal("credit_too_early");
-      const given = await ctx.db.$count(
-        comments,
-        and(
-          eq(comments.dilemmaId, dilemma.id),
-          isNotNull(comments.creditedAt),
-          isNull(comments.hiddenAt),
-        ),
-      );
-      if (given >= CREDITS_PER_DILEMMA) throw new Refusal("too_many_credits");
+      if (!(await hasCreditLeft(ctx, dilemma.id))) throw new Refusal("too_many_credits");
     }
     await saveComment(ctx, locked, { creditedAt: isOn ? ctx.clock.now() : null });
     await score(ctx, locked, "credit", viewer.id, isOn);

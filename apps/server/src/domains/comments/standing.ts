@@ -1,4 +1,4 @@
-import type { EventKind } from "@dfc/rules/reputation";
+import { CREDITS_PER_DILEMMA, type EventKind } from "@dfc/rules/reputation";
 import { and, eq, isNotNull, isNull, sql } from "drizzle-orm";
 import { type DilemmaRow, dilemmas } from "#domains/dilemmas/tables";
 import { lockPeople } from "#domains/people/follows";
@@ -86,15 +86,31 @@ export const hideComment = async (
   await award(ctx, penalty);
 };
 
+/** A hidden comment's credit is not counted, since the owner can no longer take it back. */
+export const hasCreditLeft = async (ctx: Context, dilemmaId: string): Promise<boolean> =>
+  (await ctx.db.$count(
+    comments,
+    and(
+      eq(comments.dilemmaId, dilemmaId),
+      isNotNull(comments.creditedAt),
+      isNull(comments.hiddenAt),
+    ),
+  )) < CREDITS_PER_DILEMMA;
+
+/** Its marks and points return. So does its credit, unless the owner gave that to another meanwhile. */
 export const restoreComment = async (ctx: Context, locked: LockedComment): Promise<void> => {
-  await saveComment(ctx, locked, { hiddenAt: null });
+  const { comment, dilemma } = locked;
+  if (!comment.hiddenAt) return;
+  const creditedAt = (await hasCreditLeft(ctx, dilemma.id)) ? comment.creditedAt : null;
+  await saveComment(ctx, locked, { hiddenAt: null, creditedAt });
+  if (!creditedAt) await withdraw(ctx, awardFor(locked, "credit", dilemma.ownerId));
   const penalty = awardFor(locked, "hidden", null);
   await withdraw(ctx, penalty);
   await setWithdrawn(
     ctx,
     penalty,
     false,
-    sql`case kind when 'credit' then ${locked.comment.creditedAt !== null}
+    sql`case kind when 'credit' then ${creditedAt !== null}
     else exists (select from helpful_marks where comment_id = source_id and helpful_marks.user_id = giver_id) end`,
   );
 };

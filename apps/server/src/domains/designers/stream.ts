@@ -15,7 +15,7 @@ import {
   toPage,
 } from "#shared/paging";
 import type { Viewer } from "#shared/viewer";
-import { asViewer, canDiscoverDilemma, canSeeComment, VIEWER } from "#shared/visibility";
+import { asViewer, canDiscoverDilemma, canListComment, VIEWER } from "#shared/visibility";
 import type { FeedbackCardView } from "./views";
 
 const selectFeedback = statement((db) =>
@@ -37,7 +37,7 @@ const selectFeedback = statement((db) =>
         sql`(dilemmas.styles || dilemmas.stores) && (select styles || stores from users where id = ${VIEWER.id})`,
         isBeforeCursor(comments.createdAt, comments.id),
         canDiscoverDilemma(),
-        canSeeComment(),
+        canListComment(),
       ),
     )
     .orderBy(desc(comments.createdAt), desc(comments.id))

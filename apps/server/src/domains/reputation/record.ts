@@ -18,7 +18,7 @@ import {
   toPage,
 } from "#shared/paging";
 import type { Viewer } from "#shared/viewer";
-import { asViewer, canListDilemma, canSeeComment } from "#shared/visibility";
+import { asViewer, canListComment, canListDilemma } from "#shared/visibility";
 import { reputationEvents } from "./tables";
 import type { HistoryLineView, PortfolioPieceView, ReviewView } from "./views";
 
@@ -96,7 +96,7 @@ export const listReviews: List<ReviewView> = listAbout(
           eq(feedbackRequests.designerId, PERSON_ID),
           isBeforeCursor(feedbackRequests.ratedAt, feedbackRequests.id),
           canListDilemma(),
-          canSeeComment(),
+          canListComment(),
         ),
       )
       .orderBy(desc(feedbackRequests.ratedAt), desc(feedbackRequests.id))
@@ -128,7 +128,7 @@ export const listPortfolio: List<PortfolioPieceView> = listAbout(
           eq(comments.authorId, PERSON_ID),
           isBeforeCursor(comments.creditedAt, comments.id),
           canListDilemma(),
-          canSeeComment(),
+          canListComment(),
         ),
       )
       .orderBy(desc(comments.creditedAt), desc(comments.id))

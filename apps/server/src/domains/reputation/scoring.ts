@@ -2,19 +2,18 @@ import { randomUUID } from "node:crypto";
 import type { StyleId } from "@dfc/rules/catalog";
 import { LEVELS } from "@dfc/rules/levels";
 import {
-  addPoints,
   type EventKind,
   GIVER_CAP,
-  HELPING_KINDS,
   levelOf,
   MEMBERS_CAP,
   scoreOf,
-  type Totals,
+  totalsOf,
 } from "@dfc/rules/reputation";
 import { addMs } from "@dfc/rules/time";
-import { and, eq, gt, ne, type SQL, sql } from "drizzle-orm";
+import { and, eq, gt, isNotNull, ne, type SQL, sql } from "drizzle-orm";
 import { notify } from "#domains/notifications/notify";
 import { users } from "#domains/people/tables";
+import { param, statement } from "#lib/database/statements";
 import type { Context } from "#shared/context";
 import { found } from "#shared/refusal";
 import { reputationEvents, reputations } from "./tables";
@@ -30,8 +29,6 @@ export type Award = {
   styles: StyleId[];
 };
 
-type Change = { points: number; styles: StyleId[] };
-
 export const openReputation = async (
   ctx: Context,
   userId: string,
@@ -44,24 +41,27 @@ export const openReputation = async (
       .returning(),
   );
 
-const updateTotals = async (ctx: Context, userId: string, changes: Change[]): Promise<void> => {
-  if (changes.length === 0) return;
+// Members' marks are most of a long history, and who gave them changes no total, so they are merged.
+const selectLines = statement((db) =>
+  db
+    .select({
+      kind: reputationEvents.kind,
+      giverId: sql<string | null>`case when kind <> 'member_helpful' then giver_id end`,
+      styles: reputationEvents.styles,
+      isWithdrawn: reputationEvents.isWithdrawn,
+      points: sql<number>`sum(points)::int`,
+    })
+    .from(reputationEvents)
+    .where(eq(reputationEvents.userId, param("userId", "uuid")))
+    .groupBy(sql`1, 2, 3, 4`),
+);
+
+/** Counts the whole history again, so that the stored totals cannot drift from it. */
+const updateTotals = async (ctx: Context, userId: string): Promise<void> => {
   const before = await openReputation(ctx, userId);
-  const totals = changes.reduce<Totals>(
-    (sum, change) => addPoints(sum, change.points, change.styles),
-    before,
-  );
-  const peopleHelped = sql`(select count(distinct giver_id) from reputation_events
-    where user_id = ${userId} and not is_withdrawn and kind in ${HELPING_KINDS})`;
-  const level = levelOf(
-    found(
-      await ctx.db
-        .update(reputations)
-        .set({ ...totals, peopleHelped })
-        .where(eq(reputations.userId, userId))
-        .returning(),
-    ),
-  );
+  const totals = totalsOf(await selectLines(ctx, { userId }));
+  await ctx.db.update(reputations).set(totals).where(eq(reputations.userId, userId));
+  const level = levelOf(totals);
   if (level === levelOf(before)) return;
   await ctx.db.update(users).set({ level }).where(eq(users.id, userId));
   if (LEVELS.indexOf(level) < LEVELS.indexOf(levelOf(before))) return;
@@ -80,7 +80,7 @@ export const setWithdrawn = async (
   isWithdrawn: boolean,
   condition?: SQL,
 ): Promise<void> => {
-  const changed = await ctx.db
+  const { rowCount } = await ctx.db
     .update(reputationEvents)
     .set({ isWithdrawn })
     .where(
@@ -89,13 +89,8 @@ export const setWithdrawn = async (
         ne(reputationEvents.isWithdrawn, isWithdrawn),
         condition,
       ),
-    )
-    .returning();
-  await updateTotals(
-    ctx,
-    userId,
-    changed.map((event) => ({ ...event, points: isWithdrawn ? -event.points : event.points })),
-  );
+    );
+  if (rowCount) await updateTotals(ctx, userId);
 };
 
 const isSameCause = ({ kind, giverId }: Award): SQL =>
@@ -106,6 +101,9 @@ export const withdraw = (ctx: Context, cause: Award): Promise<void> =>
 
 /** Scores a cause once. If it was scored and withdrawn, that score returns. */
 export const award = async (ctx: Context, cause: Award): Promise<void> => {
+  // A delivery can still be rated after its designer has left.
+  if (await ctx.db.$count(users, and(eq(users.id, cause.userId), isNotNull(users.deletedAt))))
+    return;
   const isKnown = await ctx.db.$count(
     reputationEvents,
     and(eq(reputationEvents.sourceId, cause.sourceId), isSameCause(cause)),
@@ -130,5 +128,5 @@ export const award = async (ctx: Context, cause: Award): Promise<void> => {
     points: scoreOf({ ...cause, createdAt }, history),
   };
   await ctx.db.insert(reputationEvents).values(event);
-  await updateTotals(ctx, cause.userId, [event]);
+  await updateTotals(ctx, cause.userId);
 };
