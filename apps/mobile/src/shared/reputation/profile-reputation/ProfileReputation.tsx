@@ -1,6 +1,4 @@
-import { getReputationOptions } from "@dfc/client/queries";
 import type { Profile } from "@dfc/client/types";
-import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { describeFailure } from "@/lib/api/failure";
@@ -14,7 +12,7 @@ import { LevelProgress } from "../level-progress/LevelProgress";
 import { PortfolioCard } from "../portfolio-card/PortfolioCard";
 import { ReviewCard } from "../review-card/ReviewCard";
 import { TrackRecord } from "../track-record/TrackRecord";
-import { usePortfolio, useReviews } from "../useRecord";
+import { usePortfolio, useReputation, useReviews } from "../useRecord";
 import { DesignerInvitation } from "./DesignerInvitation";
 import { Excerpt } from "./Excerpt";
 
@@ -27,13 +25,15 @@ export const ProfileReputation = ({
   profile: Pick<Profile, "id">;
 }): ReactElement | null => {
   const { t } = useTranslation();
-  const { data: reputation, error, refetch } = useQuery(getReputationOptions({ path: { id } }));
+  const { data: reputation, error, refetch } = useReputation(id);
   const pieces = itemsOf(usePortfolio(id).data).slice(0, SHOWN.pieces);
   const reviews = itemsOf(useReviews(id).data).slice(0, SHOWN.reviews);
 
   if (!reputation) {
     const action = { label: t("common.retry"), onPress: () => refetch() };
-    return error && <Notice tone="warning" message={describeFailure(error)} action={action} />;
+    return error ? (
+      <Notice tone="warning" message={describeFailure(error)} action={action} />
+    ) : null;
   }
   return (
     <Column gap="md">

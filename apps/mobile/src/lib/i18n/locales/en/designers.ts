@@ -17,6 +17,7 @@ export const designers = {
     price: "Price",
     turnaround: "Turnaround",
     accepting: "Taking requests",
+    any: "Any",
     upTo: "Up to {{price}}",
     days_one: "Within {{count}} day",
     days_other: "Within {{count}} days",
@@ -29,5 +30,4 @@ export const designers = {
     stream: "No public designer feedback in your styles and stores yet.",
     interests: "Edit interests",
   },
-  stream: { open: "Read the feedback on “{{title}}”" },
 };

@@ -1,5 +1,6 @@
 export const reputation = {
   title: "Reputation",
+  share: "Share this profile",
   views: { points: "Points", portfolio: "Portfolio", reviews: "Reviews" },
   points_one: "{{count, number}} point",
   points_other: "{{count, number}} points",
@@ -31,7 +32,6 @@ export const reputation = {
     turnaround: "Average turnaround",
   },
   chart: {
-    title: "Last {{count}} weeks",
     label: "Points went from {{from}} to {{to}} in the last {{count}} weeks",
     start: "{{count}} weeks ago",
     end: "Now",
@@ -70,6 +70,7 @@ export const reputation = {
   rules: {
     title: "How points are earned",
     levels: "Levels",
+    needs: "{{points, number}} points · {{peopleHelped}} people",
     helped:
       "A person is helped when they mark or credit your advice on their own dilemma, or receive your paid feedback.",
     limits: "Fair play",

@@ -19,6 +19,7 @@ export const designers: typeof english = {
     price: "Prix",
     turnaround: "Délai",
     accepting: "Disponible",
+    any: "Peu importe",
     upTo: "Jusqu’à {{price}}",
     days_one: "Sous {{count}} jour",
     days_other: "Sous {{count}} jours",
@@ -31,5 +32,4 @@ export const designers: typeof english = {
     stream: "Pas encore d’avis public de designer dans vos styles et vos enseignes.",
     interests: "Modifier mes centres d’intérêt",
   },
-  stream: { open: "Lire l’avis sur « {{title}} »" },
 };

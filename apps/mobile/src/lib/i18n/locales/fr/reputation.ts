@@ -2,6 +2,7 @@ import type { reputation as english } from "../en/reputation";
 
 export const reputation: typeof english = {
   title: "Réputation",
+  share: "Partager ce profil",
   views: { points: "Points", portfolio: "Portfolio", reviews: "Évaluations" },
   points_one: "{{count, number}} point",
   points_other: "{{count, number}} points",
@@ -33,7 +34,6 @@ export const reputation: typeof english = {
     turnaround: "Délai moyen",
   },
   chart: {
-    title: "{{count}} dernières semaines",
     label: "Les points sont passés de {{from}} à {{to}} en {{count}} semaines",
     start: "Il y a {{count}} semaines",
     end: "Aujourd’hui",
@@ -73,6 +73,7 @@ export const reputation: typeof english = {
   rules: {
     title: "Comment gagner des points",
     levels: "Niveaux",
+    needs: "{{points, number}} points · {{peopleHelped}} personnes",
     helped:
       "Vous aidez une personne quand elle juge utile ou suit votre conseil sur son dilemme, ou reçoit votre avis payant.",
     limits: "Équité",
