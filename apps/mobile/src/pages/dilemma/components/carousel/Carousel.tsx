@@ -20,6 +20,7 @@ import { BORDER, RADIUS, SPACE } from "@/theme/scales";
 import { themed } from "@/theme/themed";
 import { useIsWide } from "@/theme/useIsWide";
 import { useMediaLabel } from "../../hooks/useMediaLabel";
+import { usePicturesWidth } from "../side-by-side/usePicturesWidth";
 import { Thumbnail } from "../thumbnail/Thumbnail";
 import { Slide } from "./Slide";
 
@@ -54,7 +55,7 @@ export const Carousel = ({
   const isMotionReduced = useReducedMotion();
   const labelOf = useMediaLabel(items);
   const track = useRef<ScrollView>(null);
-  const [width, setWidth] = useState(window.width);
+  const [width, setWidth] = useState(usePicturesWidth());
   const [page, setPage] = useState(0);
 
   const index = clampBetween(page, 0, items.length - 1);
@@ -72,7 +73,6 @@ export const Carousel = ({
   return (
     <Column gap="sm">
       <View
-        testID="carousel"
         style={[styles.frame, { height }]}
         // A screen behind another measures nothing on the web.
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}

@@ -18,6 +18,13 @@ export const PinMark = ({ person, isSelected }: PinMarkProps): ReactElement => {
 };
 
 const useStyles = themed((colors) => ({
-  ring: { padding: 2, borderRadius: RADIUS.round, backgroundColor: colors.onScrim },
-  selected: { padding: 5, backgroundColor: colors.accentFill },
+  // Two rings, so that one of them stands out on any wall.
+  ring: {
+    padding: 3,
+    borderWidth: 1,
+    borderColor: colors.onScrim,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.accentFill,
+  },
+  selected: { padding: 5, borderWidth: 3 },
 }));
