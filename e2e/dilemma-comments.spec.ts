@@ -1,5 +1,6 @@
 import { PAGE_SIZE } from "@dfc/rules/limits";
 import { comment, POLL, publish } from "@dfc/server/test/dilemmas";
+import { becomeDesigner, deliver, pay } from "@dfc/server/test/requests";
 import { publishWithPhotos } from "./support/dilemmas";
 import { expect, test } from "./support/fixtures";
 import { loseNextReply } from "./support/network";
@@ -14,6 +15,10 @@ const send = async (page, text) => {
   await composer(page).fill(text);
   await button(page, "Send").click();
 };
+
+// A virtualised list keeps its rows in any order, so only their places tell.
+const isAbove = async (upper, lower) =>
+  (await upper.boundingBox()).y < (await lower.boundingBox()).y;
 
 /** Where the middle of `inner` is within `outer`, from 0 to 1. */
 const spotOf = async (inner, outer) => {
@@ -76,8 +81,7 @@ test("a reply joins its thread, markup stays text, and a deletion reaches everyo
   await expect(page.getByText(`Replying to @${first.handle}`)).toBeVisible();
   await send(page, "How large?");
   await expect(commentBy(page, owner)).toContainText("How large?");
-  const topOf = async (person) => (await commentBy(page, person).boundingBox()).y;
-  await expect.poll(async () => (await topOf(owner)) < (await topOf(second))).toBe(true);
+  await expect.poll(() => isAbove(commentBy(page, owner), commentBy(page, second))).toBe(true);
   expect((await commentsOf(owner, dilemma))[1]).toMatchObject({ parentId: parent.id });
 
   const theirs = await open(second, `/dilemmas/${dilemma.id}`);
@@ -153,4 +157,25 @@ test("offline, the dilemma stays on screen while voting and commenting wait", as
   await page.context().setOffline(false);
   await button(page, "Send").click();
   await expect(commentBy(page, reader)).toContainText("Linen.");
+});
+
+test("designer feedback arrives above earlier comments, with its annotated photo", async ({
+  world,
+  open,
+}) => {
+  const [owner, designer, reader] = await Promise.all([world.join(), world.join(), world.join()]);
+  const dilemma = await publishWithPhotos(owner);
+  await comment(reader, dilemma);
+  const request = await pay(owner, await becomeDesigner(designer), dilemma);
+  const page = await open(reader, `/dilemmas/${dilemma.id}`);
+  await expect(commentBy(page, reader)).toBeAttached();
+
+  const annotations = [{ type: "pin", x: 0.4, y: 0.4, note: "Sage, in a matt finish." }];
+  await deliver(designer, request, { images: [{ mediaId: dilemma.media[0].id, annotations }] });
+  const feedback = commentBy(page, designer);
+  await expect(feedback).toContainText("Designer feedback");
+  await expect(feedback).toContainText("Sage, in a matt finish.");
+  await feedback.getByRole("checkbox", { name: "Helpful" }).click();
+  await expect(feedback.getByRole("checkbox", { name: "Helpful · 1" })).toBeChecked();
+  await expect.poll(() => isAbove(feedback, commentBy(page, reader))).toBe(true);
 });

@@ -6,6 +6,7 @@ import PenTool from "lucide-react-native/icons/pen-tool";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "@/lib/i18n/useFormat";
+import { AnnotatedGallery } from "@/shared/annotations/annotated-gallery/AnnotatedGallery";
 import { useNow } from "@/shared/hooks/useNow";
 import { Badge } from "@/shared/ui/badge/Badge";
 import { Column } from "@/shared/ui/column/Column";
@@ -60,7 +61,7 @@ export const CommentRow = ({
     >
       <Column gap="xs" style={comment.parentId ? styles.replyRule : styles.padded}>
         {(isDesignerFeedback || isCredited || hidden) && (
-          <Row gap="sm" canWrap style={styles.marks}>
+          <Row gap="sm" canWrap style={styles.spaced}>
             {isDesignerFeedback && (
               <Badge variant="solid" icon={PenTool} label={t("comments.designerFeedback")} />
             )}
@@ -96,6 +97,12 @@ export const CommentRow = ({
             </Tap>
           )}
         </Row>
+        {comment.images.length > 0 && (
+          // Rows are recycled, and the photo chosen in one must not carry over to the next.
+          <Column key={comment.id} style={styles.spaced}>
+            <AnnotatedGallery images={comment.images} />
+          </Column>
+        )}
         {children}
       </Column>
     </Column>
@@ -110,7 +117,7 @@ const useStyles = themed((colors) => ({
   replyRule: { paddingLeft: SPACE.lg, borderLeftWidth: BORDER, borderColor: colors.softRule },
   paid: { backgroundColor: colors.card },
   selected: { backgroundColor: colors.accentTint },
-  marks: { paddingVertical: SPACE.xs },
+  spaced: { paddingVertical: SPACE.xs },
   menu: { marginRight: -SPACE.md },
   body: { flex: 1 },
 }));
