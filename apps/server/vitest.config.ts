@@ -2,8 +2,9 @@ import { defineConfig } from "vitest/config";
 
 export default defineConfig({
   test: {
+    name: "server",
     include: ["test/**/*.test.ts"],
-    globalSetup: "test/support/template.ts",
+    globalSetup: ["test/support/build.ts", "test/support/template.ts"],
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+// biome-ignore lint/style/noRestrictedImports: the number follows the ink, and not the theme.
 import { type StyleProp, StyleSheet, Text, View, type ViewStyle } from "react-native";
 import { FONT } from "@/theme/fonts";
 import { RADIUS } from "@/theme/scales";
