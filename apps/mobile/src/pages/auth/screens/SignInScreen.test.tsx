@@ -1,5 +1,6 @@
 import { callsTo, refusal, serve } from "@test/fake-server";
 import { ME } from "@test/people";
+import { press } from "@test/press";
 import { renderScreen } from "@test/render-screen";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AuthRequest, exchangeCodeAsync } from "expo-auth-session";
@@ -21,7 +22,6 @@ jest.mock("expo-auth-session", () => ({
 
 const PROVIDER = { issuer: "https://id.example.test", clientId: "app" };
 
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 const credentialsSent = () => callsTo("POST /auth/signin").map(({ body }) => body.credential);
 const signedIn = () => waitFor(() => expect(useSession.getState().token).toBe("new-token"));
 

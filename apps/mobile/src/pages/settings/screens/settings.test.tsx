@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { router } from "@test/fake-router";
 import { calls, callsTo, page, refusal, serve } from "@test/fake-server";
 import { ME, person } from "@test/people";
+import { press } from "@test/press";
 import { renderScreen } from "@test/render-screen";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as z from "zod";
@@ -12,9 +13,6 @@ import { BlockedScreen } from "./BlockedScreen";
 import { DeleteAccountScreen } from "./DeleteAccountScreen";
 import { InterestsScreen } from "./InterestsScreen";
 import { SettingsScreen } from "./SettingsScreen";
-
-const press = async (name, role = "button") =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 
 test("the theme and language apply at once, and are remembered", async () => {
   serve({ "GET /config": { contact: "help@example.test" } });
