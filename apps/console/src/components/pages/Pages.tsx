@@ -1,0 +1,26 @@
+import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
+import type { ReactElement, ReactNode } from "react";
+import { Fault } from "../fault/Fault";
+
+type PagesProps<Item> = {
+  query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>, unknown>;
+  empty: string;
+  children: (items: [Item, ...Item[]]) => ReactNode;
+};
+
+export const Pages = <Item,>({ query, empty, children }: PagesProps<Item>): ReactElement => {
+  const [first, ...rest] = query.data?.pages.flatMap((page) => page.items) ?? [];
+  return (
+    <div className="column">
+      <Fault error={query.error} />
+      {first
+        ? children([first, ...rest])
+        : !query.error && <p className="empty">{query.data ? empty : "Loading…"}</p>}
+      {query.hasNextPage && (
+        <button type="button" onClick={() => query.fetchNextPage()}>
+          Show more
+        </button>
+      )}
+    </div>
+  );
+};
