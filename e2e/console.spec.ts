@@ -5,7 +5,7 @@ import { comment, publish } from "@dfc/server/test/dilemmas";
 import { becomeDesigner, deliver, pay } from "@dfc/server/test/requests";
 import { OAuth2Server } from "oauth2-mock-server";
 import { publishWithPhotos } from "./support/dilemmas";
-import { startWorld, testAlone as test } from "./support/fixtures";
+import { expect, startWorld, testAlone as test } from "./support/fixtures";
 
 const MARKUP = "<img src=x onerror=alert(1)> <b>Buy</b> now";
 

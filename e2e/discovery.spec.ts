@@ -2,7 +2,7 @@ import { STYLE_IDS } from "@dfc/rules/catalog";
 import { HOUR_MS } from "@dfc/rules/time";
 import { publish } from "@dfc/server/test/dilemmas";
 import { publishWithPhotos } from "./support/dilemmas";
-import { testAlone as test } from "./support/fixtures";
+import { expect, testAlone as test } from "./support/fixtures";
 import { testPhotos } from "./support/photos";
 
 const card = (page, title) => page.getByRole("link", { name: title });
