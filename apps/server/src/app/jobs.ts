@@ -4,6 +4,7 @@ import { erasureJobs } from "#domains/erasure/jobs";
 import { ledgerJobs } from "#domains/ledger/entries";
 import { mediaJobs } from "#domains/media/jobs";
 import { requestJobs } from "#domains/requests/settling";
+import { systemJobs } from "#domains/system/jobs";
 import { trendJobs } from "#domains/trends/jobs";
 import type { Context } from "#shared/context";
 import type { Job } from "#shared/job";
@@ -15,6 +16,7 @@ const JOBS: Job[] = [
   ...erasureJobs,
   ...mediaJobs,
   ...trendJobs,
+  ...systemJobs,
 ];
 
 export const runAllJobs = async (ctx: Context): Promise<void> => {

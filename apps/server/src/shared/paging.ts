@@ -9,6 +9,8 @@ export type Page<Item> = { items: Item[]; nextCursor: string | null };
 /** One more than a page, which tells whether another follows. */
 export const PAGE_FETCH = PAGE_SIZE + 1;
 
+export const PAGE_FETCH_SQL: SQL = sql.raw(String(PAGE_FETCH));
+
 const CURSOR_LENGTH_LIMIT = 400;
 
 export const pageQuery = z.object({ cursor: z.string().max(CURSOR_LENGTH_LIMIT).optional() });

@@ -20,7 +20,7 @@ export class Refusal extends Error {
 }
 
 /** The first row, or a 404: what is missing and what is forbidden look alike. */
-export const found = <Row>([row]: readonly Row[]): Row => {
+export const found = <Row>([row]: ReadonlyArray<Row | undefined>): Row => {
   if (row === undefined) throw new Refusal("not_found");
   return row;
 };

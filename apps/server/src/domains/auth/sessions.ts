@@ -1,8 +1,9 @@
 import { randomBytes } from "node:crypto";
 import type { IncomingHttpHeaders } from "node:http";
 import { addMs, DAY_MS, HOUR_MS } from "@dfc/rules/time";
-import { and, eq, isNull } from "drizzle-orm";
+import { and, eq, isNull, sql } from "drizzle-orm";
 import { users } from "#domains/people/tables";
+import { batched } from "#lib/database/batched";
 import { param, statement } from "#lib/database/statements";
 import { digestOf } from "#lib/digest";
 import type { Context } from "#shared/context";
@@ -25,20 +26,31 @@ export const startSession = async (ctx: Context, userId: string): Promise<string
   return token;
 };
 
-const selectSession = statement((db) =>
+const selectSessions = statement((db) =>
   db
-    .select({ userId: users.id, subject: users.authSubject, lastUsedAt: sessions.lastUsedAt })
+    .select({
+      id: sessions.id,
+      userId: users.id,
+      subject: users.authSubject,
+      lastUsedAt: sessions.lastUsedAt,
+    })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(
-      and(eq(sessions.id, param("id", "text")), isNull(users.hiddenAt), isNull(users.deletedAt)),
+      and(
+        sql`${sessions.id} = any(${param("ids", "text[]")})`,
+        isNull(users.hiddenAt),
+        isNull(users.deletedAt),
+      ),
     ),
 );
+
+const findSession = batched(selectSessions);
 
 export const authenticate = async (ctx: Context, token: string): Promise<Viewer> => {
   const id = digestOf(token);
   const now = ctx.clock.now();
-  const [session] = token ? await selectSession(ctx, { id }) : [];
+  const session = token ? await findSession(ctx, id) : undefined;
   if (!session || addMs(session.lastUsedAt, SESSION_LIFE_MS) <= now)
     throw new Refusal("signed_out");
   if (addMs(session.lastUsedAt, USE_PRECISION_MS) <= now) {

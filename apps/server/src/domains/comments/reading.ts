@@ -1,16 +1,20 @@
 import { and, eq, type SQL, sql } from "drizzle-orm";
 import * as z from "zod";
 import { dilemmas } from "#domains/dilemmas/tables";
-import { personColumns, presentPerson } from "#domains/people/present";
-import { users } from "#domains/people/tables";
-import { param, statement } from "#lib/database/statements";
+import { PERSON_FACTS, type PersonRow, presentPerson } from "#domains/people/present";
+import {
+  isoOf,
+  type JsonStatement,
+  jsonStatement,
+  param,
+  statement,
+} from "#lib/database/statements";
 import type { Context } from "#shared/context";
-import { mapPage, PAGE_FETCH, type Page, readCursor, toPage } from "#shared/paging";
+import { mapPage, PAGE_FETCH_SQL, type Page, readCursor, toPage } from "#shared/paging";
 import { found } from "#shared/refusal";
 import type { Viewer } from "#shared/viewer";
 import { asViewer, canSeeComment, canSeeDilemma, VIEWER } from "#shared/visibility";
-import { imageFactsOf, presentImages } from "./images";
-import { comments } from "./tables";
+import { type ImageFacts, imageFactsOf, presentImages } from "./images";
 import type { CommentView } from "./views";
 
 const DILEMMA_ID = param("dilemmaId", "uuid");
@@ -19,56 +23,31 @@ const THREAD_ORDER = sql`comments.thread_rank, coalesce(comments.parent_seq, com
 const isDilemmaVisible = (id: SQL): SQL =>
   sql`(select ${canSeeDilemma()} from dilemmas where dilemmas.id = ${id})`;
 
-const commentColumns = {
-  id: comments.id,
-  dilemmaId: comments.dilemmaId,
-  author: personColumns,
-  parentId: comments.parentId,
-  body: comments.body,
-  pin: comments.pin,
-  helpfulCount: comments.helpfulCount,
-  createdAt: comments.createdAt,
-  isDesignerFeedback: sql<boolean>`comments.request_id is not null`,
-  isCredited: sql<boolean>`comments.credited_at is not null`,
-  hidden: sql<boolean>`comments.hidden_at is not null`,
-  isMarkedHelpful: sql<boolean>`comments.helpful_count > 0 and exists (select from helpful_marks
-    where comment_id = comments.id and user_id = ${VIEWER.id})`,
-  images:
-    sql`case when comments.request_id is not null then ${imageFactsOf(sql`comments.request_id`)} end` as ReturnType<
-      typeof imageFactsOf
-    >,
-  sortKey: sql<number[]>`json_build_array(${THREAD_ORDER})`,
+type CommentFacts = Omit<CommentView, "authorId" | "author" | "images"> & {
+  author: PersonRow;
+  images: ImageFacts[] | null;
+  sortKey: number[];
 };
 
-const selectPage = statement((db) =>
-  db
-    .select(commentColumns)
-    .from(comments)
-    .innerJoin(users, eq(users.id, comments.authorId))
-    .where(
-      and(
-        eq(comments.dilemmaId, DILEMMA_ID),
-        isDilemmaVisible(DILEMMA_ID),
-        sql`(${THREAD_ORDER}) > (${param("rank", "smallint")}, ${param("thread", "bigint")}, ${param("seq", "bigint")})`,
-        canSeeComment(),
-      ),
-    )
-    .orderBy(THREAD_ORDER)
-    .limit(PAGE_FETCH),
-);
+const commentsWhere = (condition: SQL): JsonStatement<CommentFacts> =>
+  jsonStatement(sql`
+    select comments.id, comments.dilemma_id as "dilemmaId", ${PERSON_FACTS} as author, parent_id as "parentId",
+      body, pin, helpful_count as "helpfulCount", comments.created_at as "createdAt",
+      request_id is not null as "isDesignerFeedback", credited_at is not null as "isCredited",
+      comments.hidden_at is not null as hidden, array[${THREAD_ORDER}] as "sortKey",
+      helpful_count > 0 and exists (select from helpful_marks
+        where comment_id = comments.id and user_id = ${VIEWER.id}) as "isMarkedHelpful",
+      case when request_id is not null then ${imageFactsOf(sql`comments.request_id`)} end as images
+    from comments join users on users.id = comments.author_id
+    where ${condition} and ${canSeeComment()}
+    order by ${THREAD_ORDER} limit ${PAGE_FETCH_SQL}`);
 
-const selectOne = statement((db) =>
-  db
-    .select(commentColumns)
-    .from(comments)
-    .innerJoin(users, eq(users.id, comments.authorId))
-    .where(
-      and(
-        eq(comments.id, param("id", "uuid")),
-        isDilemmaVisible(sql`comments.dilemma_id`),
-        canSeeComment(),
-      ),
-    ),
+const selectPage =
+  commentsWhere(sql`comments.dilemma_id = ${DILEMMA_ID} and ${isDilemmaVisible(DILEMMA_ID)}
+  and (${THREAD_ORDER}) > (${param("rank", "smallint")}, ${param("thread", "bigint")}, ${param("seq", "bigint")})`);
+
+const selectOne = commentsWhere(
+  sql`comments.id = ${param("id", "uuid")} and ${isDilemmaVisible(sql`comments.dilemma_id`)}`,
 );
 
 const selectDilemma = statement((db) =>
@@ -78,18 +57,21 @@ const selectDilemma = statement((db) =>
     .where(and(eq(dilemmas.id, DILEMMA_ID), canSeeDilemma())),
 );
 
-type Row = Awaited<ReturnType<typeof selectOne>>[number];
-
-const presentComment = (
-  ctx: Context,
-  viewer: Viewer,
-  { sortKey: _, ...row }: Row,
-): CommentView => ({
-  ...row,
+const presentComment = (ctx: Context, viewer: Viewer, row: CommentFacts): CommentView => ({
+  id: row.id,
+  dilemmaId: row.dilemmaId,
   authorId: row.author.id,
   author: presentPerson(row.author),
+  parentId: row.parentId,
+  body: row.body,
+  pin: row.pin,
+  isDesignerFeedback: row.isDesignerFeedback,
   images: presentImages(ctx, viewer, row.images),
-  createdAt: row.createdAt.toISOString(),
+  helpfulCount: row.helpfulCount,
+  isMarkedHelpful: row.isMarkedHelpful,
+  isCredited: row.isCredited,
+  hidden: row.hidden,
+  createdAt: isoOf(row.createdAt),
 });
 
 const threadKey = z.tuple([z.int().min(0).max(9), z.int(), z.int()]);

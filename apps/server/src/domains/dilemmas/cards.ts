@@ -1,15 +1,13 @@
 import { isPollClosed } from "@dfc/rules/poll";
-import { and, desc, eq, type SQL, sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 import { type MediaFacts, mediaFactsOf, presentMedia } from "#domains/media/present";
-import { type PersonRow, personColumns, presentPerson } from "#domains/people/present";
+import { PERSON_FACTS, type PersonRow, presentPerson } from "#domains/people/present";
 import { requirePerson } from "#domains/people/profiles";
-import { users } from "#domains/people/tables";
-import { polls } from "#domains/polls/tables";
-import { param, statement } from "#lib/database/statements";
+import { isoOf, type JsonStatement, jsonStatement, param } from "#lib/database/statements";
 import type { Context } from "#shared/context";
 import {
   isBeforeCursor,
-  PAGE_FETCH,
+  PAGE_FETCH_SQL,
   type Page,
   readNewestFirstCursor,
   toPage,
@@ -20,91 +18,86 @@ import { audienceOf, IS_OPEN_TO_ALL } from "./access";
 import { type DilemmaRow, dilemmas } from "./tables";
 import type { DilemmaCardView } from "./views";
 
-export const summaryColumns = {
-  id: dilemmas.id,
-  ownerId: dilemmas.ownerId,
-  title: dilemmas.title,
-  roomType: dilemmas.roomType,
-  styles: dilemmas.styles,
-  stores: dilemmas.stores,
-  visibility: dilemmas.visibility,
-  status: dilemmas.status,
-  commentCount: dilemmas.commentCount,
-};
+/** What a card and the detail both show of the `dilemmas` and `users` rows in scope. */
+export const SUMMARY_COLUMNS: SQL = sql`dilemmas.id, dilemmas.title, dilemmas.room_type as "roomType",
+  dilemmas.styles, dilemmas.stores, dilemmas.visibility, dilemmas.status,
+  dilemmas.comment_count as "commentCount", ${PERSON_FACTS} as owner, ${IS_OPEN_TO_ALL} as "isOpenToAll"`;
 
-type CardRow = {
-  seq: number;
-  summary: Pick<DilemmaRow, keyof typeof summaryColumns>;
-  owner: PersonRow;
-  publishedAt: Date;
-  isOpenToAll: boolean;
-  cover: MediaFacts | null;
-  poll: { voteCount: number; closesAt: Date | null } | null;
-};
+export type SummaryFacts = Pick<
+  DilemmaRow,
+  "id" | "title" | "roomType" | "styles" | "stores" | "visibility" | "status" | "commentCount"
+> & { owner: PersonRow; isOpenToAll: boolean };
 
-/** A statement for the cards that meet a condition, in no order. */
-export const cardsWhere = (
-  condition: SQL,
-): ((ctx: Context, values: Record<string, unknown>) => Promise<CardRow[]>) =>
-  statement((db) =>
-    db
-      .select({
-        seq: dilemmas.seq,
-        summary: summaryColumns,
-        owner: personColumns,
-        publishedAt: sql`dilemmas.published_at`.mapWith(dilemmas.publishedAt),
-        isOpenToAll: IS_OPEN_TO_ALL,
-        cover: mediaFactsOf(sql`dilemmas.cover_media_id`),
-        poll: { voteCount: polls.voteCount, closesAt: polls.closesAt },
-      })
-      .from(dilemmas)
-      .innerJoin(users, eq(users.id, dilemmas.ownerId))
-      .leftJoin(polls, eq(polls.dilemmaId, dilemmas.id))
-      .where(condition),
-  );
-
-export const presentCard = (ctx: Context, viewer: Viewer, row: CardRow): DilemmaCardView => ({
-  ...row.summary,
+export const presentSummary = (
+  row: SummaryFacts,
+): Omit<DilemmaCardView, "publishedAt" | "cover" | "poll"> => ({
+  id: row.id,
+  ownerId: row.owner.id,
   owner: presentPerson(row.owner),
-  publishedAt: row.publishedAt.toISOString(),
-  cover: row.cover && presentMedia(ctx, row.cover, audienceOf(row, viewer)),
-  poll: row.poll && {
-    voteCount: row.poll.voteCount,
-    isClosed: isPollClosed(row.poll.closesAt, ctx.clock.now()),
-  },
+  title: row.title,
+  roomType: row.roomType,
+  styles: row.styles,
+  stores: row.stores,
+  visibility: row.visibility,
+  status: row.status,
+  commentCount: row.commentCount,
 });
 
-const selectCards = cardsWhere(sql`dilemmas.id = any(${param("ids", "uuid[]")})`);
-
-/**
- * Makes a page of cards from `PAGE_FETCH` dilemmas, newest first. Whatever chose them has applied
- * the visibility rule.
- */
-export const loadCards = async (
-  ctx: Context,
-  viewer: Viewer,
-  chosen: Array<Pick<DilemmaRow, "id" | "publishedAt">>,
-): Promise<Page<DilemmaCardView>> => {
-  const { items, nextCursor } = toPage(chosen, (row) => [row.publishedAt, row.id]);
-  const ids = items.map((item) => item.id);
-  const rows = ids.length > 0 ? await selectCards(ctx, { ids }) : [];
-  rows.sort((a, b) => ids.indexOf(a.summary.id) - ids.indexOf(b.summary.id));
-  return { items: rows.map((row) => presentCard(ctx, viewer, row)), nextCursor };
+type CardFacts = SummaryFacts & {
+  seq: number;
+  publishedAt: string;
+  cover: MediaFacts | null;
+  voteCount: number;
+  closesAt: string | null;
 };
 
-const selectByOwner = statement((db) =>
-  db
-    .select({ id: dilemmas.id, publishedAt: dilemmas.publishedAt })
-    .from(dilemmas)
-    .where(
-      and(
-        eq(dilemmas.ownerId, param("ownerId", "uuid")),
-        isBeforeCursor(dilemmas.publishedAt, dilemmas.id),
-        canListDilemma(),
-      ),
-    )
-    .orderBy(desc(dilemmas.publishedAt), desc(dilemmas.id))
-    .limit(PAGE_FETCH),
+/** A statement for the cards that meet a condition, newest first. */
+export const cardsWhere = (condition: SQL): JsonStatement<CardFacts> =>
+  jsonStatement(sql`
+    select ${SUMMARY_COLUMNS}, dilemmas.seq, dilemmas.published_at as "publishedAt",
+      ${mediaFactsOf(sql`dilemmas.cover_media_id`)} as cover,
+      polls.vote_count as "voteCount", polls.closes_at as "closesAt"
+    from dilemmas join users on users.id = dilemmas.owner_id left join polls on polls.dilemma_id = dilemmas.id
+    where ${condition} order by dilemmas.published_at desc, dilemmas.id desc`);
+
+export const presentCard = (ctx: Context, viewer: Viewer, row: CardFacts): DilemmaCardView =>
+  Object.assign(presentSummary(row), {
+    publishedAt: isoOf(row.publishedAt),
+    cover: row.cover && presentMedia(ctx, row.cover, audienceOf(row, viewer)),
+    poll:
+      row.closesAt === null
+        ? null
+        : {
+            voteCount: row.voteCount,
+            isClosed: isPollClosed(new Date(row.closesAt), ctx.clock.now()),
+          },
+  });
+
+type CardPage = (
+  ctx: Context,
+  viewer: Viewer,
+  values: Record<string, unknown>,
+) => Promise<Page<DilemmaCardView>>;
+
+/** A page of cards, newest first. `ids` yields `PAGE_FETCH` of them, and applies the visibility rule. */
+export const cardPageOf = (ids: SQL): CardPage => {
+  const select = cardsWhere(sql`dilemmas.id = any(array(${ids}))`);
+  return async (ctx, viewer, values) => {
+    const cards = (await select(ctx, { ...values, ...asViewer(viewer) })).map((row) =>
+      presentCard(ctx, viewer, row),
+    );
+    return toPage(cards, (card) => [card.publishedAt, card.id]);
+  };
+};
+
+/** The newest listed dilemmas before the cursor that meet a condition, as `id` and `published_at`. */
+export const newestListed = (condition: SQL, limit: SQL = PAGE_FETCH_SQL): SQL => sql`(
+  select dilemmas.id, dilemmas.published_at from dilemmas
+  where ${condition} and ${isBeforeCursor(dilemmas.publishedAt, dilemmas.id)} and ${canListDilemma()}
+  order by dilemmas.published_at desc, dilemmas.id desc limit ${limit})`;
+
+const pageByOwner = cardPageOf(
+  sql`select id from ${newestListed(sql`owner_id = ${param("ownerId", "uuid")}`)} own`,
 );
 
 export const listDilemmasOf = async (
@@ -113,11 +106,7 @@ export const listDilemmasOf = async (
   ownerId: string,
   cursor?: string,
 ): Promise<Page<DilemmaCardView>> => {
-  const rows = await selectByOwner(ctx, {
-    ownerId,
-    ...readNewestFirstCursor(cursor),
-    ...asViewer(viewer),
-  });
-  if (rows.length === 0) await requirePerson(ctx, viewer, ownerId);
-  return loadCards(ctx, viewer, rows);
+  const page = await pageByOwner(ctx, viewer, { ownerId, ...readNewestFirstCursor(cursor) });
+  if (page.items.length === 0) await requirePerson(ctx, viewer, ownerId);
+  return page;
 };

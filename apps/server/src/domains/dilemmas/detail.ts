@@ -1,19 +1,16 @@
 import { stageOf } from "@dfc/rules/dilemma-status";
-import { and, eq, type SQL, sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 import { MEDIA_FACTS_JSON, type MediaFacts, presentMedia } from "#domains/media/present";
 import type { ParentType } from "#domains/media/tables";
 import type { MediaView } from "#domains/media/views";
-import { personColumns, presentPerson } from "#domains/people/present";
-import { users } from "#domains/people/tables";
-import { POLL_FACTS, presentPoll } from "#domains/polls/present";
-import { param, statement } from "#lib/database/statements";
+import { POLL_FACTS, type PollFacts, presentPoll } from "#domains/polls/present";
+import { isoOf, jsonStatement, param } from "#lib/database/statements";
 import type { Context } from "#shared/context";
 import { found } from "#shared/refusal";
 import type { Viewer } from "#shared/viewer";
 import { asViewer, canSeeDilemma } from "#shared/visibility";
-import { audienceOf, IS_OPEN_TO_ALL } from "./access";
-import { summaryColumns } from "./cards";
-import { dilemmas } from "./tables";
+import { audienceOf } from "./access";
+import { presentSummary, SUMMARY_COLUMNS, type SummaryFacts } from "./cards";
 import type { DilemmaView } from "./views";
 
 type UpdateFacts = { id: string; body: string; createdAt: string; media: MediaFacts[] };
@@ -34,31 +31,25 @@ const HAS_FEEDBACK: SQL<boolean> = sql`(
   or exists (select from votes where votes.user_id <> dilemmas.owner_id
     and votes.poll_id = (select id from polls where polls.dilemma_id = dilemmas.id)))`;
 
-const selectDetail = statement((db) =>
-  db
-    .select({
-      fields: {
-        ...summaryColumns,
-        description: dilemmas.description,
-        space: dilemmas.space,
-        brief: dilemmas.brief,
-      },
-      owner: personColumns,
-      afterMediaId: dilemmas.afterMediaId,
-      createdAt: dilemmas.createdAt,
-      updatedAt: dilemmas.updatedAt,
-      publishedAt: dilemmas.publishedAt,
-      editedAt: dilemmas.editedAt,
-      isOpenToAll: IS_OPEN_TO_ALL,
-      hasFeedback: HAS_FEEDBACK,
-      media: mediaOf("dilemma", sql`dilemmas.id`),
-      poll: POLL_FACTS,
-      updates: UPDATES,
-    })
-    .from(dilemmas)
-    .innerJoin(users, eq(users.id, dilemmas.ownerId))
-    .where(and(eq(dilemmas.id, param("id", "uuid")), canSeeDilemma())),
-);
+type DetailFacts = SummaryFacts &
+  Pick<
+    DilemmaView,
+    "description" | "space" | "brief" | "createdAt" | "updatedAt" | "publishedAt" | "editedAt"
+  > & {
+    afterMediaId: string | null;
+    hasFeedback: boolean;
+    media: MediaFacts[];
+    poll: PollFacts | null;
+    updates: UpdateFacts[];
+  };
+
+const selectDetail = jsonStatement<DetailFacts>(sql`
+  select ${SUMMARY_COLUMNS}, description, space, brief, after_media_id as "afterMediaId",
+    dilemmas.created_at as "createdAt", updated_at as "updatedAt", published_at as "publishedAt",
+    edited_at as "editedAt", ${HAS_FEEDBACK} as "hasFeedback", ${mediaOf("dilemma", sql`dilemmas.id`)} as media,
+    ${POLL_FACTS} as poll, ${UPDATES} as updates
+  from dilemmas join users on users.id = dilemmas.owner_id
+  where dilemmas.id = ${param("id", "uuid")} and ${canSeeDilemma()}`);
 
 export const getDilemma = async (
   ctx: Context,
@@ -72,21 +63,23 @@ export const getDilemma = async (
     ...update,
     dilemmaId: id,
     media: update.media.map(present),
-    createdAt: new Date(update.createdAt).toISOString(),
+    createdAt: isoOf(update.createdAt),
   }));
   return {
-    ...row.fields,
-    owner: presentPerson(row.owner),
-    stage: stageOf(row.fields.status, row.hasFeedback),
+    ...presentSummary(row),
+    description: row.description,
+    space: row.space,
+    brief: row.brief,
+    stage: stageOf(row.status, row.hasFeedback),
     media: row.media.map(present),
     poll: row.poll && presentPoll(ctx, row.poll, audience),
     updates,
     after:
       updates.flatMap((update) => update.media).find((item) => item.id === row.afterMediaId) ??
       null,
-    createdAt: row.createdAt.toISOString(),
-    updatedAt: row.updatedAt.toISOString(),
-    publishedAt: row.publishedAt?.toISOString() ?? null,
-    editedAt: row.editedAt?.toISOString() ?? null,
+    createdAt: isoOf(row.createdAt),
+    updatedAt: isoOf(row.updatedAt),
+    publishedAt: row.publishedAt && isoOf(row.publishedAt),
+    editedAt: row.editedAt && isoOf(row.editedAt),
   };
 };

@@ -1,16 +1,17 @@
 import { STORE_IDS, STYLE_IDS, type StoreId, type StyleId, tagMask } from "@dfc/rules/catalog";
-import { eq, gt, sql } from "drizzle-orm";
+import { gt, sql } from "drizzle-orm";
 import * as z from "zod";
 import { cardsWhere, presentCard } from "#domains/dilemmas/cards";
 import { dilemmas } from "#domains/dilemmas/tables";
 import type { DilemmaCardView } from "#domains/dilemmas/views";
 import { users } from "#domains/people/tables";
+import { batched } from "#lib/database/batched";
 import { param, statement } from "#lib/database/statements";
 import type { Context } from "#shared/context";
 import { mapPage, PAGE_FETCH, type Page, readCursor, toPage } from "#shared/paging";
 import { found } from "#shared/refusal";
 import type { Viewer } from "#shared/viewer";
-import { asViewer, canListDilemma, VIEWER } from "#shared/visibility";
+import { asViewer, canListDilemma } from "#shared/visibility";
 import { type Rank, TagIndex, type TagMasks } from "./tag-index";
 
 const CHANGES_PER_READ = 10_000;
@@ -29,13 +30,15 @@ const masksOf = (tags: { styles: StyleId[]; stores: StoreId[] }): TagMasks => ({
 const selectInterests = statement((db) =>
   db
     .select({
+      id: users.id,
       styles: users.styles,
       stores: users.stores,
       latest: sql`(select coalesce(max(tag_version), 0) from dilemmas)`.mapWith(Number),
     })
     .from(users)
-    .where(eq(users.id, VIEWER.id)),
+    .where(sql`users.id = any(${param("ids", "uuid[]")})`),
 );
+const findInterests = batched(selectInterests);
 
 const selectChanges = statement((db) =>
   db
@@ -87,7 +90,7 @@ export const createForYou = (ctx: Context): ForYou => {
 
   return async (viewer, cursor) => {
     let after = readCursor(cursor, rankKey, TOP);
-    const interests = found(await selectInterests(ctx, asViewer(viewer)));
+    const interests = found([await findInterests(ctx, viewer.id)]);
     await catchUp(interests.latest);
 
     const ranked: Array<{ rank: Rank; card: DilemmaCardView }> = [];

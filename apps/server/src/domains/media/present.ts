@@ -20,11 +20,10 @@ export type MediaFacts = Pick<
 >;
 
 /** `MediaFacts` of the `media_items` row in scope, for loading media inside another query. */
-export const MEDIA_FACTS_JSON: SQL = sql`json_build_object(
-  'id', media_items.id, 'kind', media_items.kind, 'uploadState', media_items.upload_state,
-  'width', media_items.width, 'height', media_items.height, 'durationSec', media_items.duration_sec,
-  'caption', media_items.caption, 'placeholder', media_items.placeholder,
-  'videoFile', media_items.video_file)`;
+export const MEDIA_FACTS_JSON: SQL = sql`(select row_to_json(item) from (select media_items.id, media_items.kind,
+  media_items.upload_state as "uploadState", media_items.width, media_items.height,
+  media_items.duration_sec as "durationSec", media_items.caption, media_items.placeholder,
+  media_items.video_file as "videoFile") item)`;
 
 export const mediaFactsOf = (mediaId: SQL): SQL<MediaFacts | null> =>
   sql`(select ${MEDIA_FACTS_JSON} from media_items where media_items.id = ${mediaId})`;

@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 import { avatarUrlOf } from "#domains/media/present";
 import { VIEWER } from "#shared/visibility";
 import { designerProfiles, users } from "./tables";
@@ -12,6 +12,10 @@ export const personColumns = {
   isDesigner: users.isDesigner,
   level: users.level,
 };
+
+/** The same as one JSON value. */
+export const PERSON_FACTS: SQL = sql`(select row_to_json(person) from (select users.id, users.handle,
+  users.avatar_media_id as "avatarMediaId", users.is_designer as "isDesigner", users.level) person)`;
 
 export const termsColumns = {
   priceTierId: designerProfiles.priceTierId,

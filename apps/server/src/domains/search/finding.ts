@@ -2,12 +2,13 @@ import type { RoomId, StoreId, StyleId } from "@dfc/rules/catalog";
 import { cleanHandle, foldForSearch } from "@dfc/rules/text";
 import { and, arrayContains, desc, eq, isNotNull, type SQL, sql } from "drizzle-orm";
 import * as z from "zod";
-import { loadCards } from "#domains/dilemmas/cards";
+import { cardPageOf } from "#domains/dilemmas/cards";
 import { dilemmas } from "#domains/dilemmas/tables";
 import type { DilemmaCardView } from "#domains/dilemmas/views";
 import { personColumns, presentPerson } from "#domains/people/present";
 import { HANDLE_WORDS, users } from "#domains/people/tables";
 import type { PersonView } from "#domains/people/views";
+import { param } from "#lib/database/statements";
 import type { Context } from "#shared/context";
 import {
   isBeforeCursor,
@@ -34,6 +35,8 @@ const startsOf = (words: string[]): SQL =>
 /** "sofas" is sought as "sofa", which begins both. */
 const singular = (word: string): string => word.replace(/(?<=.{3})(es|s|x)$/u, "");
 
+const pageOfIds = cardPageOf(sql`select unnest(${param("ids", "uuid[]")})`);
+
 export const searchDilemmas = async (
   ctx: Context,
   viewer: Viewer,
@@ -42,7 +45,7 @@ export const searchDilemmas = async (
   const words = wordsOf(q).map(singular);
   if (q !== "" && words.length === 0) return { items: [], nextCursor: null };
   const rows = await ctx.db
-    .select({ id: dilemmas.id, publishedAt: dilemmas.publishedAt })
+    .select({ id: dilemmas.id })
     .from(dilemmas)
     .where(
       and(
@@ -57,7 +60,7 @@ export const searchDilemmas = async (
     .orderBy(desc(dilemmas.publishedAt), desc(dilemmas.id))
     .limit(PAGE_FETCH)
     .execute({ ...readNewestFirstCursor(cursor), ...asViewer(viewer) });
-  return loadCards(ctx, viewer, rows);
+  return pageOfIds(ctx, viewer, { ids: rows.map((row) => row.id) });
 };
 
 const handleKey = z.tuple([z.boolean(), z.string().regex(/^\w*$/)]);

@@ -6,9 +6,17 @@ const POOL_SIZE = 16;
 const CONNECT_TIMEOUT_MS = 5000;
 const RELISTEN_MS = 500;
 
+/** Compiling a plan takes far longer than any of our queries runs, and their data is mostly in memory. */
+const SESSION_SETTINGS = "-c jit=off -c random_page_cost=1.1";
+
 export const openPostgres = (connectionString: string, log: Logger): Backend => {
   const config = { connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
-  const pool = new pg.Pool({ ...config, max: POOL_SIZE, idleTimeoutMillis: 0 });
+  const pool = new pg.Pool({
+    ...config,
+    max: POOL_SIZE,
+    idleTimeoutMillis: 0,
+    options: SESSION_SETTINGS,
+  });
   const noteLoss = (error: Error): void => log.warn({ err: error }, "database connection lost");
   pool.on("error", () => {});
   pool.on("connect", (client) => client.on("error", noteLoss));

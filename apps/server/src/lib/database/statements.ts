@@ -39,3 +39,22 @@ export const rawStatement = <Row extends pg.QueryResultRow>(
   return async (database, values = {}) =>
     (await database.query<Row>({ name, text }, fillPlaceholders(params, values))).rows;
 };
+
+export type JsonStatement<Row> = (
+  database: Pick<Database, "query">,
+  values?: Values,
+) => Promise<Row[]>;
+
+/**
+ * The same for the busiest reads. Their rows come as one JSON value, which Node parses several
+ * times faster than the driver reads columns. Times are strings: see `isoOf`.
+ */
+export const jsonStatement = <Row>(query: SQL): JsonStatement<Row> => {
+  const select = rawStatement<{ rows: Row[] | null }>(
+    sql`select json_agg(found) as rows from (${query}) found`,
+  );
+  return async (database, values) => (await select(database, values))[0]?.rows ?? [];
+};
+
+/** PostgreSQL's JSON gives a time in the session's zone, with no fixed number of decimals. */
+export const isoOf = (time: string): string => new Date(time).toISOString();
