@@ -142,9 +142,31 @@ export const compressor = {
     }),
 };
 
+export const videoPlayer = {
+  VideoView: (props) => require("react").createElement("VideoView", props),
+  useVideoPlayer: () => ({
+    play: () => {},
+    pause: () => {},
+    addListener: () => ({ remove: () => {} }),
+  }),
+  createVideoPlayer: () => {
+    let onLoad = (_) => {};
+    return {
+      release: () => {},
+      addListener: (_name, listener) => {
+        onLoad = listener;
+        return { remove: () => {} };
+      },
+      replaceAsync: async (uri) =>
+        onLoad({ availableVideoTracks: [{ videoRange: read(uri).videoRange ?? "sdr" }] }),
+    };
+  },
+};
+
 export const resetDevice = () => {
   device.base = "file:///app";
   device.files.clear();
   transfer.mockReset().mockImplementation(accept);
   picker.launchImageLibraryAsync.mockReset();
+  compressor.Video.compress.mockReset();
 };

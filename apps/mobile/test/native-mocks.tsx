@@ -59,5 +59,6 @@ jest.mock("expo-secure-store", () => {
 jest.mock("expo-file-system", () => require("./fake-device").fileSystem);
 jest.mock("expo-image-picker", () => require("./fake-device").picker);
 jest.mock("expo-image-manipulator", () => require("./fake-device").manipulator);
+jest.mock("expo-video", () => require("./fake-device").videoPlayer);
 jest.mock("expo-video-thumbnails", () => require("./fake-device").thumbnails);
 jest.mock("react-native-compressor", () => require("./fake-device").compressor);

@@ -1,4 +1,6 @@
+import { SECOND_MS } from "@dfc/rules/time";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { createVideoPlayer } from "expo-video";
 import { getThumbnailAsync } from "expo-video-thumbnails";
 import { getVideoMetaData, Video } from "react-native-compressor";
 import {
@@ -14,6 +16,7 @@ export type VideoFacts = { posterUri: string; seconds: number; byteSize: number 
 /** Well above what the compressor makes, so that its output is never compressed again. */
 const HEAVY_BYTES_PER_SECOND = (1.5 * VIDEO_BITS_PER_SECOND) / 8;
 const LENGTH_TOLERANCE_SECONDS = 1;
+const LOAD_LIMIT_MS = 10 * SECOND_MS;
 
 /** A smaller copy of a large photo. Any other is sent as it is, with its own colour profile. */
 export const shrinkPhoto = async (
@@ -41,12 +44,31 @@ export const inspectVideo = async (uri: string): Promise<VideoFacts> => {
   return { posterUri: poster.uri, seconds: duration, byteSize: size };
 };
 
+/** Only the player reads a track's transfer function. A file that it can't open counts as HDR. */
+const isStandardRange = (uri: string): Promise<boolean> =>
+  new Promise((resolve) => {
+    const player = createVideoPlayer(null);
+    const answer = (isStandard: boolean): void => {
+      clearTimeout(timer);
+      listener.remove();
+      player.release();
+      resolve(isStandard);
+    };
+    const timer = setTimeout(() => answer(false), LOAD_LIMIT_MS);
+    const listener = player.addListener("sourceLoad", ({ availableVideoTracks: [track] }) => {
+      if (track) answer(track.videoRange === "sdr");
+    });
+    player.replaceAsync(uri).catch(() => undefined);
+  });
+
 /** A lighter copy of a heavy video, provided that it still has its picture and its length. */
 export const shrinkVideo = async (
   uri: string,
   original: VideoFacts,
 ): Promise<string | undefined> => {
   if (original.byteSize / original.seconds <= HEAVY_BYTES_PER_SECOND) return undefined;
+  // The compressor writes 8 bits with no tone mapping, which leaves HDR pale. The server maps it.
+  if (!(await isStandardRange(uri))) return undefined;
   const copyUri = await Video.compress(uri, {
     compressionMethod: "manual",
     maxSize: VIDEO_LONG_SIDE,

@@ -1,3 +1,4 @@
+import { useNavigation } from "expo-router";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useMe } from "@/lib/auth/session";
 import { type Draft, discardDraft, forgetDraft, writeDraft } from "../data/drafts";
@@ -10,6 +11,8 @@ export type Autosave = {
   /** Erases the draft and its files, and saves no more. */
   discard: () => Promise<void>;
 };
+
+type DraftAddress = { setParams: (params: { draft: string }) => void };
 
 /** Writes at every change, a few kilobytes, so that no way of leaving has anything to flush. */
 export const useAutosave = (draft: Omit<Draft, "savedAt">, isChanged: boolean): Autosave => {
@@ -35,6 +38,13 @@ export const useAutosave = (draft: Omit<Draft, "savedAt">, isChanged: boolean): 
     if (saved.current !== content) saveNow();
     saved.current = content;
   }, [content]);
+
+  // With the draft in the address, reloading the page comes back to it.
+  const navigation = useNavigation<DraftAddress>();
+  const { id, isEdit } = draft;
+  useEffect(() => {
+    if (isChanged && !isEdit) navigation.setParams({ draft: id });
+  }, [navigation, id, isEdit, isChanged]);
 
   const discard = (): Promise<void> => {
     isDiscarded.current = true;

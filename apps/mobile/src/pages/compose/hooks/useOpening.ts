@@ -1,5 +1,4 @@
 import type { Dilemma } from "@dfc/client/types";
-import { useNavigation } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useMe } from "@/lib/auth/session";
 import { newId } from "@/lib/new-id";
@@ -17,12 +16,9 @@ export type Opening = {
   isRestored: boolean;
 };
 
-type DraftAddress = { setParams: (params: { draft: string }) => void };
-
 /** Where the wizard starts: a saved draft, a published dilemma or a blank post. Read once. */
 export const useOpening = (draftId?: string, dilemma?: Dilemma): Opening | undefined => {
   const me = useMe();
-  const navigation = useNavigation<DraftAddress>();
   const [opening, setOpening] = useState<Opening>();
 
   const open = useEffectEvent(async (): Promise<void> => {
@@ -35,9 +31,6 @@ export const useOpening = (draftId?: string, dilemma?: Dilemma): Opening | undef
     if (dilemma) {
       const optionMedia = dilemma.poll?.options.flatMap(({ media }) => media ?? []) ?? [];
       for (const media of [...dilemma.media, ...optionMedia]) noteUploaded(media);
-    } else {
-      // So that reloading the page comes back to this draft.
-      navigation.setParams({ draft: id });
     }
     const { step, values } = saved ?? { step: "media", values: base };
     setOpening({ id, step, values, base, isRestored: saved !== undefined });

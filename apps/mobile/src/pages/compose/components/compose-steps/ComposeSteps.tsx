@@ -15,12 +15,23 @@ const LINE = TOUCH_TARGET - CIRCLE;
 /** The circles don't grow with the text size. */
 const MAX_TEXT_SCALE = 1.3;
 
-type ComposeStepsProps = { step: Step; isDisabled: boolean; onChoose: (step: Step) => void };
+type ComposeStepsProps = {
+  step: Step /** These get no tick when they are passed. */;
+  unfinished: Step[];
+  isDisabled: boolean;
+  onChoose: (step: Step) => void;
+};
 
-export const ComposeSteps = ({ step, isDisabled, onChoose }: ComposeStepsProps): ReactElement => {
+export const ComposeSteps = ({
+  step,
+  unfinished,
+  isDisabled,
+  onChoose,
+}: ComposeStepsProps): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
   const current = STEPS.indexOf(step);
+  const done = STEPS.slice(0, current).filter((name) => !unfinished.includes(name));
 
   return (
     <Row gap="xs">
@@ -40,15 +51,15 @@ export const ComposeSteps = ({ step, isDisabled, onChoose }: ComposeStepsProps):
               style={[
                 styles.circle,
                 index <= current && styles.reached,
-                index < current && styles.passed,
+                done.includes(name) && styles.passed,
               ]}
             >
-              {index < current ? (
+              {done.includes(name) ? (
                 <Icon icon={Check} size="xs" tone="onAccent" />
               ) : (
                 <Text
                   variant="mono"
-                  tone={index === current ? "accent" : "muted"}
+                  tone={index <= current ? "accent" : "muted"}
                   maxFontSizeMultiplier={MAX_TEXT_SCALE}
                 >
                   {index + 1}

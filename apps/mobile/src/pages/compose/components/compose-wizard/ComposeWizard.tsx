@@ -10,6 +10,7 @@ import { Column } from "@/shared/ui/column/Column";
 import { Notice } from "@/shared/ui/notice/Notice";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { Text } from "@/shared/ui/text/Text";
+import { faultyFields, stepOf } from "../../form/steps";
 import { useComposeForm } from "../../form/useComposeForm";
 import { isSame, pollValuesOf } from "../../form/values";
 import { confirmDiscard } from "../../hooks/confirm-discard";
@@ -103,7 +104,14 @@ export const ComposeWizard = ({ opening, dilemma }: ComposeWizardProps): ReactEl
       // Each step starts at its top.
       key={step}
       title={t(`compose.steps.${step}`)}
-      titleSlot={<ComposeSteps step={step} isDisabled={isBusy} onChoose={steps.goTo} />}
+      titleSlot={
+        <ComposeSteps
+          step={step}
+          unfinished={faultyFields(values).map(stepOf)}
+          isDisabled={isBusy}
+          onChoose={steps.goTo}
+        />
+      }
       actions={
         <Button
           variant="bare"

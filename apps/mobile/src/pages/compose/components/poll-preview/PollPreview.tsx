@@ -33,7 +33,7 @@ export const PollPreview = ({ poll, running }: PollPreviewProps): ReactElement =
   return (
     <Column gap="sm">
       <Column gap="xs">
-        <Text variant="heading">{question.trim() || t("compose.fields.poll")}</Text>
+        {question.trim() !== "" && <Text variant="heading">{question}</Text>}
         <Text variant="mono" tone="muted">
           {timing}
         </Text>
