@@ -6,17 +6,19 @@ import { CallFailure, type FailureCode, isFailure } from "@/lib/api/failure";
 import { queryClient } from "@/lib/api/query-client";
 import { useSession } from "@/lib/auth/session";
 import type { Billing, Purchase } from "./billing";
-import { changeCheckouts, dropCheckout, setCheckoutStep } from "./checkouts";
+import { type Checkout, changeCheckouts, dropCheckout, setCheckoutStep } from "./checkouts";
 
 /** One account at one store. */
 export type Till = { userId: string; billing: Billing };
+
+type Step = Checkout["step"];
 
 /** The server's last word on a purchase. Left unfinished, it stays the store's to refund. */
 const FINAL_REFUSALS: FailureCode[] = ["purchase_invalid", "purchase_mismatch", "purchase_used"];
 
 const listeners = new Set<(request: FeedbackRequest) => void>();
 const announced = new Set<string>();
-const settling = new Map<string, Promise<void>>();
+const settling = new Map<string, Promise<Step | undefined>>();
 
 const isSignedIn = (userId: string): boolean => {
   const { token, user } = useSession.getState();
@@ -37,35 +39,35 @@ export const announceRequest = (request: FeedbackRequest): void => {
   for (const listener of listeners) listener(request);
 };
 
-const stepAfter = (error: unknown): "pending" | "refused" | "paid" => {
+const stepAfter = (error: unknown): Step => {
   if (isFailure(error, "purchase_pending")) return "pending";
   return error instanceof CallFailure && FINAL_REFUSALS.includes(error.code) ? "refused" : "paid";
 };
 
-const confirmThenFinish = async ({ userId, billing }: Till, purchase: Purchase): Promise<void> => {
+/** Returns the step at which the purchase is held up, if it is. */
+const confirmThenFinish = async (billing: Billing, purchase: Purchase): Promise<Step | undefined> => {
   const { orderId, ...body } = purchase;
   try {
     const { data } = await confirmOrder({ path: { id: orderId }, body, throwOnError: true });
     announceRequest(data);
   } catch (error) {
     // This includes another account's order, which is not found, and so waits for that account.
-    if (!isFailure(error, "purchase_cancelled")) {
-      await setCheckoutStep(userId, orderId, stepAfter(error));
-      return;
-    }
+    if (!isFailure(error, "purchase_cancelled")) return stepAfter(error);
   }
-  await dropCheckout(userId, orderId);
   // If this fails the store offers the purchase again, and the server knows it already.
   await billing.finish(purchase).catch(() => undefined);
+  return undefined;
 };
 
 /** Tells the server of a purchase, and only then lets the store forget it. Never rejects. */
-export const settlePurchase = (till: Till, purchase: Purchase): Promise<void> => {
-  const key = `${till.userId}:${purchase.storeTransactionId}`;
+export const settlePurchase = async ({ userId, billing }: Till, purchase: Purchase): Promise<void> => {
+  const key = `${userId}:${purchase.storeTransactionId}`;
   const work =
-    settling.get(key) ?? confirmThenFinish(till, purchase).finally(() => settling.delete(key));
+    settling.get(key) ?? confirmThenFinish(billing, purchase).finally(() => settling.delete(key));
   settling.set(key, work);
-  return work;
+  const step = await work;
+  const { orderId } = purchase;
+  await (step ? setCheckoutStep(userId, orderId, step) : dropCheckout(userId, orderId));
 };
 
 /** Settles whatever the store still holds. */
