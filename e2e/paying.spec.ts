@@ -3,7 +3,16 @@ import { becomeDesigner } from "@dfc/server/test/requests";
 import { button, shown, tab } from "./support/controls";
 import { expect, test, testAlone } from "./support/fixtures";
 import { loseNextReply } from "./support/network";
-import { NOTE, noteField, openForm, payButton, requestsOf, sandboxWill, status, twoPeople } from "./support/requests";
+import {
+  NOTE,
+  noteField,
+  openForm,
+  payButton,
+  requestsOf,
+  sandboxWill,
+  status,
+  twoPeople,
+} from "./support/requests";
 
 const CONFIRM = "**/orders/*/confirm";
 
@@ -31,34 +40,40 @@ const payUnheard = async (open, people) => {
   return page;
 };
 
-testAlone("check 6: a sandbox purchase makes a paid request, and the designer is told", async ({ world, open }) => {
-  const people = await twoPeople(world);
-  const { owner, designer, dilemma } = people;
-  await designer.patch("/me", { styles: dilemma.styles });
-  const paused = await becomeDesigner(await world.join(), { accepting: false });
-  const studio = await open(designer, "/notifications");
-  const page = await open(owner, `/dilemmas/${dilemma.id}`);
+testAlone(
+  "check 6: a sandbox purchase makes a paid request, and the designer is told",
+  async ({ world, open }) => {
+    const people = await twoPeople(world);
+    const { owner, designer, dilemma } = people;
+    await designer.patch("/me", { styles: dilemma.styles });
+    const paused = await becomeDesigner(await world.join(), { accepting: false });
+    const studio = await open(designer, "/notifications");
+    const page = await open(owner, `/dilemmas/${dilemma.id}`);
 
-  await button(page, "Ask a designer").click();
-  const sheet = page.getByRole("dialog", { name: "Ask a designer" });
-  await expect(sheet.getByText("Works in Japandi")).toBeVisible();
-  await expect(sheet.getByText(paused.handle)).toBeHidden();
-  await sheet.getByRole("link", { name: `@${designer.handle}` }).click();
-  await expect(page.getByRole("radio", { name: dilemma.title })).toBeChecked();
-  await noteField(page).fill(NOTE);
-  await page.getByRole("switch", { name: "Keep the feedback private" }).click();
-  await payButton(page).dblclick();
+    await button(page, "Ask a designer").click();
+    const sheet = page.getByRole("dialog", { name: "Ask a designer" });
+    await expect(sheet.getByText("Works in Japandi")).toBeVisible();
+    await expect(sheet.getByText(paused.handle)).toBeHidden();
+    await sheet.getByRole("link", { name: `@${designer.handle}` }).click();
+    await expect(page.getByRole("radio", { name: dilemma.title })).toBeChecked();
+    await noteField(page).fill(NOTE);
+    await page.getByRole("switch", { name: "Keep the feedback private" }).click();
+    await payButton(page).dblclick();
 
-  await expect(status(page, "Paid")).toBeVisible();
-  await expect(shown(page, "48 h to accept")).toBeVisible();
-  await expectPaidOnce(page, people);
-  expect(await requestsOf(owner)).toMatchObject([{ keepPrivate: true }]);
-  await shown(studio, `@${owner.handle} paid for your feedback`).click();
-  await expect(shown(studio, NOTE)).toBeVisible();
-  await expect(button(studio, "Accept")).toBeVisible();
-});
+    await expect(status(page, "Paid")).toBeVisible();
+    await expect(shown(page, "48 h to accept")).toBeVisible();
+    await expectPaidOnce(page, people);
+    expect(await requestsOf(owner)).toMatchObject([{ keepPrivate: true }]);
+    await shown(studio, `@${owner.handle} paid for your feedback`).click();
+    await expect(shown(studio, NOTE)).toBeVisible();
+    await expect(button(studio, "Accept")).toBeVisible();
+  },
+);
 
-test("a cancelled or failed purchase makes no request and keeps the form", async ({ world, open }) => {
+test("a cancelled or failed purchase makes no request and keeps the form", async ({
+  world,
+  open,
+}) => {
   const people = await twoPeople(world);
   const page = await openForm(open, people);
   for (const [answer, message] of [
@@ -79,7 +94,10 @@ test("a cancelled or failed purchase makes no request and keeps the form", async
   await expectPaidOnce(page, people);
 });
 
-test("quitting right after paying makes the one right request at the next launch", async ({ world, open }) => {
+test("quitting right after paying makes the one right request at the next launch", async ({
+  world,
+  open,
+}) => {
   const people = await twoPeople(world);
   const page = await openForm(open, people);
   await page.route(CONFIRM, () => {});
@@ -93,23 +111,26 @@ test("quitting right after paying makes the one right request at the next launch
   await expectPaidOnce(restarted, people);
 });
 
-testAlone("a purchase made while the server is down stays unfinished until it is recorded", async ({ world, open }) => {
-  const people = await twoPeople(world);
-  const page = await openForm(open, people);
-  await page.route("**/orders", async (route) => {
-    const response = await route.fetch();
-    await world.pause();
-    await route.fulfill({ response });
-  });
-  await payButton(page).click();
-  await expect(shown(page, "Paid, not sent yet")).toBeVisible();
-  await expect(payButton(page)).toBeHidden();
-  expect(await unfinishedIn(page, people.owner)).toHaveLength(1);
+testAlone(
+  "a purchase made while the server is down stays unfinished until it is recorded",
+  async ({ world, open }) => {
+    const people = await twoPeople(world);
+    const page = await openForm(open, people);
+    await page.route("**/orders", async (route) => {
+      const response = await route.fetch();
+      await world.pause();
+      await route.fulfill({ response });
+    });
+    await payButton(page).click();
+    await expect(shown(page, "Paid, not sent yet")).toBeVisible();
+    await expect(payButton(page)).toBeHidden();
+    expect(await unfinishedIn(page, people.owner)).toHaveLength(1);
 
-  await world.resume();
-  await expect(status(page, "Paid")).toBeVisible({ timeout: 40_000 });
-  await expectPaidOnce(page, people);
-});
+    await world.resume();
+    await expect(status(page, "Paid")).toBeVisible({ timeout: 40_000 });
+    await expectPaidOnce(page, people);
+  },
+);
 
 test("one purchase reported twice at once is counted once", async ({ world, open }) => {
   const people = await twoPeople(world);
@@ -133,7 +154,10 @@ test("one purchase reported twice at once is counted once", async ({ world, open
   await expectPaidOnce(twin, people);
 });
 
-test("a confirmation whose reply is lost is sent again, and counted once", async ({ world, open }) => {
+test("a confirmation whose reply is lost is sent again, and counted once", async ({
+  world,
+  open,
+}) => {
   const people = await twoPeople(world);
   const page = await openForm(open, people);
   await loseNextReply(page, CONFIRM);
@@ -143,7 +167,10 @@ test("a confirmation whose reply is lost is sent again, and counted once", async
   await expectPaidOnce(page, people);
 });
 
-test("a purchase that waits for approval says so, and makes one request once approved", async ({ world, open }) => {
+test("a purchase that waits for approval says so, and makes one request once approved", async ({
+  world,
+  open,
+}) => {
   const people = await twoPeople(world);
   const page = await openForm(open, people);
   await sandboxWill(page, "Wait");
@@ -167,10 +194,10 @@ test("an unconfirmed purchase waits for the account that made it", async ({ worl
   const launchAs = async ({ token, me }) => {
     await page.goto("/health");
     await page.unrouteAll();
-    await page.evaluate(
-      (session) => void Object.assign(localStorage, session),
-      { "session-token": token, "session-user": JSON.stringify(me) },
-    );
+    await page.evaluate((session) => void Object.assign(localStorage, session), {
+      "session-token": token,
+      "session-user": JSON.stringify(me),
+    });
     await page.goto("/app/");
     await tab(page, "Requests").click();
   };
@@ -184,7 +211,10 @@ test("an unconfirmed purchase waits for the account that made it", async ({ worl
   await expectPaidOnce(page, people);
 });
 
-test("a price that changed since the form opened is shown before anything is charged", async ({ world, open }) => {
+test("a price that changed since the form opened is shown before anything is charged", async ({
+  world,
+  open,
+}) => {
   const people = await twoPeople(world);
   const page = await openForm(open, people);
   await expect(payButton(page)).toBeEnabled();
@@ -205,7 +235,10 @@ test("paying is disabled offline, with a message", async ({ world, open }) => {
   await expect(payButton(page)).toBeEnabled();
 });
 
-test("a visitor is invited to post, and then picks one of their own unfinished dilemmas", async ({ world, open }) => {
+test("a visitor is invited to post, and then picks one of their own unfinished dilemmas", async ({
+  world,
+  open,
+}) => {
   const { designer } = await twoPeople(world);
   const visitor = await world.join();
   const page = await open(visitor, `/requests/new?designerId=${designer.id}`);

@@ -21,20 +21,24 @@ const write = async (page, text) => {
   await button(page, "Send").click();
 };
 
-testAlone("check 7: a request left for 48 h shows expired and refunded, and its entry is reversed", async ({ world, open }) => {
-  const { home, studio } = await openPaidRequest(world, open);
-  await world.advance(45 * HOUR_MS);
-  await home.reload();
-  await expect(shown(home, "3 h to accept")).toBeVisible();
+testAlone(
+  "check 7: a request left for 48 h shows expired and refunded, and its entry is reversed",
+  async ({ world, open }) => {
+    const { home, studio } = await openPaidRequest(world, open);
+    await world.advance(45 * HOUR_MS);
+    await home.reload();
+    await expect(shown(home, "3 h to accept")).toBeVisible();
 
-  await world.advance(3 * HOUR_MS);
-  for (const page of [home, studio]) await expect(status(page, "Expired, Refunded")).toBeVisible();
-  await expect(shown(home, "Your $9.99 has been refunded.")).toBeVisible();
-  await expect(button(studio, "Accept")).toBeHidden();
-  await studio.goto("/app/settings/designer");
-  await expect(studio.getByRole("link", { name: /^\$6\.99, Reversed/ })).toBeVisible();
-  await expect(studio.getByLabel("Pending: $0.00")).toBeVisible();
-});
+    await world.advance(3 * HOUR_MS);
+    for (const page of [home, studio])
+      await expect(status(page, "Expired, Refunded")).toBeVisible();
+    await expect(shown(home, "Your $9.99 has been refunded.")).toBeVisible();
+    await expect(button(studio, "Accept")).toBeHidden();
+    await studio.goto("/app/settings/designer");
+    await expect(studio.getByRole("link", { name: /^\$6\.99, Reversed/ })).toBeVisible();
+    await expect(studio.getByLabel("Pending: $0.00")).toBeVisible();
+  },
+);
 
 test("a decline shows its reason and the refund at once", async ({ world, open }) => {
   const { home, studio } = await openPaidRequest(world, open);
@@ -50,10 +54,15 @@ test("a decline shows its reason and the refund at once", async ({ world, open }
 
 test("the requester can cancel until the designer accepts", async ({ world, open }) => {
   const { owner, designer, dilemma, home, studio } = await openPaidRequest(world, open);
-  const second = await pay(owner, designer, await publish(owner, { title: `${dilemma.title} Again` }));
+  const second = await pay(
+    owner,
+    designer,
+    await publish(owner, { title: `${dilemma.title} Again` }),
+  );
   await button(home, "Cancel request").click();
   await button(home, "Cancel it").click();
-  for (const page of [home, studio]) await expect(status(page, "Cancelled, Refunded")).toBeVisible();
+  for (const page of [home, studio])
+    await expect(status(page, "Cancelled, Refunded")).toBeVisible();
 
   await home.goto(`/app/requests/${second.id}`);
   await expect(button(home, "Cancel request")).toBeVisible();
@@ -94,7 +103,10 @@ test("a delivery arrives live, and is rated once", async ({ world, open }) => {
   await expect(button(home, "Send rating")).toBeHidden();
 });
 
-test("the Requests view puts what is due next first, and follows changes", async ({ world, open }) => {
+test("the Requests view puts what is due next first, and follows changes", async ({
+  world,
+  open,
+}) => {
   const { owner, designer } = await twoPeople(world);
   const page = await open(designer, "/");
   await tab(page, "Requests").click();
@@ -110,7 +122,7 @@ test("the Requests view puts what is due next first, and follows changes", async
     rows.evaluateAll((all) =>
       all
         .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-        .map((row) => row.innerText.match(/\w+ room/)[0]),
+        .map((row) => row.textContent.match(/[A-Z][a-z]+ room/)[0]),
     );
   await expect.poll(titles).toEqual(["Waiting room", "Accepted room", "Delivered room"]);
 
@@ -125,26 +137,32 @@ test("a third person finds nothing at a request's address", async ({ world, open
   await expect(shown(page, "This is no longer available.")).toBeVisible();
 });
 
-testAlone("a member becomes a designer, sets terms, and sees an earning become payable", async ({ world, open }) => {
-  const [owner, member] = await Promise.all([world.join(), world.join()]);
-  const page = await open(member, "/settings/designer");
-  await page.getByRole("switch", { name: "Designer mode" }).click();
-  await page.getByRole("radio", { name: "$19.99, You earn $13.99" }).click();
-  await button(page, "Increase Turnaround").dblclick();
-  await page.getByRole("textbox", { name: "Payout contact" }).fill("pay@example.com");
-  await button(page, "Save").click();
-  await expect(shown(page, "Payout contact saved.")).toBeVisible();
-  expect(await member.get("/me/designer")).toMatchObject({
-    isDesigner: true,
-    accepting: true,
-    priceTierId: "tier_3",
-    turnaroundDays: 5,
-    payoutContact: "pay@example.com",
-  });
+testAlone(
+  "a member becomes a designer, sets terms, and sees an earning become payable",
+  async ({ world, open }) => {
+    const [owner, member] = await Promise.all([world.join(), world.join()]);
+    const page = await open(member, "/settings/designer");
+    await page.getByRole("switch", { name: "Designer mode" }).click();
+    await page.getByRole("radio", { name: "$19.99, You earn $13.99" }).click();
+    for (const days of ["4 days", "5 days"]) {
+      await button(page, "Increase Turnaround").click();
+      await expect(page.getByRole("group", { name: "Turnaround" })).toHaveText(days);
+    }
+    await page.getByRole("textbox", { name: "Payout contact" }).fill("pay@example.com");
+    await button(page, "Save").click();
+    await expect(shown(page, "Payout contact saved.")).toBeVisible();
+    expect(await member.get("/me/designer")).toMatchObject({
+      isDesigner: true,
+      accepting: true,
+      priceTierId: "tier_3",
+      turnaroundDays: 5,
+      payoutContact: "pay@example.com",
+    });
 
-  await deliver(member, await pay(owner, member, await publish(owner)));
-  await expect(page.getByLabel("Pending: $13.99")).toBeVisible();
-  await world.advance(14 * DAY_MS);
-  await page.reload();
-  await expect(page.getByLabel("Payable: $13.99")).toBeVisible();
-});
+    await deliver(member, await pay(owner, member, await publish(owner)));
+    await expect(page.getByLabel("Pending: $13.99")).toBeVisible();
+    await world.advance(14 * DAY_MS);
+    await page.reload();
+    await expect(page.getByLabel("Payable: $13.99")).toBeVisible();
+  },
+);

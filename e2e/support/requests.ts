@@ -1,6 +1,6 @@
 import { becomeDesigner } from "@dfc/server/test/requests";
-import { publishWithPhotos } from "./dilemmas";
 import { button } from "./controls";
+import { publishWithPhotos } from "./dilemmas";
 
 export const NOTE = "Which wall colour would warm the room?";
 
@@ -21,8 +21,10 @@ export const openForm = async (open, { owner, designer, dilemma }) => {
   return page;
 };
 
-export const sandboxWill = (page, answer) => page.getByRole("radio", { name: answer, exact: true }).click();
+export const sandboxWill = (page, answer) =>
+  page.getByRole("radio", { name: answer, exact: true }).click();
 
-export const status = (page, text) => page.getByLabel(`Status: ${text}`, { exact: true }).filter({ visible: true });
+export const status = (page, text) =>
+  page.getByLabel(`Status: ${text}`, { exact: true }).filter({ visible: true });
 
 export const requestsOf = async (person) => (await person.get("/requests")).items;

@@ -7,8 +7,8 @@ const checkout = z.object({
   designerId: z.string(),
   designerHandle: z.string(),
   dilemmaId: z.string(),
-  /** Awaiting approval; charged but not yet recorded; turned down by the server. */
-  step: z.enum(["pending", "paid", "refused"]),
+  /** In the store's sheet; awaiting approval; charged but not yet recorded; turned down by the server. */
+  step: z.enum(["buying", "pending", "paid", "refused"]),
 });
 
 /**
@@ -22,8 +22,13 @@ const NONE: Checkout[] = [];
 
 export const useCheckoutsByUser = create<Partial<Record<string, Checkout[]>>>(() => ({}));
 
-export const useCheckouts = (userId: string): Checkout[] =>
-  useCheckoutsByUser((byUser) => byUser[userId] ?? NONE);
+export type HeldCheckout = Checkout & { step: Exclude<Checkout["step"], "buying"> };
+
+const isHeld = (one: Checkout): one is HeldCheckout => one.step !== "buying";
+
+/** The checkouts that are held up, and so worth telling of. */
+export const useCheckouts = (userId: string): HeldCheckout[] =>
+  useCheckoutsByUser((byUser) => byUser[userId] ?? NONE).filter(isHeld);
 
 export const changeCheckouts = async (
   userId: string,

@@ -2,7 +2,7 @@ import { createOrder, payWithCredit } from "@dfc/client/sdk";
 import type { TierId } from "@dfc/rules/catalog";
 import type { OrderInput } from "@dfc/rules/inputs/request";
 import { newId } from "@/lib/new-id";
-import { putCheckout } from "./checkouts";
+import { dropCheckout, putCheckout } from "./checkouts";
 import { announceRequest, settlePurchase, type Till } from "./settling";
 
 export type Payment = {
@@ -35,13 +35,18 @@ export const pay = async ({
     return "underway";
   }
 
-  const outcome = await source.billing.purchase(tierId, order.id);
-  if (outcome.status === "cancelled" || outcome.status === "failed") return outcome.status;
-  await putCheckout(source.userId, {
-    orderId: order.id,
-    designerId: asked.designerId,
-    dilemmaId: asked.dilemmaId,
-    designerHandle,
+  const { userId, billing } = source;
+  const { designerId, dilemmaId } = asked;
+  const checkout = { orderId: order.id, designerId, dilemmaId, designerHandle };
+  // Noted first, because the app may be closed while the store's sheet is up.
+  await putCheckout(userId, { ...checkout, step: "buying" });
+  const outcome = await billing.purchase(tierId, order.id);
+  if (outcome.status === "cancelled" || outcome.status === "failed") {
+    await dropCheckout(userId, order.id);
+    return outcome.status;
+  }
+  await putCheckout(userId, {
+    ...checkout,
     step: outcome.status === "pending" ? "pending" : "paid",
   });
   if (outcome.status === "purchased") await settlePurchase(source, outcome.purchase);

@@ -45,7 +45,10 @@ const stepAfter = (error: unknown): Step => {
 };
 
 /** Returns the step at which the purchase is held up, if it is. */
-const confirmThenFinish = async (billing: Billing, purchase: Purchase): Promise<Step | undefined> => {
+const confirmThenFinish = async (
+  billing: Billing,
+  purchase: Purchase,
+): Promise<Step | undefined> => {
   const { orderId, ...body } = purchase;
   try {
     const { data } = await confirmOrder({ path: { id: orderId }, body, throwOnError: true });
@@ -60,7 +63,10 @@ const confirmThenFinish = async (billing: Billing, purchase: Purchase): Promise<
 };
 
 /** Tells the server of a purchase, and only then lets the store forget it. Never rejects. */
-export const settlePurchase = async ({ userId, billing }: Till, purchase: Purchase): Promise<void> => {
+export const settlePurchase = async (
+  { userId, billing }: Till,
+  purchase: Purchase,
+): Promise<void> => {
   const key = `${userId}:${purchase.storeTransactionId}`;
   const work =
     settling.get(key) ?? confirmThenFinish(billing, purchase).finally(() => settling.delete(key));

@@ -1,4 +1,11 @@
-import { approveDeferred, isApple, resetStore, STORE, store, storePurchase } from "@test/fake-store";
+import {
+  approveDeferred,
+  isApple,
+  resetStore,
+  STORE,
+  store,
+  storePurchase,
+} from "@test/fake-store";
 import { openStoreBilling } from "./store-billing";
 
 jest.mock("expo-iap/build/ExpoIapModule", () => require("@test/fake-store").nativeModule);

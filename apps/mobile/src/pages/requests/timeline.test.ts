@@ -3,7 +3,8 @@ import { timelineOf } from "./timeline";
 
 const PAID = Date.parse("2027-01-01T09:00:00.000Z");
 const ACCEPTED = { dueAt: "2027-01-04T15:00:00.000Z", deadline: null };
-const stepsOf = (changes) => timelineOf(request(changes, PAID)).map(({ name, state }) => `${name} ${state}`);
+const stepsOf = (changes) =>
+  timelineOf(request(changes, PAID)).map(({ name, state }) => `${name} ${state}`);
 
 test("a paid request looks ahead to the answer and the delivery", () => {
   expect(stepsOf({})).toEqual(["paid done", "accepted next", "delivered later"]);
@@ -18,7 +19,15 @@ test("an accepted request says when it was accepted", () => {
 });
 
 test("an ended request keeps the steps that it reached", () => {
-  const ended = { status: "refunded", deadline: null, refund: { state: "due", reason: "unavailable" } };
+  const ended = {
+    status: "refunded",
+    deadline: null,
+    refund: { state: "due", reason: "unavailable" },
+  };
   expect(stepsOf(ended)).toEqual(["paid done", "unavailable ended"]);
-  expect(stepsOf({ ...ended, ...ACCEPTED })).toEqual(["paid done", "accepted done", "unavailable ended"]);
+  expect(stepsOf({ ...ended, ...ACCEPTED })).toEqual([
+    "paid done",
+    "accepted done",
+    "unavailable ended",
+  ]);
 });

@@ -27,7 +27,7 @@ test("the owner sees why each designer fits, and goes on with this dilemma", asy
   const first = await openSheet(dilemma({ owner: ME }));
   expect(callsTo("GET /designers")[0].query).toEqual({ forStyles: "japandi", accepting: "true" });
   for (const reason of [
-    "Has earned 120 points for Japandi advice",
+    "120 points for Japandi advice",
     "Works in Japandi",
     "Rated 4.8 by 40 clients",
     "Has helped 2 people",

@@ -13,7 +13,11 @@ const SETTINGS = {
 };
 
 const show = (replies) => {
-  serve({ "GET /me/designer": SETTINGS, "GET /me/ledger": { ...page([]), totals: [] }, ...replies });
+  serve({
+    "GET /me/designer": SETTINGS,
+    "GET /me/ledger": { ...page([]), totals: [] },
+    ...replies,
+  });
   renderScreen(<DesignerSettingsScreen />);
 };
 

@@ -2,7 +2,15 @@ import { dilemma } from "@test/dilemmas";
 import { router } from "@test/fake-router";
 import { callsTo, page, refusal, serve } from "@test/fake-server";
 import { emitLive } from "@test/fake-socket";
-import { approveDeferred, isApple, native, resetStore, STORE, store, storePurchase } from "@test/fake-store";
+import {
+  approveDeferred,
+  isApple,
+  native,
+  resetStore,
+  STORE,
+  store,
+  storePurchase,
+} from "@test/fake-store";
 import { ME, person } from "@test/people";
 import { renderScreen, setOnline } from "@test/render-screen";
 import { request } from "@test/requests";
@@ -17,12 +25,13 @@ jest.mock("expo-linking", () => ({ openURL: jest.fn(), createURL: (path) => path
 
 const CONFIRM = "POST /orders/:id/confirm";
 const PAY = "Pay 10,99 €";
+const dilemmaId = "0b9f7c1e-5a42-4d7b-9c3e-2f6a8d1b4e70";
 const CREDIT = { priceTierId: "tier_2", amountMinor: 999, currency: "USD" };
 const studio = {
   ...person("studio", { isDesigner: true }),
   designer: { priceTierId: "tier_2", turnaroundDays: 3, accepting: true },
 };
-const made = ({ params }) => request({ id: `for-${params.id}` });
+const made = ({ params }) => request({ dilemmaId, id: `for-${params.id}` });
 
 const App = () => {
   useRequestsInBackground();
@@ -30,7 +39,7 @@ const App = () => {
 };
 
 const launch = (replies = {}) => {
-  const mine = dilemma({ owner: ME });
+  const mine = dilemma({ id: dilemmaId, owner: ME });
   serve({
     "GET /me/billing": { stores: [STORE], credits: [] },
     "GET /users/:id": studio,
@@ -44,7 +53,8 @@ const launch = (replies = {}) => {
   renderScreen(<App />, { params: { designerId: studio.id, dilemmaId: mine.id } });
 };
 
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
+const press = async (name) =>
+  fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
 
 const expectRequestOpened = async () => {
   const opened = () => [[`/requests/for-${callsTo("POST /orders").at(-1).body.id}`]];
@@ -71,7 +81,7 @@ test("the order is made, the store charges its own price, and the server confirm
 
   await expectRequestOpened();
   expect(callsTo("POST /orders")).toMatchObject([
-    { body: { dilemmaId: "sofa", designerId: studio.id, note: "Warm it up.", keepPrivate: false } },
+    { body: { dilemmaId, designerId: studio.id, note: "Warm it up.", keepPrivate: false } },
   ]);
   const [{ id, purchaseToken }] = heldAtConfirm;
   expect(callsTo(CONFIRM)[0].body).toEqual({ store: STORE, storeTransactionId: id, purchaseToken });
@@ -88,6 +98,19 @@ test("while the server can't reach the store, the purchase is kept and can't be 
   serve({ [CONFIRM]: made });
   await emitLive({ type: "ready" });
   await expectRequestOpened();
+});
+
+test("closing the app on the store's sheet still shows the payment at the next launch", async () => {
+  native.requestPurchase.mockImplementationOnce(() => new Promise(() => {}));
+  launch();
+  await press(PAY);
+  await waitFor(() => expect(native.requestPurchase).toHaveBeenCalled());
+  screen.unmount();
+  useCheckoutsByUser.setState({}, true);
+  store.held.push(storePurchase(callsTo("POST /orders")[0].body.id, ME.id));
+
+  launch({ [CONFIRM]: refusal("store_unavailable") });
+  expect(await screen.findByText("Paid, not sent yet")).toBeOnTheScreen();
 });
 
 test("a late approval opens the request", async () => {
@@ -131,7 +154,11 @@ test("a credit is explained and used first, without the store", async () => {
 });
 
 test.each([
-  ["the server takes no payments from this store", { stores: [], credits: [] }, /No app store is available/],
+  [
+    "the server takes no payments from this store",
+    { stores: [], credits: [] },
+    /No app store is available/,
+  ],
   ["the store can't be reached", { stores: [STORE], credits: [] }, /The store can’t sell this/],
 ])("when %s, it says so before an order is made", async (_case, billing, message) => {
   store.isReachable = false;
@@ -156,7 +183,7 @@ test("a note past the limit shows its error, and makes no order", async () => {
 });
 
 test("a request that is already open is offered instead, and offline nothing can be paid", async () => {
-  launch({ "GET /requests": page([request()]) });
+  launch({ "GET /requests": page([request({ dilemmaId })]) });
   await press("View it");
   expect(router.replace).toHaveBeenCalledWith("/requests/request");
   await setOnline(false);

@@ -37,20 +37,34 @@ test("accepting a request that has just ended shows how it ended", async () => {
   show(request(AS_DESIGNER), { "POST /requests/:id/accept": refusal("request_ended") });
   await screen.findByLabelText("Status: Paid");
   const refund = { state: "refunded", reason: "cancelled" };
-  serve({ "GET /requests/:id": request({ ...AS_DESIGNER, status: "refunded", deadline: null, refund }) });
+  serve({
+    "GET /requests/:id": request({ ...AS_DESIGNER, status: "refunded", deadline: null, refund }),
+  });
   await press("Accept");
   expect(await screen.findByLabelText("Status: Cancelled, Refunded")).toBeOnTheScreen();
 });
 
 test("an App Store payment comes back as a credit, with Apple's own refund beside it", async () => {
-  show(request({ status: "expired", deadline: null, refund: { state: "credited", reason: "expired" } }));
+  show(
+    request({
+      status: "expired",
+      deadline: null,
+      refund: { state: "credited", reason: "expired" },
+    }),
+  );
   expect(await screen.findByLabelText("Status: Expired, Credited")).toBeOnTheScreen();
   expect(screen.getByText(/Your \$9\.99 is now a credit/)).toBeOnTheScreen();
   expect(screen.getByRole("link", { name: "Ask Apple for a refund" })).toBeOnTheScreen();
 });
 
 test("a delivery outlives its designer, and a failed rating keeps the review", async () => {
-  const feedback = { body: "Go sage.", images: [], deliveredAt: new Date().toISOString(), rating: null, review: "" };
+  const feedback = {
+    body: "Go sage.",
+    images: [],
+    deliveredAt: new Date().toISOString(),
+    rating: null,
+    review: "",
+  };
   show(request({ status: "delivered", deadline: null, other: null, feedback }), {
     "PUT /requests/:id/rating": refusal("internal"),
   });

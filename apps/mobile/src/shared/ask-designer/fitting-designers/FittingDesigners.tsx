@@ -51,6 +51,14 @@ export const FittingDesigners = ({
           designer={designer}
           wantedStyles={styles}
           onPress={() => onChoose(designer.id)}
+          action={
+            <Button
+              isCompact
+              label={t("requests.sheet.choose")}
+              aria-label={t("requests.sheet.chooseNamed", { handle: designer.handle })}
+              onPress={() => onChoose(designer.id)}
+            />
+          }
         >
           <FitLine designer={designer} styles={styles} />
         </DesignerCard>

@@ -29,6 +29,8 @@ type DesignerCardProps = {
   wantedStyles?: readonly StyleId[];
   /** Shown in place of the bio, such as why this designer fits. */
   children?: ReactNode;
+  /** Shown in place of Follow. */
+  action?: ReactNode;
 };
 
 export const DesignerCard = ({
@@ -36,6 +38,7 @@ export const DesignerCard = ({
   onPress = () => router.push(paths.person(designer.id)),
   wantedStyles = [],
   children,
+  action,
 }: DesignerCardProps): ReactElement => {
   const { t } = useTranslation();
   const { number } = useFormat();
@@ -70,12 +73,14 @@ export const DesignerCard = ({
                 </Column>
               </Row>
             </Tap>
-            <FollowButton
-              personId={designer.id}
-              isFollowing={designer.isFollowing}
-              variant="inset"
-              isCompact
-            />
+            {action ?? (
+              <FollowButton
+                personId={designer.id}
+                isFollowing={designer.isFollowing}
+                variant="inset"
+                isCompact
+              />
+            )}
           </Row>
           {children ??
             (designer.bio !== "" && (

@@ -4,7 +4,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useMe } from "@/lib/auth/session";
-import { type Checkout, dropCheckout } from "@/lib/billing/checkouts";
+import { dropCheckout, type HeldCheckout } from "@/lib/billing/checkouts";
 import { approveInSandbox } from "@/lib/billing/sandbox-billing";
 import { replayPurchases } from "@/lib/billing/settling";
 import { useTill } from "@/lib/billing/useTill";
@@ -22,7 +22,7 @@ const LOOKS = {
 } as const;
 
 /** A payment that has not become a request yet: what it waits for, and what the person can do. */
-export const CheckoutNotice = ({ checkout }: { checkout: Checkout }): ReactElement => {
+export const CheckoutNotice = ({ checkout }: { checkout: HeldCheckout }): ReactElement => {
   const { t } = useTranslation();
   const userId = useMe().id;
   const till = useTill();

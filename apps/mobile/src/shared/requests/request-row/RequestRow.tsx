@@ -27,7 +27,7 @@ export const RequestRow = ({ request }: { request: RequestSummary }): ReactEleme
               {t(`requests.list.${role}`, { name })}
             </Text>
             <Text
-              variant="mono"
+              variant="small"
               tone={refund ? "muted" : "text"}
               style={{ flexShrink: 0, textDecorationLine: refund ? "line-through" : "none" }}
             >

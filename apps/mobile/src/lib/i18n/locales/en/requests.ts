@@ -128,11 +128,13 @@ export const requests = {
   },
   sheet: {
     title: "Ask a designer",
-    owner: "Paid advice drawn on your photos. Best for {{styles}} first.",
+    owner: "Paid advice drawn on your photos. Best fit first, for {{styles}}.",
     visitor: "Facing something similar? Choose a designer, then one of your own dilemmas.",
+    choose: "Ask",
+    chooseNamed: "Ask @{{handle}}",
     empty: "No designer is taking requests right now.",
     fit: {
-      style_points: "Has earned {{points}} points for {{style}} advice",
+      style_points: "{{points}} points for {{style}} advice",
       listed_style: "Works in {{style}}",
       well_rated: "Rated {{rating}} by {{count}} clients",
       people_helped_one: "Has helped {{count}} person",

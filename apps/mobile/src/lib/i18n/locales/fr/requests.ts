@@ -132,9 +132,11 @@ export const requests: typeof english = {
     title: "Demander à un designer",
     owner: "Des conseils payants, dessinés sur vos photos. Les meilleurs en {{styles}} d’abord.",
     visitor: "Un problème semblable ? Choisissez un designer, puis l’un de vos dilemmes.",
+    choose: "Choisir",
+    chooseNamed: "Choisir @{{handle}}",
     empty: "Aucun designer ne prend de demandes pour l’instant.",
     fit: {
-      style_points: "A gagné {{points}} points en style {{style}}",
+      style_points: "{{points}} points en style {{style}}",
       listed_style: "Pratique le style {{style}}",
       well_rated: "Note de {{rating}} par {{count}} clients",
       people_helped_one: "A aidé {{count}} personne",

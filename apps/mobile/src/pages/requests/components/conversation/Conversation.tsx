@@ -1,28 +1,27 @@
-import { listMessagesInfiniteOptions } from "@dfc/client/queries";
 import type { FeedbackRequest } from "@dfc/client/types";
-import { useInfiniteQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { describeFailure } from "@/lib/api/failure";
-import { BY_CURSOR, itemsOf } from "@/lib/api/paging";
 import { useMe } from "@/lib/auth/session";
 import { Button } from "@/shared/ui/button/Button";
 import { Column } from "@/shared/ui/column/Column";
 import { Group } from "@/shared/ui/group/Group";
 import { Notice } from "@/shared/ui/notice/Notice";
+import type { Messages } from "../../hooks/useMessages";
 import { MessageBubble } from "../message-bubble/MessageBubble";
 import { MessageComposer } from "../message-composer/MessageComposer";
 
+type ConversationProps = Messages & { request: FeedbackRequest };
+
 /** The two people's private messages, oldest first. They stay readable once the request ends. */
-export const Conversation = ({ request }: { request: FeedbackRequest }): ReactElement | null => {
+export const Conversation = ({
+  request,
+  query,
+  messages,
+}: ConversationProps): ReactElement | null => {
   const { t } = useTranslation();
   const me = useMe();
   const { id, other, deadline } = request;
-  const query = useInfiniteQuery({
-    ...listMessagesInfiniteOptions({ path: { id } }),
-    ...BY_CURSOR,
-  });
-  const messages = itemsOf(query.data).reverse();
   if (!deadline && messages.length === 0) return null;
 
   const otherName = other ? `@${other.handle}` : t("common.formerMember");

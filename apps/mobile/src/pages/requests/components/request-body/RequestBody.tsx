@@ -9,6 +9,7 @@ import { PersonLine } from "@/shared/ui/person-line/PersonLine";
 import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
 import { useIsWide } from "@/theme/useIsWide";
+import { useMessages } from "../../hooks/useMessages";
 import { CancelButton } from "../cancel-button/CancelButton";
 import { Conversation } from "../conversation/Conversation";
 import { DeliveredFeedback } from "../delivered-feedback/DeliveredFeedback";
@@ -20,6 +21,7 @@ export const RequestBody = ({ request }: { request: FeedbackRequest }): ReactEle
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { id, role, status, note, feedback } = request;
+  const thread = useMessages(id);
 
   const person = (
     <PersonLine person={request.other}>
@@ -28,22 +30,14 @@ export const RequestBody = ({ request }: { request: FeedbackRequest }): ReactEle
   );
   const delivery = feedback && <DeliveredFeedback request={request} feedback={feedback} />;
   const standing = <RequestStanding request={request} />;
-  const subject = (
-    <>
-      {note !== "" && (
-        <Group title={t(`requests.note.${role}`)}>
-          <Text selectable>{note}</Text>
-        </Group>
-      )}
-      <DilemmaAtHand request={request} />
-    </>
+  const ask = note !== "" && (
+    <Group title={t(`requests.note.${role}`)}>
+      <Text selectable>{note}</Text>
+    </Group>
   );
-  const exchange = (
-    <>
-      <Conversation request={request} />
-      {role === "requester" && status === "paid" && <CancelButton requestId={id} />}
-    </>
-  );
+  const dilemma = <DilemmaAtHand key="dilemma" request={request} />;
+  const conversation = <Conversation key="conversation" request={request} {...thread} />;
+  const cancel = role === "requester" && status === "paid" && <CancelButton requestId={id} />;
 
   if (isWide) {
     return (
@@ -51,11 +45,13 @@ export const RequestBody = ({ request }: { request: FeedbackRequest }): ReactEle
         <Column gap="xl" isFill>
           {person}
           {delivery}
-          {subject}
+          {ask}
+          {dilemma}
         </Column>
         <Column gap="xl" isFill>
           {standing}
-          {exchange}
+          {conversation}
+          {cancel}
         </Column>
       </Row>
     );
@@ -68,8 +64,10 @@ export const RequestBody = ({ request }: { request: FeedbackRequest }): ReactEle
       </Column>
       {delivery}
       {delivery && standing}
-      {subject}
-      {exchange}
+      {ask}
+      {/* A message must not hide below the photos. */}
+      {thread.messages.length > 0 ? [conversation, dilemma] : [dilemma, conversation]}
+      {cancel}
     </Column>
   );
 };

@@ -1,0 +1,22 @@
+import { listMessagesInfiniteOptions } from "@dfc/client/queries";
+import type { Message } from "@dfc/client/types";
+import {
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  useInfiniteQuery,
+} from "@tanstack/react-query";
+import { BY_CURSOR, itemsOf, type Page } from "@/lib/api/paging";
+
+export type Messages = {
+  query: UseInfiniteQueryResult<InfiniteData<Page<Message>>, unknown>;
+  /** Oldest first. */
+  messages: Message[];
+};
+
+export const useMessages = (id: string): Messages => {
+  const query = useInfiniteQuery({
+    ...listMessagesInfiniteOptions({ path: { id } }),
+    ...BY_CURSOR,
+  });
+  return { query, messages: itemsOf(query.data).reverse() };
+};
