@@ -53,6 +53,7 @@ export const FittingDesigners = ({
           onPress={() => onChoose(designer.id)}
           action={
             <Button
+              variant="outlined"
               isCompact
               label={t("requests.sheet.choose")}
               aria-label={t("requests.sheet.chooseNamed", { handle: designer.handle })}
