@@ -4,7 +4,7 @@ import { join } from "node:path";
 import { hashSources } from "../lib/files";
 import { fromRoot } from "../lib/paths";
 
-/** A quick build is for working: not minified, shaken or compressed. */
+/** A quick build is for working: not minified or compressed. */
 export type BuildKind = "release" | "quick";
 
 export type Target = {

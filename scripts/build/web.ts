@@ -8,8 +8,6 @@ import type { Target } from "./target";
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|ico)$/;
 const ENCODERS = { br: promisify(brotliCompress), gz: promisify(gzip) };
 
-const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: "1", EXPO_UNSTABLE_TREE_SHAKING: "1" };
-
 const precompress = async (folder: string): Promise<void> => {
   const names = (await readdir(folder, { recursive: true })).filter((name) =>
     COMPRESSIBLE.test(name),
@@ -32,7 +30,7 @@ export const appTarget: Target = {
     if (kind === "quick") {
       return run([...command, "--no-minify"], { cwd: "apps/mobile", isQuiet: true });
     }
-    await run(command, { cwd: "apps/mobile", env: TREE_SHAKING });
+    await run(command, { cwd: "apps/mobile" });
     await precompress(folder);
   },
 };

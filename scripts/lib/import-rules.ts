@@ -2,7 +2,7 @@ import { posix } from "node:path";
 
 /** In each list, a folder may import from itself and from those after it. */
 const LAYERS: Record<string, readonly string[]> = {
-  "apps/mobile/src": ["app", "pages", "shared", "lib", "theme"],
+  "apps/mobile/src": ["app", "later", "pages", "shared", "lib", "theme"],
   "apps/server/src": ["app", "domains", "shared", "lib"],
 };
 

@@ -1,1 +1,4 @@
-export { OnboardingScreen as default } from "@/pages/auth/screens/OnboardingScreen";
+import type { ReactElement } from "react";
+import { LaterScreen } from "@/later/LaterScreen";
+
+export default (): ReactElement => <LaterScreen name="OnboardingScreen" />;

@@ -1,1 +1,4 @@
-export { CameraScreen as default } from "@/pages/camera/screens/CameraScreen";
+import type { ReactElement } from "react";
+import { LaterScreen } from "@/later/LaterScreen";
+
+export default (): ReactElement => <LaterScreen name="CameraScreen" />;

@@ -1,1 +1,4 @@
-export { ComposeScreen as default } from "@/pages/compose/screens/ComposeScreen";
+import type { ReactElement } from "react";
+import { LaterScreen } from "@/later/LaterScreen";
+
+export default (): ReactElement => <LaterScreen name="ComposeScreen" />;

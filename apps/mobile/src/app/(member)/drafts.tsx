@@ -1,1 +1,4 @@
-export { DraftsScreen as default } from "@/pages/compose/screens/DraftsScreen";
+import type { ReactElement } from "react";
+import { LaterScreen } from "@/later/LaterScreen";
+
+export default (): ReactElement => <LaterScreen name="DraftsScreen" />;

@@ -1,1 +1,4 @@
-export { DesignersScreen as default } from "@/pages/designers/screens/DesignersScreen";
+import type { ReactElement } from "react";
+import { LaterScreen } from "@/later/LaterScreen";
+
+export default (): ReactElement => <LaterScreen name="DesignersScreen" />;

@@ -1,1 +1,4 @@
-export { NotificationsScreen as default } from "@/pages/notifications/screens/NotificationsScreen";
+import type { ReactElement } from "react";
+import { LaterScreen } from "@/later/LaterScreen";
+
+export default (): ReactElement => <LaterScreen name="NotificationsScreen" />;

@@ -1,1 +1,4 @@
-export { ProfileScreen as default } from "@/pages/profile/screens/ProfileScreen";
+import type { ReactElement } from "react";
+import { LaterScreen } from "@/later/LaterScreen";
+
+export default (): ReactElement => <LaterScreen name="ProfileScreen" />;

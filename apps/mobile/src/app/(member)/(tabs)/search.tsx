@@ -1,1 +1,4 @@
-export { SearchScreen as default } from "@/pages/search/screens/SearchScreen";
+import type { ReactElement } from "react";
+import { LaterScreen } from "@/later/LaterScreen";
+
+export default (): ReactElement => <LaterScreen name="SearchScreen" />;

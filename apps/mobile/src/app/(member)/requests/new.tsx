@@ -1,1 +1,4 @@
-export { NewRequestScreen as default } from "@/pages/requests/screens/NewRequestScreen";
+import type { ReactElement } from "react";
+import { LaterScreen } from "@/later/LaterScreen";
+
+export default (): ReactElement => <LaterScreen name="NewRequestScreen" />;

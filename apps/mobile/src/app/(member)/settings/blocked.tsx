@@ -1,1 +1,4 @@
-export { BlockedScreen as default } from "@/pages/settings/screens/BlockedScreen";
+import type { ReactElement } from "react";
+import { LaterScreen } from "@/later/LaterScreen";
+
+export default (): ReactElement => <LaterScreen name="BlockedScreen" />;

@@ -1,1 +1,4 @@
-export { DeleteAccountScreen as default } from "@/pages/settings/screens/DeleteAccountScreen";
+import type { ReactElement } from "react";
+import { LaterScreen } from "@/later/LaterScreen";
+
+export default (): ReactElement => <LaterScreen name="DeleteAccountScreen" />;

@@ -1,1 +1,4 @@
-export { DesignerSettingsScreen as default } from "@/pages/designer-settings/screens/DesignerSettingsScreen";
+import type { ReactElement } from "react";
+import { LaterScreen } from "@/later/LaterScreen";
+
+export default (): ReactElement => <LaterScreen name="DesignerSettingsScreen" />;

@@ -1,1 +1,4 @@
-export { SettingsScreen as default } from "@/pages/settings/screens/SettingsScreen";
+import type { ReactElement } from "react";
+import { LaterScreen } from "@/later/LaterScreen";
+
+export default (): ReactElement => <LaterScreen name="SettingsScreen" />;

@@ -1,1 +1,4 @@
-export { InterestsScreen as default } from "@/pages/settings/screens/InterestsScreen";
+import type { ReactElement } from "react";
+import { LaterScreen } from "@/later/LaterScreen";
+
+export default (): ReactElement => <LaterScreen name="InterestsScreen" />;

@@ -1,1 +1,4 @@
-export { EditProfileScreen as default } from "@/pages/profile/screens/EditProfileScreen";
+import type { ReactElement } from "react";
+import { LaterScreen } from "@/later/LaterScreen";
+
+export default (): ReactElement => <LaterScreen name="EditProfileScreen" />;

@@ -1,1 +1,4 @@
-export { RulesScreen as default } from "@/pages/settings/screens/RulesScreen";
+import type { ReactElement } from "react";
+import { LaterScreen } from "@/later/LaterScreen";
+
+export default (): ReactElement => <LaterScreen name="RulesScreen" />;

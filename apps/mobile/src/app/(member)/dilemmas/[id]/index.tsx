@@ -1,1 +1,4 @@
-export { DilemmaScreen as default } from "@/pages/dilemma/screens/DilemmaScreen";
+import type { ReactElement } from "react";
+import { LaterScreen } from "@/later/LaterScreen";
+
+export default (): ReactElement => <LaterScreen name="DilemmaScreen" />;

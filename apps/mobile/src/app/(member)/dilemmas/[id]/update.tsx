@@ -1,1 +1,4 @@
-export { UpdateScreen as default } from "@/pages/dilemma/screens/UpdateScreen";
+import type { ReactElement } from "react";
+import { LaterScreen } from "@/later/LaterScreen";
+
+export default (): ReactElement => <LaterScreen name="UpdateScreen" />;

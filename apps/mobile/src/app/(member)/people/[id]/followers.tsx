@@ -1,1 +1,4 @@
-export { FollowersScreen as default } from "@/pages/profile/screens/FollowersScreen";
+import type { ReactElement } from "react";
+import { LaterScreen } from "@/later/LaterScreen";
+
+export default (): ReactElement => <LaterScreen name="FollowersScreen" />;

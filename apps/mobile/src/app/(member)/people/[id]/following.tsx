@@ -1,1 +1,4 @@
-export { FollowingScreen as default } from "@/pages/profile/screens/FollowingScreen";
+import type { ReactElement } from "react";
+import { LaterScreen } from "@/later/LaterScreen";
+
+export default (): ReactElement => <LaterScreen name="FollowingScreen" />;

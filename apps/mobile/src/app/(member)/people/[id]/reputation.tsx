@@ -1,1 +1,4 @@
-export { ReputationScreen as default } from "@/pages/reputation/screens/ReputationScreen";
+import type { ReactElement } from "react";
+import { LaterScreen } from "@/later/LaterScreen";
+
+export default (): ReactElement => <LaterScreen name="ReputationScreen" />;

@@ -1,1 +1,4 @@
-export { RequestScreen as default } from "@/pages/requests/screens/RequestScreen";
+import type { ReactElement } from "react";
+import { LaterScreen } from "@/later/LaterScreen";
+
+export default (): ReactElement => <LaterScreen name="RequestScreen" />;
