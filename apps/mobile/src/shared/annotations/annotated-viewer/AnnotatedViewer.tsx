@@ -14,9 +14,9 @@ import { themed } from "@/theme/themed";
 import { useIsWide } from "@/theme/useIsWide";
 import { LineLayer } from "../line-layer/LineLayer";
 import { PhotoStrip } from "../photo-strip/PhotoStrip";
+import { PinButton } from "../pin-button/PinButton";
 import { PinList } from "../pin-list/PinList";
 import { numberPins } from "../pins";
-import { PinButton } from "./PinButton";
 
 /** A photo, and one of its annotations. */
 export type Place = { photo: number; annotation?: number };

@@ -1,4 +1,4 @@
-import type { AnnotatedImage } from "@dfc/client/types";
+import type { AnnotatedImage, Media } from "@dfc/client/types";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -12,7 +12,8 @@ import { themed } from "@/theme/themed";
 const THUMB_SIZE = 64;
 
 type PhotoStripProps = {
-  images: readonly AnnotatedImage[];
+  /** One without `media` shows as an empty tile. */
+  images: readonly (Omit<AnnotatedImage, "media"> & { media?: Media })[];
   current: number;
   onShow: (index: number) => void;
 };
@@ -22,10 +23,10 @@ export const PhotoStrip = ({ images, current, onShow }: PhotoStripProps): ReactE
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Row role="tablist" aria-label={t("annotate.photos")} gap="xs">
-      {images.map(({ media, annotations }, index) => (
+    <Row role="tablist" aria-label={t("annotate.photos")} style={styles.strip}>
+      {images.map(({ mediaId, media, annotations }, index) => (
         <Tap
-          key={media.id}
+          key={mediaId}
           role="tab"
           label={t("annotate.photoOf", { number: index + 1, total: images.length })}
           aria-selected={index === current}
@@ -33,7 +34,7 @@ export const PhotoStrip = ({ images, current, onShow }: PhotoStripProps): ReactE
           onPress={() => onShow(index)}
         >
           <View style={styles.fill}>
-            <Picture media={media} size="thumb" style={StyleSheet.absoluteFill} />
+            {media && <Picture media={media} size="thumb" style={StyleSheet.absoluteFill} />}
             {annotations.length > 0 && (
               <Text variant="label" tone="onScrim" allowFontScaling={false} style={styles.count}>
                 {annotations.length}
@@ -47,6 +48,7 @@ export const PhotoStrip = ({ images, current, onShow }: PhotoStripProps): ReactE
 };
 
 const useStyles = themed((colors) => ({
+  strip: { flexShrink: 1 },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE - SPACE.sm,
@@ -57,6 +59,11 @@ const useStyles = themed((colors) => ({
     borderRadius: RADIUS.sm,
   },
   current: { borderColor: colors.accentFill },
-  fill: { flex: 1, alignItems: "flex-end", justifyContent: "flex-end" },
+  fill: {
+    flex: 1,
+    alignItems: "flex-end",
+    justifyContent: "flex-end",
+    backgroundColor: colors.rule,
+  },
   count: { paddingHorizontal: SPACE.xs, backgroundColor: colors.scrim },
 }));

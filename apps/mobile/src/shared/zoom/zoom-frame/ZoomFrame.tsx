@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode, useRef, useState } from "react";
+import { HOUR_MS } from "@dfc/rules/time";
+import { type ReactElement, type ReactNode, type RefObject, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
@@ -23,6 +24,8 @@ type ZoomFrameProps = {
   /** A tap on the picture, from 0 to 1. It takes the place of double-tap zoom. */
   onPoint?: (point: Point) => void;
   onSwipe?: (direction: SwipeDirection) => void;
+  /** Leaves taps and one-finger drags to the parent, which reads and moves the zoom through this. */
+  controls?: RefObject<ResumableZoomRefType | null>;
 };
 
 /** Fills its parent. Pinch, double tap and the wheel zoom the picture, and a drag moves it. */
@@ -31,9 +34,11 @@ export const ZoomFrame = ({
   children,
   onPoint,
   onSwipe,
+  controls,
 }: ZoomFrameProps): ReactElement => {
   const frame = useRef<View>(null);
-  const zoom = useRef<ResumableZoomRefType>(null);
+  const ownControls = useRef<ResumableZoomRefType>(null);
+  const zoom = controls ?? ownControls;
   const scale = useSharedValue(1);
   const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
   const size = fitInside(picture, room);
@@ -63,7 +68,10 @@ export const ZoomFrame = ({
         ref={zoom}
         extendGestures
         maxScale={MAX_ZOOM}
-        tapsEnabled={!onPoint}
+        tapsEnabled={!onPoint && !controls}
+        panEnabled={!controls}
+        // The library's long press can't be turned off, and would swallow a drag that starts slowly.
+        longPressDuration={HOUR_MS}
         onSwipe={onSwipe}
         onUpdate={noteScale}
       >

@@ -4,10 +4,10 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useOnlineAction } from "@/shared/hooks/useOnlineAction";
+import { SHOW_NEW_STANDING } from "@/shared/requests/request-changes";
 import { Button } from "@/shared/ui/button/Button";
 import { Row } from "@/shared/ui/row/Row";
 import { Sheet } from "@/shared/ui/sheet/Sheet";
-import { SHOW_NEW_STANDING } from "../../hooks/request-changes";
 import { DeclineForm } from "../decline-form/DeclineForm";
 
 export const AnswerButtons = ({ requestId: id }: { requestId: string }): ReactElement => {

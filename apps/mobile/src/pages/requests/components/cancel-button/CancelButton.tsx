@@ -4,9 +4,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useTill } from "@/lib/billing/useTill";
 import { useOnlineAction } from "@/shared/hooks/useOnlineAction";
+import { SHOW_NEW_STANDING } from "@/shared/requests/request-changes";
 import { Button } from "@/shared/ui/button/Button";
 import { askToConfirm } from "@/shared/ui/confirm/confirm";
-import { SHOW_NEW_STANDING } from "../../hooks/request-changes";
 
 export const CancelButton = ({ requestId: id }: { requestId: string }): ReactElement => {
   const { t } = useTranslation();

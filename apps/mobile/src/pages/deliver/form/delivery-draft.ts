@@ -1,0 +1,52 @@
+import type { Media } from "@dfc/client/types";
+import { annotation } from "@dfc/rules/inputs/annotation";
+import { type DeliveryInput, deliveryInput } from "@dfc/rules/inputs/delivery";
+import * as z from "zod";
+import { attachmentSchema } from "@/lib/uploads/attachment";
+
+const [pin, arrow, stroke] = annotation.options;
+
+/** The work as typed: a text that is still too long is kept like any other. */
+export const draftSchema = z.object({
+  body: z.string(),
+  images: z.array(
+    z.object({
+      mediaId: z.string(),
+      annotations: z.array(
+        z.discriminatedUnion("type", [pin.extend({ note: z.string() }), arrow, stroke]),
+      ),
+      /** One of the dilemma's own, which can still be delivered if its owner removes it meanwhile. */
+      original: z.custom<Media>().optional(),
+      upload: attachmentSchema.optional(),
+    }),
+  ),
+});
+export type DeliveryDraft = z.output<typeof draftSchema>;
+export type DraftImage = DeliveryDraft["images"][number];
+
+export const BLANK_DRAFT: DeliveryDraft = { body: "", images: [] };
+
+export const isBlank = ({ body, images }: DeliveryDraft): boolean =>
+  body === "" && images.length === 0;
+
+export const bodyFault = (body: string): string | undefined =>
+  deliveryInput.shape.body.safeParse(body).error?.issues[0]?.message;
+
+export const noteFault = (note: string): string | undefined =>
+  pin.shape.note.safeParse(note).error?.issues[0]?.message;
+
+export const toInput = ({ body, images }: DeliveryDraft): DeliveryInput => ({
+  body,
+  images: images.map(({ mediaId, annotations }) => ({ mediaId, annotations })),
+});
+
+/** The first pin whose note the server would refuse. */
+export const findFaultyPin = ({
+  images,
+}: DeliveryDraft): { mediaId: string; index: number } | undefined =>
+  images
+    .map(({ mediaId, annotations }) => ({
+      mediaId,
+      index: annotations.findIndex((one) => one.type === "pin" && noteFault(one.note)),
+    }))
+    .find(({ index }) => index >= 0);
