@@ -1,0 +1,69 @@
+import fc from "fast-check";
+import { expect, test } from "vitest";
+import { EVENT_KINDS, levelOf, progressOf, scoreOf } from "./reputation";
+import { DAY_MS, HOUR_MS } from "./time";
+
+test.each([
+  [-10, 0, "newcomer"],
+  [24, 2, "newcomer"],
+  [5000, 1, "newcomer"],
+  [25, 2, "contributor"],
+  [150, 7, "contributor"],
+  [150, 8, "trusted"],
+  [600, 25, "expert"],
+  [2000, 75, "master"],
+])("%i points and %i people helped make a %s", (points, peopleHelped, level) => {
+  expect(levelOf({ points, peopleHelped })).toBe(level);
+});
+
+test("progress says what is missing, and is never full or negative on the way", () => {
+  expect(progressOf({ points: 75, peopleHelped: 1 })).toEqual({
+    next: "contributor",
+    missingPoints: 0,
+    missingPeople: 1,
+    share: 0.75,
+  });
+  expect(progressOf({ points: -10, peopleHelped: 0 })).toMatchObject({
+    missingPoints: 35,
+    share: 0,
+  });
+  expect(progressOf({ points: 2000, peopleHelped: 75 })).toBeUndefined();
+});
+
+test("no 30 days hold more than 75 from one giver, nor any day more than 40 from members", () => {
+  const cause = fc.record({
+    kind: fc.oneof(
+      { arbitrary: fc.constant("member_helpful"), weight: 3 },
+      fc.constantFrom(...EVENT_KINDS),
+    ),
+    giverId: fc.constantFrom("a", "b", "c"),
+    waitHours: fc.constantFrom(...Array(20).fill(0), 1, 23, 24, 29 * 24),
+  });
+  const check = (causes) => {
+    const history = [];
+    let now = 0;
+    const gained = (windowMs, counts) =>
+      history
+        .filter((line) => line.createdAt > now - windowMs && counts(line))
+        .reduce((total, line) => total + Math.max(0, line.points), 0);
+    for (const { waitHours, ...rest } of causes) {
+      now += waitHours * HOUR_MS;
+      const event = { ...rest, createdAt: new Date(now) };
+      history.push({ ...event, points: scoreOf(event, history) });
+      expect(gained(30 * DAY_MS, (line) => line.giverId === event.giverId)).toBeLessThanOrEqual(75);
+      expect(gained(DAY_MS, (line) => line.kind === "member_helpful")).toBeLessThanOrEqual(40);
+    }
+  };
+  fc.assert(fc.property(fc.array(cause, { minLength: 80, maxLength: 120 }), check), {
+    seed: 5,
+    numRuns: 30,
+  });
+});
+
+test("a giver's cap softens no penalty, and lifts after exactly 30 days", () => {
+  const history = [{ kind: "credit", giverId: "a", createdAt: new Date(0), points: 75 }];
+  const score = (kind, at) => scoreOf({ kind, giverId: "a", createdAt: new Date(at) }, history);
+  expect(score("rated_1", 1)).toBe(-10);
+  expect(score("credit", 30 * DAY_MS - 1)).toBe(0);
+  expect(score("credit", 30 * DAY_MS)).toBe(25);
+});
