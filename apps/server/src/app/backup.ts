@@ -3,6 +3,7 @@ import { cp, mkdir, readdir, rename, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { lockFolder } from "#lib/folder-lock";
 import { StartUpError } from "#lib/start-up-error";
+import { sync, syncTree } from "#lib/sync";
 import { mediaFolders, type Settings } from "#shared/settings";
 
 const MARKER = "backup-complete";
@@ -36,11 +37,16 @@ export const backUp = async (settings: Settings, target: string): Promise<void> 
   if (!(await isEmpty(target)))
     throw new StartUpError(`${target} is not empty. Name a new folder.`);
   await whileStopped(settings, async () => {
+    // A backup holds private photos and the key that signs their addresses.
+    await mkdir(target, { recursive: true, mode: 0o700 });
+    const { scratch } = mediaFolders(settings);
     for (const [name, folder] of parts) {
       await mkdir(folder, { recursive: true });
-      await cp(folder, join(target, name), { recursive: true });
+      await cp(folder, join(target, name), { recursive: true, filter: (path) => path !== scratch });
     }
+    await syncTree(target);
     await writeFile(join(target, MARKER), new Date().toISOString());
+    await sync(target);
   });
 };
 
@@ -57,6 +63,7 @@ export const restore = async (settings: Settings, source: string): Promise<void>
     for (const [name, folder] of parts) {
       const landing = name === "database" ? `${folder}.new` : folder;
       await cp(join(source, name), landing, { recursive: true });
+      await syncTree(landing);
       if (landing !== folder) await rename(landing, folder);
     }
   });

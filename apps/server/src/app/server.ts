@@ -23,7 +23,10 @@ export const startServer = async (
   try {
     const http = await createHttp(ctx, options.serializer);
     const isLoopbackOnly = settings.MODE === "local" && !settings.isLan;
-    await http.listen({ port: settings.PORT, host: isLoopbackOnly ? "127.0.0.1" : "0.0.0.0" });
+    await http.listen({
+      port: settings.PORT,
+      host: isLoopbackOnly ? "127.0.0.1" : settings.LISTEN_ADDRESS,
+    });
     const stopJobs = options.hasScheduler === false ? undefined : scheduleJobs(ctx);
 
     return {

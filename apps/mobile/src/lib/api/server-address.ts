@@ -7,8 +7,11 @@ const LOCAL_PORT = 3000;
 export const WEB_BASE_PATH = "/app";
 
 const defaultAddress = (): string => {
-  if (Platform.OS === "web") return window.location.origin;
   // In development, the machine that serves the bundle also runs the server.
+  if (Platform.OS === "web") {
+    const { origin, hostname } = window.location;
+    return __DEV__ ? `http://${hostname}:${LOCAL_PORT}` : origin;
+  }
   const host = Constants.expoConfig?.hostUri?.replace(/:\d+$/, "") ?? "localhost";
   return `http://${host}:${LOCAL_PORT}`;
 };

@@ -2,15 +2,11 @@ import { randomUUID } from "node:crypto";
 import { constants, copyFile, mkdir, open, rename, rm, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import type { Readable } from "node:stream";
+import { sync } from "#lib/sync";
 import { type ByteRange, type Content, type Storage, throwOutage } from "./storage";
 
 const SHARD_LENGTH = 2;
 const READ_CHUNK_BYTES = 256 * 1024;
-
-const sync = async (path: string): Promise<void> => {
-  const handle = await open(path, "r");
-  await handle.sync().finally(() => handle.close());
-};
 
 /**
  * Keeps files under `root`. Each is written in `stagingDir`, synced and then renamed into place,
