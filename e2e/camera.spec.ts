@@ -33,6 +33,10 @@ test("photos in a row, a retake and a recording are published", async ({ world, 
   await expect(page.getByRole("timer")).toHaveText(/5[0-8] s left/);
   await button(page, "Stop recording").click();
   await button(page, "Use video").click();
+  await page.getByRole("radio", { name: "Video 2" }).click();
+  await button(page, "Play Video 2").click();
+  await expect.poll(() => page.locator("video").evaluate((video) => video.played.length)).toBe(1);
+  await button(page, "Close").click();
 
   await fillDetails(page);
   const { media } = await publishFromReview(page, owner);

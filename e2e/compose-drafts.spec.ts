@@ -1,4 +1,4 @@
-import { clip, pngClaiming } from "@dfc/server/test/samples";
+import { clip, pngClaiming, quarters } from "@dfc/server/test/samples";
 import {
   addFromLibrary,
   button,
@@ -144,4 +144,18 @@ test("each refused file gives its cause, and leaves the draft whole", async ({ w
     title: "Which sofa?",
     media: [{ kind: "photo" }, { kind: "video", durationSec: 60 }],
   });
+});
+
+test("a large photo that was taken sideways is published upright", async ({ world, open }) => {
+  const owner = await world.join();
+  const page = await open(owner, "/compose");
+  const sideways = () => quarters().resize(3000, 1500).withMetadata({ orientation: 6 });
+  await addFromLibrary(page, [
+    { name: "room.jpg", mimeType: "image/jpeg", buffer: await sideways().jpeg().toBuffer() },
+    { name: "room.webp", mimeType: "image/webp", buffer: await sideways().webp().toBuffer() },
+  ]);
+  await fillDetails(page);
+  const { media } = await publishFromReview(page, owner);
+  expect(media.map(({ width, height }) => height / width)).toEqual([2, 2]);
+  expect(media[0].height).toBe(2560);
 });

@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createContext, use } from "react";
 import { useColorScheme } from "react-native";
 import { create } from "zustand";
 import { COLORS, type Colors, type Scheme } from "./colors";
@@ -20,8 +21,12 @@ export const restoreAppearance = async (): Promise<void> => {
   useAppearance.setState(APPEARANCES.find((appearance) => appearance === stored) ?? "dark");
 };
 
+/** Holds a part of the app to one theme, whichever is chosen. */
+export const FixedScheme = createContext<Scheme | undefined>(undefined);
+
 export const useScheme = (): Scheme => {
-  const appearance = useAppearance();
+  const chosen = useAppearance();
+  const appearance = use(FixedScheme) ?? chosen;
   const system = useColorScheme();
   if (appearance !== "automatic") return appearance;
   return system === "light" ? "light" : "dark";

@@ -25,6 +25,10 @@ const DATE_TIME = { day: "numeric", month: "short", hour: "numeric", minute: "2-
 
 const toMs = (time: Time): number => new Date(time).getTime();
 
+/** A video's length, such as "0:42". */
+export const asClock = (seconds: number): string =>
+  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
+
 /** Spans are worded by hand because Hermes has no Intl.RelativeTimeFormat. */
 export const useFormat = (): Format => {
   const { t, i18n } = useTranslation();

@@ -16,7 +16,13 @@ const nextEvent = (element: HTMLElement, name: string): Promise<unknown> =>
 
 const blobAt = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
 
-export const shrinkPhoto: typeof phone.shrinkPhoto = async (uri, isTransparent) => {
+const JPEG_START = "255,216";
+
+export const shrinkPhoto: typeof phone.shrinkPhoto = async (uri) => {
+  // Chromium ignores the orientation of a WebP, so a reduced copy would lie on its side for good.
+  const blob = await blobAt(uri);
+  if (new Uint8Array(await blob.slice(0, 2).arrayBuffer()).join() !== JPEG_START) return undefined;
+
   // Loading reads only the header, so a pixel bomb goes to the server undecoded, to be refused.
   const image = Object.assign(new Image(), { src: uri });
   await nextEvent(image, "load");
@@ -24,10 +30,8 @@ export const shrinkPhoto: typeof phone.shrinkPhoto = async (uri, isTransparent) 
   if (!size || image.width * image.height > MEDIA_LIMITS.photoPixels) return undefined;
 
   // Unlike the element, this rejects a cut-off file, which would otherwise be sent half grey.
-  const bitmap = await createImageBitmap(await blobAt(uri));
-  return saveFrame(bitmap, size, isTransparent ? "image/png" : "image/jpeg").finally(() =>
-    bitmap.close(),
-  );
+  const bitmap = await createImageBitmap(blob);
+  return saveFrame(bitmap, size).finally(() => bitmap.close());
 };
 
 export const inspectVideo: typeof phone.inspectVideo = async (uri) => {

@@ -4,12 +4,13 @@ import { JPEG_QUALITY, type Size } from "./sizes";
 export const saveFrame = async (
   picture: CanvasImageSource,
   { width, height }: Size,
-  type = "image/jpeg",
 ): Promise<string> => {
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext("2d");
   if (!context) throw new Error("The browser could not make a canvas.");
   context.imageSmoothingQuality = "high";
   context.drawImage(picture, 0, 0, width, height);
-  return URL.createObjectURL(await canvas.convertToBlob({ type, quality: JPEG_QUALITY }));
+  return URL.createObjectURL(
+    await canvas.convertToBlob({ type: "image/jpeg", quality: JPEG_QUALITY }),
+  );
 };

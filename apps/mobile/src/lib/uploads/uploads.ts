@@ -4,6 +4,7 @@ import { create } from "zustand";
 import { isFailure } from "@/lib/api/failure";
 import { useSession } from "@/lib/auth/session";
 import { type Attachment, folderOf, type Source } from "./attachment";
+import { takeStrayShots } from "./camera-order";
 import { isFinal } from "./faults";
 import { eraseFolder } from "./kept-files";
 import { keepSource, type Preview, prepareFile } from "./prepare";
@@ -108,5 +109,6 @@ useSession.subscribe(({ token }, before) => {
   if (token === before.token) return;
   for (const controller of running.values()) controller.abort();
   running.clear();
+  takeStrayShots();
   useUploads.setState({}, true);
 });

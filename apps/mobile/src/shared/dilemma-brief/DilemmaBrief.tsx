@@ -10,10 +10,12 @@ import { Text } from "@/shared/ui/text/Text";
 import { SPACE } from "@/theme/scales";
 import { themed } from "@/theme/themed";
 
-const BRIEF_FIELDS = ["budget", "measurements", "mustKeep"] as const;
+export const BRIEF_FIELDS = ["budget", "measurements", "mustKeep"] as const;
+
+type DilemmaBriefProps = { dilemma: Pick<Dilemma, "brief" | "styles" | "stores"> };
 
 /** What advice has to work with: the owner's limits, styles and stores. */
-export const DilemmaBrief = ({ dilemma }: { dilemma: Dilemma }): ReactElement => {
+export const DilemmaBrief = ({ dilemma }: DilemmaBriefProps): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { styleName, storeName } = useCatalogNames();

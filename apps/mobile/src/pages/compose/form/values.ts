@@ -38,8 +38,6 @@ export type ComposeValues = z.output<typeof valuesSchema>;
 export type PollValues = ComposeValues["poll"];
 export type OptionValues = z.output<typeof optionSchema>;
 
-export const BRIEF_FIELDS = ["budget", "measurements", "mustKeep"] as const;
-
 export const blankOption = (key: string): OptionValues => ({
   key,
   label: "",

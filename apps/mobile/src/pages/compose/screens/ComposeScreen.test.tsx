@@ -52,6 +52,10 @@ const leaveDraft = async () => {
   return draft;
 };
 
+// Uploads report on their own time, outside any of the test's steps.
+const { setState } = useUploads;
+useUploads.setState = (...args) => void act(() => setState(...args));
+
 beforeEach(() =>
   serve({
     ...UPLOAD_ROUTES,

@@ -30,6 +30,14 @@ export const MediaGrid = ({ list, label, hint, selection }: MediaGridProps): Rea
 
   return (
     <Column gap="sm">
+      {items.map((item, index) => (
+        <UploadFault
+          key={item.id}
+          item={item}
+          name={nameOf(item, index)}
+          onRemove={() => list.remove(item)}
+        />
+      ))}
       <Field
         label={heading}
         hint={hint}
@@ -59,14 +67,6 @@ export const MediaGrid = ({ list, label, hint, selection }: MediaGridProps): Rea
           )}
         </Row>
       </Field>
-      {items.map((item, index) => (
-        <UploadFault
-          key={item.id}
-          item={item}
-          name={nameOf(item, index)}
-          onRemove={() => list.remove(item)}
-        />
-      ))}
     </Column>
   );
 };

@@ -3,7 +3,7 @@ import Film from "lucide-react-native/icons/film";
 import ImageIcon from "lucide-react-native/icons/image";
 import { type ReactElement, useState } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import type { Attachment } from "@/lib/uploads/attachment";
+import { type Attachment, needsTransparency } from "@/lib/uploads/attachment";
 import { useUpload } from "@/shared/media-input/useUploadStatus";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { Picture } from "@/shared/ui/picture/Picture";
@@ -25,13 +25,16 @@ export const MediaPreview = ({
   const [brokenUri, setBrokenUri] = useState<string>();
   const shared = { contentFit, style: StyleSheet.absoluteFill };
 
+  // The server puts a floor plan on white, and turns a WebP upright.
+  const isServersTruer = media?.pictures && item.path && needsTransparency(item.path);
+
   const picture = (): ReactElement => {
-    if (previewUri && previewUri !== brokenUri) {
+    if (previewUri && previewUri !== brokenUri && !isServersTruer) {
       const noteBroken = (): void => setBrokenUri(previewUri);
       return <Image {...shared} source={{ uri: previewUri }} alt="" onError={noteBroken} />;
     }
     if (media?.pictures) return <Picture {...shared} media={media} />;
-    return <Icon icon={item.kind === "video" ? Film : ImageIcon} size="lg" tone="rule" />;
+    return <Icon icon={item.kind === "video" ? Film : ImageIcon} size="lg" tone="muted" />;
   };
   return <View style={[styles.ground, style]}>{picture()}</View>;
 };

@@ -5,6 +5,7 @@ import RotateCw from "lucide-react-native/icons/rotate-cw";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { asClock } from "@/lib/i18n/useFormat";
 import type { Attachment } from "@/lib/uploads/attachment";
 import { startUpload } from "@/lib/uploads/uploads";
 import { useUpload } from "@/shared/media-input/useUploadStatus";
@@ -32,11 +33,7 @@ export const UploadMark = ({
       return media?.durationSec ? (
         <View style={styles.foot}>
           <View style={styles.start}>
-            <Badge
-              variant="overlay"
-              icon={Play}
-              label={t("uploads.seconds", { count: media.durationSec })}
-            />
+            <Badge variant="overlay" icon={Play} label={asClock(media.durationSec)} />
           </View>
         </View>
       ) : null;

@@ -49,6 +49,7 @@ export const compose = {
     moveEarlier: "Move earlier",
     moveLater: "Move later",
     moved: "Now {{place}} of {{total}}",
+    play: "Play {{name}}",
     caption: "Caption",
     captionExample: "From the doorway, at noon",
     tips: {
@@ -71,9 +72,6 @@ export const compose = {
   brief: {
     add: "Add a brief",
     hint: "Budget, measurements and what has to stay",
-    budget: "Budget",
-    measurements: "Measurements",
-    mustKeep: "Must keep",
     examples: {
       budget: "Up to $1,200",
       measurements: "The wall is 11 ft wide",

@@ -4,7 +4,6 @@ export const uploads = {
   camera: "Camera",
   library: "Library",
   names: { photo: "Photo {{number}}", video: "Video {{number}}" },
-  seconds: "{{count}} s",
   sending: "Uploading {{name}}",
   waiting: "{{name}} is waiting for a connection",
   retry: "Retry",

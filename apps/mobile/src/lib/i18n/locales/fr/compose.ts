@@ -51,6 +51,7 @@ export const compose: typeof english = {
     moveEarlier: "Avancer",
     moveLater: "Reculer",
     moved: "Maintenant en position {{place}} sur {{total}}",
+    play: "Lire {{name}}",
     caption: "Légende",
     captionExample: "Depuis la porte, à midi",
     tips: {
@@ -72,10 +73,7 @@ export const compose: typeof english = {
   },
   brief: {
     add: "Ajouter des contraintes",
-    hint: "Budget, dimensions et ce qui doit rester",
-    budget: "Budget",
-    measurements: "Dimensions",
-    mustKeep: "À garder",
+    hint: "Budget, mesures et ce qui doit rester",
     examples: {
       budget: "Jusqu’à 1 200 €",
       measurements: "Le mur fait 3,40 m",

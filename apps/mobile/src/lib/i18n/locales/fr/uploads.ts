@@ -6,7 +6,6 @@ export const uploads: typeof english = {
   camera: "Caméra",
   library: "Galerie",
   names: { photo: "Photo {{number}}", video: "Vidéo {{number}}" },
-  seconds: "{{count}} s",
   sending: "Envoi de {{name}}",
   waiting: "{{name}} attend une connexion",
   retry: "Refaire",

@@ -1,4 +1,3 @@
-import Check from "lucide-react-native/icons/check";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/shared/ui/button/Button";
@@ -12,7 +11,7 @@ export const KeptShots = ({ order }: { order: Order }): ReactElement | null => {
   if (order.kept.length === 0) return null;
   return (
     <Column gap="xs" align="center">
-      <Button isCompact icon={Check} label={t("common.done")} onPress={() => order.finish()} />
+      <Button variant="inset" isCompact label={t("common.done")} onPress={() => order.finish()} />
       <Text variant="mono" tone="onScrim" aria-live="polite">
         {t("camera.added", { count: order.kept.length })}
       </Text>

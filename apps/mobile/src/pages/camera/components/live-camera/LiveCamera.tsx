@@ -4,7 +4,7 @@ import SwitchCamera from "lucide-react-native/icons/switch-camera";
 import X from "lucide-react-native/icons/x";
 import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import type { Source } from "@/lib/uploads/attachment";
 import { Column } from "@/shared/ui/column/Column";
@@ -12,8 +12,8 @@ import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { Notice } from "@/shared/ui/notice/Notice";
 import { Row } from "@/shared/ui/row/Row";
 import { Switcher } from "@/shared/ui/switcher/Switcher";
-import { COLORS } from "@/theme/colors";
 import { BAR_HEIGHT, CONTENT_WIDTH, SPACE } from "@/theme/scales";
+import { themed } from "@/theme/themed";
 import { openSettings } from "../../device/access";
 import { useAccess } from "../../hooks/useAccess";
 import type { Order } from "../../hooks/useOrder";
@@ -31,9 +31,9 @@ const KINDS = ["photo", "video"] as const;
 
 type LiveCameraProps = { order: Order; isAllowed: boolean; onFail: () => void };
 
-/** Dark in both themes, so that the screen casts no light on the room. */
 export const LiveCamera = ({ order, isAllowed, onFail }: LiveCameraProps): ReactElement => {
   const { t } = useTranslation();
+  const styles = useStyles();
   const lens = useRef<Lens>(null);
   const { taking, shot, take, stop, clear } = useShooting(lens);
   const [kind, setKind] = useState<Source["kind"]>("photo");
@@ -145,8 +145,8 @@ export const LiveCamera = ({ order, isAllowed, onFail }: LiveCameraProps): React
   );
 };
 
-const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: COLORS.dark.page },
+const useStyles = themed((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   bar: { minHeight: BAR_HEIGHT, paddingHorizontal: SPACE.xs },
   notice: { position: "absolute", left: SPACE.lg, right: SPACE.lg, bottom: SPACE.sm },
@@ -154,4 +154,4 @@ const styles = StyleSheet.create({
   controls: { width: "100%", maxWidth: CONTENT_WIDTH.narrow, minHeight: 172, alignSelf: "center" },
   modes: { width: 200, alignSelf: "center" },
   away: { opacity: 0 },
-});
+}));

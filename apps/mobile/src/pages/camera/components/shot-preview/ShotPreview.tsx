@@ -3,12 +3,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Source } from "@/lib/uploads/attachment";
-import { COLORS } from "@/theme/colors";
-import { ClipReplay } from "./ClipReplay";
+import { ClipReplay } from "@/shared/media-input/clip-replay/ClipReplay";
+import { themed } from "@/theme/themed";
 
 /** Covers the viewfinder, which keeps running so that the next shot needs no wait. */
 export const ShotPreview = ({ shot: { uri, kind } }: { shot: Source }): ReactElement => {
   const { t } = useTranslation();
+  const styles = useStyles();
   const label = t(`camera.shot.${kind}`);
   return (
     <View style={styles.cover}>
@@ -27,6 +28,6 @@ export const ShotPreview = ({ shot: { uri, kind } }: { shot: Source }): ReactEle
   );
 };
 
-const styles = StyleSheet.create({
-  cover: { ...StyleSheet.absoluteFill, backgroundColor: COLORS.dark.page },
-});
+const useStyles = themed((colors) => ({
+  cover: { ...StyleSheet.absoluteFill, backgroundColor: colors.page },
+}));

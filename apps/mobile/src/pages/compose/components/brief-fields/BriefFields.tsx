@@ -3,11 +3,11 @@ import Plus from "lucide-react-native/icons/plus";
 import Ruler from "lucide-react-native/icons/ruler";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { BRIEF_FIELDS } from "@/shared/dilemma-brief/DilemmaBrief";
 import { FormTextField } from "@/shared/ui/form-text-field/FormTextField";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { OptionRow } from "@/shared/ui/option-row/OptionRow";
 import type { ComposeForm } from "../../form/useComposeForm";
-import { BRIEF_FIELDS } from "../../form/values";
 
 /** Folded away until it is wanted, since a quick question needs none of it. */
 export const BriefFields = ({ form }: { form: ComposeForm }): ReactElement => {
@@ -33,7 +33,7 @@ export const BriefFields = ({ form }: { form: ComposeForm }): ReactElement => {
           key={field}
           control={form.control}
           name={`brief.${field}`}
-          label={t("compose.optional", { label: t(`compose.brief.${field}`) })}
+          label={t("compose.optional", { label: t(`dilemma.brief.${field}`) })}
           placeholder={t(`compose.brief.examples.${field}`)}
           limit={TEXT_LIMITS.brief}
           returnKeyType="done"

@@ -1,18 +1,17 @@
 import type { Poll } from "@dfc/client/types";
 import Lock from "lucide-react-native/icons/lock";
-import Store from "lucide-react-native/icons/store";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useMe } from "@/lib/auth/session";
 import { useCatalogNames } from "@/lib/i18n/useCatalogNames";
+import { DilemmaBrief } from "@/shared/dilemma-brief/DilemmaBrief";
 import { Badge } from "@/shared/ui/badge/Badge";
 import { Column } from "@/shared/ui/column/Column";
 import { PersonLine } from "@/shared/ui/person-line/PersonLine";
 import { Row } from "@/shared/ui/row/Row";
-import { Tag } from "@/shared/ui/tag/Tag";
 import { Text } from "@/shared/ui/text/Text";
 import type { Step } from "../../form/steps";
-import { BRIEF_FIELDS, type ComposeValues, isPollBlank } from "../../form/values";
+import { type ComposeValues, isPollBlank } from "../../form/values";
 import { PollPreview } from "../poll-preview/PollPreview";
 import { PreviewGallery } from "./PreviewGallery";
 import { PreviewPart } from "./PreviewPart";
@@ -27,8 +26,8 @@ type PostPreviewProps = {
 export const PostPreview = ({ values, runningPoll, onEdit }: PostPreviewProps): ReactElement => {
   const { t } = useTranslation();
   const me = useMe();
-  const { roomName, styleName, storeName } = useCatalogNames();
-  const { media, roomType, visibility, brief, poll } = values;
+  const { roomName } = useCatalogNames();
+  const { media, roomType, visibility, poll } = values;
   const title = values.title.trim();
   const description = values.description.trim();
 
@@ -54,22 +53,7 @@ export const PostPreview = ({ values, runningPoll, onEdit }: PostPreviewProps): 
         </Text>
         <PersonLine person={me} isLink={false} />
         {description !== "" && <Text>{description}</Text>}
-        {BRIEF_FIELDS.filter((field) => brief[field].trim()).map((field) => (
-          <Column key={field}>
-            <Text variant="label" tone="muted">
-              {t(`compose.brief.${field}`)}
-            </Text>
-            <Text>{brief[field].trim()}</Text>
-          </Column>
-        ))}
-        <Row gap="sm" canWrap>
-          {values.styles.map((id) => (
-            <Tag key={id} label={styleName(id)} />
-          ))}
-          {values.stores.map((id) => (
-            <Tag key={id} label={storeName(id)} icon={Store} />
-          ))}
-        </Row>
+        <DilemmaBrief dilemma={values} />
       </PreviewPart>
       <PreviewPart step="poll" empty={t("compose.review.noPoll")} onEdit={onEdit}>
         {!isPollBlank(poll) && <PollPreview poll={poll} running={runningPoll} />}

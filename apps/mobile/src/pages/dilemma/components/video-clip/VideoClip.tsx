@@ -4,6 +4,7 @@ import { type ReactElement, useId, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { create } from "zustand";
+import { asClock } from "@/lib/i18n/useFormat";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { Picture } from "@/shared/ui/picture/Picture";
 import { Tap } from "@/shared/ui/tap/Tap";
@@ -14,9 +15,6 @@ import { PlayingVideo } from "./PlayingVideo";
 
 /** Only the clip started last has a player, so two never sound at once. */
 const useLastStarted = create<{ clipId?: string }>(() => ({}));
-
-const asClock = (seconds: number): string =>
-  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
 
 /** Fills its parent with the poster. Nothing of the video is fetched until it is tapped. */
 export const VideoClip = ({ media }: { media: Media }): ReactElement => {
