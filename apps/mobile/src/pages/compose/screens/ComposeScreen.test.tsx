@@ -1,12 +1,14 @@
+import { getDilemmaQueryKey } from "@dfc/client/queries";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { dilemma, photo, poll } from "@test/dilemmas";
 import { accept, chooseInLibrary, device, PHOTO, transfer, UPLOAD_ROUTES } from "@test/fake-device";
 import { router } from "@test/fake-router";
 import { callsTo, refusal, serve } from "@test/fake-server";
 import { ME } from "@test/people";
-import { renderScreen } from "@test/render-screen";
+import { renderScreen, setOnline } from "@test/render-screen";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
+import { queryClient } from "@/lib/api/query-client";
 import { useUploads } from "@/lib/uploads/uploads";
 import { listDrafts } from "../data/drafts";
 import { ComposeScreen } from "./ComposeScreen";
@@ -22,9 +24,13 @@ const show = async (params = {}) => {
   renderScreen(<ComposeScreen />, { params });
   await screen.findByRole("tab", { name: "Media" });
 };
-const addFromLibrary = async (...files) => {
+/** Waits for the uploads, apart from any that the test holds back. */
+const addFromLibrary = async (files, held = 0) => {
   chooseInLibrary(...files);
   await press("Library");
+  await waitFor(() =>
+    expect(screen.queryAllByLabelText(/^Uploading/).length).toBeLessThanOrEqual(held),
+  );
 };
 const fillDetails = async () => {
   await press("Details", "tab");
@@ -43,7 +49,7 @@ const keptFiles = () => [...device.files.keys()].filter((uri) => uri.includes("/
 /** Writes a draft with one photo, and ends the app. */
 const leaveDraft = async () => {
   await show();
-  await addFromLibrary(PHOTO);
+  await addFromLibrary([PHOTO]);
   await fillDetails();
   await waitFor(() => expect(transfer).toHaveBeenCalled());
   screen.unmount();
@@ -51,10 +57,6 @@ const leaveDraft = async () => {
   const [draft] = await listDrafts(ME.id);
   return draft;
 };
-
-// Uploads report on their own time, outside any of the test's steps.
-const { setState } = useUploads;
-useUploads.setState = (...args) => void act(() => setState(...args));
 
 beforeEach(() =>
   serve({
@@ -74,7 +76,7 @@ test("media is published in the order it was added, though the first finishes la
       }),
   );
   await show();
-  await addFromLibrary(PHOTO, PHOTO, PHOTO);
+  await addFromLibrary([PHOTO, PHOTO, PHOTO], 1);
   await fillDetails();
   await press("Review", "tab");
   expect(await screen.findByText("1 file is still uploading…")).toBeOnTheScreen();
@@ -93,7 +95,7 @@ test("media is published in the order it was added, though the first finishes la
 
 test("no more than ten items are taken", async () => {
   await show();
-  await addFromLibrary(...Array(11).fill(PHOTO));
+  await addFromLibrary(Array(11).fill(PHOTO));
   await waitFor(() => expect(transfer).toHaveBeenCalledTimes(10));
   expect(screen.getByText("10/10")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Library" })).toBeNull();
@@ -151,7 +153,7 @@ test("a draft's file that is really gone is flagged, and the rest publishes", as
 
 test("an upload that the server dropped while the draft was open is sent again", async () => {
   await show();
-  await addFromLibrary(PHOTO);
+  await addFromLibrary([PHOTO]);
   await fillDetails();
   serve({ "POST /dilemmas": refusal("media_not_found", { "media.0.id": "Not yours." }) });
   await send();
@@ -210,6 +212,25 @@ test("a vote that arrives during an edit locks the poll, and the other changes s
   await press("Save");
   await waitFor(() => expect(router.back).toHaveBeenCalled());
   expect(callsTo("PATCH /dilemmas/:id").at(-1).body.media).toMatchObject([{ caption: "At noon" }]);
+});
+
+test("an edit begun offline stays open while the network comes back", async () => {
+  queryClient.setQueryData(getDilemmaQueryKey({ path: { id: "sofa" } }), dilemma({ owner: ME }));
+  let answer = (_) => {};
+  serve({
+    "GET /dilemmas/:id": () =>
+      new Promise((resolve) => {
+        answer = resolve;
+      }),
+  });
+  setOnline(false);
+  await show({ edit: "sofa" });
+  await press("Details", "tab");
+  setOnline(true);
+  await waitFor(() => expect(callsTo("GET /dilemmas/:id")).toHaveLength(1));
+  await type("Title", "Which rug?");
+  await act(async () => answer(dilemma({ owner: ME })));
+  expect(screen.getByLabelText("Title")).toHaveDisplayValue("Which rug?");
 });
 
 test("someone else's dilemma can't be edited", async () => {

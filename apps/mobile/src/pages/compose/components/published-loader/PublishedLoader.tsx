@@ -1,7 +1,7 @@
 import { getDilemmaOptions } from "@dfc/client/queries";
 import { useQuery } from "@tanstack/react-query";
 import Lock from "lucide-react-native/icons/lock";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { isFailure } from "@/lib/api/failure";
 import { useMe } from "@/lib/auth/session";
@@ -15,7 +15,9 @@ export const PublishedLoader = ({ id }: { id: string }): ReactElement => {
   const me = useMe();
   const query = useQuery({ ...getDilemmaOptions({ path: { id } }), staleTime: 0 });
   // Starting from a stale copy would undo an edit made on another device.
-  const isStale = query.isFetching && !query.isFetchedAfterMount;
+  // Only the first fetch is waited for: a later one must not close the form.
+  const [isStale, setIsStale] = useState(true);
+  if (isStale && !query.isFetching) setIsStale(false);
   const isGone = isFailure(query.error, "not_found");
 
   if (query.data?.ownerId === me.id && !isStale && !isGone) {
