@@ -5,12 +5,15 @@ import ArrowRight from "lucide-react-native/icons/arrow-right";
 import PenLine from "lucide-react-native/icons/pen-line";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { itemsOf } from "@/lib/api/paging";
 import { paths } from "@/shared/navigation/paths";
 import { useRequestList } from "@/shared/requests/useRequestList";
 import { Button } from "@/shared/ui/button/Button";
 import { QueryBoundary } from "@/shared/ui/query-boundary/QueryBoundary";
 import { Screen } from "@/shared/ui/screen/Screen";
+import { SPACE } from "@/theme/scales";
+import { useIsWide } from "@/theme/useIsWide";
 import { AnswerButtons } from "../components/answer-buttons/AnswerButtons";
 import { RequestBody } from "../components/request-body/RequestBody";
 
@@ -19,6 +22,7 @@ export const RequestScreen = (): ReactElement => {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(getRequestOptions({ path: { id } }));
   const request = query.data;
+  const isWide = useIsWide();
   const toDo = itemsOf(useRequestList("received").data).filter(
     (other) => other.deadline !== null && other.id !== id,
   );
@@ -48,11 +52,18 @@ export const RequestScreen = (): ReactElement => {
     );
   };
 
+  const action = mainAction();
+  const footer = action && <View style={isWide && styles.besideStanding}>{action}</View>;
+
   return (
-    <Screen title={t("requests.title")} isScroll width="wide" footer={mainAction()}>
+    <Screen title={t("requests.title")} isScroll width="wide" footer={footer}>
       <QueryBoundary query={query}>
         {(shown) => <RequestBody key={id} request={shown} />}
       </QueryBoundary>
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  besideStanding: { width: "50%", alignSelf: "flex-end", paddingLeft: SPACE.lg },
+});

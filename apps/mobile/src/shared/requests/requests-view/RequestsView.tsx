@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import Inbox from "lucide-react-native/icons/inbox";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useMe } from "@/lib/auth/session";
 import { useCheckouts } from "@/lib/billing/checkouts";
 import { paths } from "@/shared/navigation/paths";
@@ -10,8 +11,7 @@ import { Divider } from "@/shared/ui/divider/Divider";
 import { PagedList } from "@/shared/ui/paged-list/PagedList";
 import { Row } from "@/shared/ui/row/Row";
 import { Tag } from "@/shared/ui/tag/Tag";
-import { SPACE } from "@/theme/scales";
-import { themed } from "@/theme/themed";
+import { CONTENT_WIDTH, SPACE } from "@/theme/scales";
 import { CheckoutNotice } from "../checkout-notice/CheckoutNotice";
 import { RequestRow } from "../request-row/RequestRow";
 import { useRequestList } from "../useRequestList";
@@ -21,7 +21,6 @@ const FILTERS = ["all", "received", "sent"] as const;
 /** Paid requests, sent and received. `endSpace` clears a floating button. */
 export const RequestsView = ({ endSpace }: { endSpace?: number }): ReactElement => {
   const { t } = useTranslation();
-  const styles = useStyles();
   const me = useMe();
   const checkouts = useCheckouts(me.id);
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>("all");
@@ -51,19 +50,24 @@ export const RequestsView = ({ endSpace }: { endSpace?: number }): ReactElement 
   }[side];
 
   return (
-    <PagedList
-      query={query}
-      header={header}
-      separator={Divider}
-      endSpace={endSpace}
-      renderItem={(request) => <RequestRow request={request} />}
-      empty={{
-        icon: Inbox,
-        message: t(`requests.list.empty.${side}`),
-        action: { label: t(`requests.list.emptyAction.${side}`), onPress: open },
-      }}
-    />
+    <Column isFill style={styles.list}>
+      <PagedList
+        query={query}
+        header={header}
+        separator={Divider}
+        endSpace={endSpace}
+        renderItem={(request) => <RequestRow request={request} />}
+        empty={{
+          icon: Inbox,
+          message: t(`requests.list.empty.${side}`),
+          action: { label: t(`requests.list.emptyAction.${side}`), onPress: open },
+        }}
+      />
+    </Column>
   );
 };
 
-const useStyles = themed(() => ({ header: { paddingHorizontal: SPACE.lg } }));
+const styles = StyleSheet.create({
+  list: { maxWidth: CONTENT_WIDTH.narrow },
+  header: { paddingHorizontal: SPACE.lg },
+});
