@@ -2,6 +2,7 @@ import { getBillingOptions } from "@dfc/client/queries";
 import type { TierId } from "@dfc/rules/catalog";
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { describeFailure } from "@/lib/api/failure";
 import type { Payment } from "@/lib/billing/pay";
 import { useTiers } from "@/lib/billing/useTiers";
@@ -39,6 +40,9 @@ export const usePaymentSource = (tierId: TierId): PaymentSource => {
   if (!account.data) {
     return account.error ? { obstacle: warn(describeFailure(account.error), account.refetch) } : {};
   }
-  if (!till) return { obstacle: warn(t("billing.noStore")) };
+  if (!till)
+    return {
+      obstacle: warn(t(Platform.OS === "web" ? "billing.noStore" : "billing.storeNotOffered")),
+    };
   return tiers.isPending ? {} : { obstacle: warn(t("billing.storeAway"), tiers.refetch) };
 };

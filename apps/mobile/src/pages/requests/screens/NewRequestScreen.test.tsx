@@ -77,6 +77,7 @@ test("the order is made, the store charges its own price, and the server confirm
   });
   fireEvent.changeText(await screen.findByLabelText("Note to the designer"), " Warm it up. ");
   expect(await screen.findByText(isApple ? /you get a credit/ : /A full refund/)).toBeOnTheScreen();
+  expect(screen.queryAllByText(/a refund from us is a credit/)).toHaveLength(isApple ? 1 : 0);
   await press(PAY);
 
   await expectRequestOpened();
@@ -157,7 +158,7 @@ test.each([
   [
     "the server takes no payments from this store",
     { stores: [], credits: [] },
-    /No app store is available/,
+    /doesn’t take payments from this phone/,
   ],
   ["the store can't be reached", { stores: [STORE], credits: [] }, /The store can’t sell this/],
 ])("when %s, it says so before an order is made", async (_case, billing, message) => {

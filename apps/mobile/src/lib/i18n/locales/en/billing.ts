@@ -6,6 +6,8 @@ export const billing = {
   returned: "The request couldn’t go ahead. Open it to see your refund.",
   offline: "You’re offline. Reconnect to pay; your note is kept.",
   noStore: "No app store is available here. Use the iPhone or Android app to pay.",
+  storeNotOffered: "This community doesn’t take payments from this phone’s store yet.",
+  appleInBrief: "On the App Store, a refund from us is a credit for another request.",
   storeAway: "The store can’t sell this right now. Nothing was charged.",
   appleRefund: "Ask Apple for a refund",
   results: {

@@ -9,6 +9,9 @@ export const billing: typeof english = {
   offline: "Vous êtes hors ligne. Reconnectez-vous pour payer ; votre note est conservée.",
   noStore:
     "Aucune boutique d’applications n’est disponible ici. Payez depuis l’app iPhone ou Android.",
+  storeNotOffered:
+    "Cette communauté n’accepte pas encore les paiements de la boutique de ce téléphone.",
+  appleInBrief: "Sur l’App Store, nous remboursons par un avoir pour une autre demande.",
   storeAway: "La boutique ne peut pas vendre cet article pour l’instant. Rien n’a été débité.",
   appleRefund: "Demander un remboursement à Apple",
   results: {

@@ -71,7 +71,10 @@ export const RequestFormView = ({
     return obstacle ?? (chosen ? undefined : { message: t("requests.ask.chooseFirst") });
   };
   const blocker = isPaying ? undefined : findBlocker();
-  const notice = blocker ?? setback;
+  // The full terms may be scrolled out of view, and this must be read before paying.
+  const appleTerms = store === "app_store" &&
+    source !== "credit" && { message: t("billing.appleInBrief") };
+  const notice = blocker ?? setback ?? appleTerms;
 
   const submit = handleSubmit((values) => {
     if (!source) return;
