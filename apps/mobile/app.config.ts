@@ -1,6 +1,5 @@
-import { existsSync } from "node:fs";
-import { join } from "node:path";
 import type { ExpoConfig } from "expo/config";
+import { FIREBASE_PACKAGES, firebaseFiles } from "./firebase-files";
 
 const APP_ID = "community.designfeedback.app";
 const PAGE_COLOR = "#0e0e0f";
@@ -8,16 +7,7 @@ const CAMERA_REASON = "Take photos and videos of the space that you want advice 
 const MICROPHONE_REASON = "Record your voice while you film a space.";
 const PHOTOS_REASON = "Choose photos and videos of the space that you want advice on.";
 
-const ifPresent = (file: string): string | undefined =>
-  existsSync(join(__dirname, file)) ? `./${file}` : undefined;
-
-const androidFirebaseFile = ifPresent("google-services.json");
-const iosFirebaseFile = ifPresent("GoogleService-Info.plist");
-// Firebase's plugins stop a prebuild that lacks either file.
-const hasFirebase = Boolean(androidFirebaseFile && iosFirebaseFile);
-const firebasePlugins = hasFirebase
-  ? ["@react-native-firebase/app", "@react-native-firebase/crashlytics"]
-  : [];
+const hasFirebase = firebaseFiles !== undefined;
 
 const config: ExpoConfig = {
   name: "Design Feedback",
@@ -30,12 +20,12 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    googleServicesFile: iosFirebaseFile,
+    googleServicesFile: firebaseFiles?.ios,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
-    googleServicesFile: androidFirebaseFile,
+    googleServicesFile: firebaseFiles?.android,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/adaptive-icon.png",
@@ -66,7 +56,7 @@ const config: ExpoConfig = {
       },
     ],
     ["expo-build-properties", { ios: { useFrameworks: "dynamic" } }],
-    ...firebasePlugins,
+    ...(hasFirebase ? FIREBASE_PACKAGES : []),
   ],
   experiments: { typedRoutes: true, reactCompiler: true, baseUrl: "/app" },
   extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL, hasFirebase },
