@@ -1,9 +1,10 @@
 import { expectAccessible } from "./support/accessibility";
-import { signInAs, tab } from "./support/controls";
+import { button, signInAs, tab } from "./support/controls";
 import { test as base, expect } from "./support/fixtures";
 import { liveIn } from "./support/lived-in";
 
 const AUTOMATIC = { storage: { appearance: "automatic" }, reducedMotion: "reduce" };
+const MISSING = "/no-such-screen";
 const WIDE = { viewport: { width: 1280, height: 800 } };
 
 const test = base.extend({
@@ -18,6 +19,9 @@ const check = async (page, where) => {
   await page.evaluate(() =>
     Promise.allSettled(document.getAnimations().map(({ finished }) => finished)),
   );
+  // A screen that failed to load would pass without being looked at.
+  if (where !== MISSING)
+    await expect(page.getByText(/no longer available\.|went wrong/)).toHaveCount(0);
   await expectAccessible(page, where);
 };
 
@@ -75,7 +79,7 @@ test("people and Settings have no serious axe violation", ({ cast: { owner, desi
     ["/settings/blocked"],
     ["/settings/designer"],
     ["/settings/delete-account"],
-    ["/no-such-screen"],
+    [MISSING],
   ]));
 
 test("Compose, Camera and Drafts have no serious axe violation", ({
@@ -135,3 +139,18 @@ test("the wide layouts have no serious axe violation", ({ cast, open }) =>
     [["/"], [`/dilemmas/${cast.dilemma.id}`], [`/requests/${cast.delivered.id}`]],
     WIDE,
   ));
+
+test("a sheet takes the keyboard, keeps it, and gives it back on Escape", async ({
+  cast,
+  open,
+}) => {
+  const page = await open(cast.owner, `/people/${cast.designer.id}`);
+  await button(page, "More actions").press("Enter");
+  await expect(page.getByRole("dialog")).toBeInViewport({ ratio: 1 });
+  for (const name of ["Close", "Report", "Block", "Close"]) {
+    await page.keyboard.press("Tab");
+    await expect(button(page, name)).toBeFocused();
+  }
+  await page.keyboard.press("Escape");
+  await expect(button(page, "More actions")).toBeFocused();
+});

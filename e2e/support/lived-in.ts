@@ -28,7 +28,7 @@ export const liveIn = async (world) => {
   ];
   const dilemma = await publishWithPhotos(owner, 2, { poll: { durationDays: 3, options } });
   await voteFor(designer, dilemma.poll, 0);
-  const pin = { mediaId: dilemma.media[0].id, x: 0.5, y: 0.5 };
+  const pin = { mediaId: dilemma.media[0].id, x: 0.2, y: 0.3 };
   const advice = await comment(designer, dilemma, "A lamp here.", { pin });
   await comment(owner, dilemma, "Good idea.", { parentId: advice.id });
   await owner.put(`/comments/${advice.id}/helpful`);

@@ -9,6 +9,7 @@ import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
 import { CONTENT_WIDTH, SPACE } from "@/theme/scales";
+import { FocusFrame } from "./FocusFrame";
 import { SheetBackdrop } from "./SheetBackdrop";
 import { SheetBackground } from "./SheetBackground";
 import { IsInSheetContext } from "./sheet-context";
@@ -59,22 +60,24 @@ export const Sheet = ({ isOpen, onClose, title, children }: SheetProps): ReactEl
       style={{ marginHorizontal: Math.max(0, (width - CONTENT_WIDTH.narrow) / 2) }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Column
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          gap="md"
-          style={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}
-        >
-          <Row justify="space-between" style={styles.header}>
-            <Text variant="heading" role="heading">
-              {title}
-            </Text>
-            <IconButton icon={X} label={t("common.close")} onPress={() => onClose()} />
-          </Row>
-          <IsInSheetContext value>{children}</IsInSheetContext>
-        </Column>
+        <FocusFrame>
+          <Column
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            gap="md"
+            style={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}
+          >
+            <Row justify="space-between" style={styles.header}>
+              <Text variant="heading" role="heading">
+                {title}
+              </Text>
+              <IconButton icon={X} label={t("common.close")} onPress={() => onClose()} />
+            </Row>
+            <IsInSheetContext value>{children}</IsInSheetContext>
+          </Column>
+        </FocusFrame>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
