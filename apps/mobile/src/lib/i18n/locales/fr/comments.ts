@@ -16,9 +16,9 @@ export const comments: typeof english = {
   actions: "Actions du commentaire",
   composer: {
     label: "Commentaire",
-    placeholder: "Donnez votre conseil…",
-    ownerPlaceholder: "Ajoutez un commentaire…",
-    replyPlaceholder: "Écrivez une réponse…",
+    placeholder: "Votre conseil…",
+    ownerPlaceholder: "Commentez…",
+    replyPlaceholder: "Votre réponse…",
     send: "Envoyer",
     offline: "Vous êtes hors ligne. Reconnectez-vous pour commenter.",
     replyingTo: "Réponse à @{{handle}}",
