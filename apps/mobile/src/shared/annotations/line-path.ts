@@ -5,7 +5,7 @@ import { fitInside } from "@/shared/zoom/geometry";
 export type Line = Exclude<Annotation, { type: "pin" }>;
 
 const SHEET = { width: 1000, height: 1000 } as const;
-const ARROW_HEAD = { length: 38, spread: 0.5, shareOfShaft: 0.5 } as const;
+const ARROW_HEAD = { length: 46, spread: 0.5, shareOfShaft: 0.5 } as const;
 
 /** Lines are drawn in these units and then scaled, so they look the same on every screen. */
 export const sheetFor = (picture: Size): Size => fitInside(picture, SHEET);
