@@ -246,6 +246,7 @@ CREATE TABLE "feedback_requests" (
 	"requester_id" uuid NOT NULL,
 	"designer_id" uuid NOT NULL,
 	"status" text NOT NULL,
+	"has_stood" boolean DEFAULT true NOT NULL,
 	"accept_by" timestamp (3) with time zone NOT NULL,
 	"due_at" timestamp (3) with time zone NOT NULL,
 	"deadline" timestamp (3) with time zone,
@@ -296,6 +297,13 @@ CREATE TABLE "request_messages" (
 	"author_id" uuid NOT NULL,
 	"body" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "store_refunds" (
+	"store" text NOT NULL,
+	"store_transaction_id" text NOT NULL,
+	"reported_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "store_refunds_store_store_transaction_id_pk" PRIMARY KEY("store","store_transaction_id")
 );
 --> statement-breakpoint
 CREATE TABLE "decisions" (

@@ -3,8 +3,9 @@ import { authJobs } from "#domains/auth/jobs";
 import { erasureJobs } from "#domains/erasure/jobs";
 import { ledgerJobs } from "#domains/ledger/entries";
 import { mediaJobs } from "#domains/media/jobs";
-import { requestJobs } from "#domains/requests/settling";
+import { requestJobs } from "#domains/requests/jobs";
 import { systemJobs } from "#domains/system/jobs";
+
 import { trendJobs } from "#domains/trends/jobs";
 import type { Context } from "#shared/context";
 import type { Job } from "#shared/job";

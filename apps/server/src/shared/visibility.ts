@@ -1,6 +1,6 @@
 // The one visibility rule. Each predicate reads the table that it is named after, by that name.
 import { type SQL, type SQLWrapper, sql } from "drizzle-orm";
-import { param } from "#lib/database/statements";
+import { NOW, param } from "#lib/database/statements";
 import type { Viewer } from "./viewer";
 
 type ViewerSql = { id: SQL; isStaff: SQL };
@@ -51,7 +51,7 @@ export const canSeeDilemma = (viewer: ViewerSql = VIEWER): SQL => sql`(
     when dilemmas.published_at is null then dilemmas.owner_id = ${viewer.id}
     else ${isInAudience(viewer)} or exists (select from feedback_requests hire
       where hire.dilemma_id = dilemmas.id and hire.designer_id = ${viewer.id}
-      and hire.status in ('paid', 'accepted', 'delivered')) end)
+      and (hire.deadline > ${NOW} or hire.status = 'delivered')) end)
   or (${viewer.isStaff} and dilemmas.deleted_at is null
     and (dilemmas.was_reported or dilemmas.hidden_at is not null)))`;
 

@@ -9,7 +9,8 @@ import { madeUpHandle } from "#domains/people/profiles";
 import { blocks, designerProfiles, follows, users } from "#domains/people/tables";
 import { votes } from "#domains/polls/tables";
 import { reputationEvents, reputations } from "#domains/reputation/tables";
-import { oweUnusedCredits, settleRequests } from "#domains/requests/settling";
+import { oweUnusedCredits } from "#domains/requests/refunding";
+import { settleRequests } from "#domains/requests/settling";
 import { feedbackRequests, orders, requestMessages } from "#domains/requests/tables";
 import type { Context } from "#shared/context";
 import type { Viewer } from "#shared/viewer";
@@ -38,6 +39,10 @@ const eraseRows = (ctx: Context, id: string): Promise<void> =>
       .update(feedbackRequests)
       .set({ review: "" })
       .where(eq(feedbackRequests.requesterId, id));
+    await db
+      .update(feedbackRequests)
+      .set({ declineReason: "" })
+      .where(eq(feedbackRequests.designerId, id));
     await db.update(users).set({ erasedAt: ctx.clock.now() }).where(eq(users.id, id));
     await eraseSettledContacts(ctx);
   });
@@ -45,7 +50,7 @@ const eraseRows = (ctx: Context, id: string): Promise<void> =>
 /** Each step is safe to repeat, so a sweep finishes what a crash interrupts. */
 const erase = async (ctx: Context, id: string): Promise<void> => {
   await settleRequests(ctx, id);
-  await oweUnusedCredits(ctx, id);
+  await oweUnusedCredits(ctx);
   await eraseRows(ctx, id);
   await eraseMediaOf(ctx, id);
 };
@@ -77,4 +82,7 @@ export const finishErasures = async (ctx: Context): Promise<void> => {
     .from(users)
     .where(and(isNotNull(users.deletedAt), isNull(users.erasedAt)));
   for (const { id } of unfinished) await erase(ctx, id);
+  // A payment or a refund that was under way may have changed what an erased account is owed.
+  await oweUnusedCredits(ctx);
+  await eraseSettledContacts(ctx);
 };

@@ -86,6 +86,7 @@ export const createPayout = (ctx: Context, id: string = randomUUID()): Promise<P
       .onConflictDoNothing()
       .returning();
     if (created.length === 0) return getPayout(ctx, id);
+    await matureEntries(ctx);
     const { rowCount } = await ctx.db
       .update(ledgerEntries)
       .set({ payoutId: id })
@@ -121,7 +122,7 @@ export const eraseSettledContacts = async (ctx: Context): Promise<void> => {
     .set({ payoutContact: "" })
     .where(sql`erased_at is not null and payout_contact <> '' and not exists (
     select from ledger_entries where designer_id = users.id and state in ('pending', 'payable') and not is_test
-    group by currency having sum(designer_share_minor) > 0)`);
+    group by currency, payout_id having sum(designer_share_minor) > 0)`);
 };
 
 export const markPayoutPaid = (ctx: Context, id: string): Promise<PayoutView> =>

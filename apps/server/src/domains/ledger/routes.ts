@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { settleRequests } from "#domains/requests/settling";
 import { pageOf, pageQuery } from "#shared/paging";
 import { idParams, type Routes } from "#shared/routes";
 import { createPayout, exportPayout, listPayable, listPayouts, markPayoutPaid } from "./payouts";
@@ -17,10 +18,11 @@ export const ledgerRoutes: Routes = (api, ctx) => {
         response: { 200: pageOf(ledgerEntryView).extend({ totals: z.array(ledgerTotalView) }) },
       },
     },
-    async ({ viewer, query }) => ({
-      ...(await listLedger(ctx, viewer, query.cursor)),
-      totals: await ledgerTotals(ctx, viewer),
-    }),
+    async ({ viewer, query }) => {
+      await settleRequests(ctx, viewer.id);
+      const page = await listLedger(ctx, viewer, query.cursor);
+      return { ...page, totals: await ledgerTotals(ctx, viewer) };
+    },
   );
 
   api.get(

@@ -19,14 +19,14 @@ const isVisibleInPlace = sql`(media_items.deleted_at is null and case
   else exists (select from dilemmas
     where dilemmas.id = media_items.dilemma_id and ${canSeeDilemma(READER)}) end)`;
 
-/** A delivery's two parties keep its photos for good. Others see them through its comment. */
+/** The requester keeps a delivery's photos for good. Everyone else needs to see its dilemma. */
 const isVisibleInDelivery = sql`(reader.id is not null and exists (
   select from feedback_images image join feedback_requests request on request.id = image.request_id
   where image.media_id = media_items.id and (
-    reader.id in (request.requester_id, request.designer_id)
-    or exists (select from comments join dilemmas on dilemmas.id = comments.dilemma_id
-      where comments.request_id = request.id
-      and ${canSeeComment(READER)} and ${canSeeDilemma(READER)}))))`;
+    reader.id = request.requester_id
+    or exists (select from dilemmas where dilemmas.id = request.dilemma_id and ${canSeeDilemma(READER)}
+      and (reader.id = request.designer_id or exists (select from comments
+        where comments.request_id = request.id and ${canSeeComment(READER)}))))))`;
 
 const selectFile = rawStatement<{ byteSize: number }>(sql`
   select (media_items.files ->> ${param("name", "text")})::int as "byteSize"

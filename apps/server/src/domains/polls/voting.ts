@@ -2,7 +2,7 @@ import { and, eq, gt, sql } from "drizzle-orm";
 import { audienceOf, IS_OPEN_TO_ALL } from "#domains/dilemmas/access";
 import { dilemmas } from "#domains/dilemmas/tables";
 import { announce, raiseVoteNotification } from "#domains/notifications/notify";
-import { param, rawStatement, statement } from "#lib/database/statements";
+import { NOW, param, rawStatement, statement } from "#lib/database/statements";
 import type { Context } from "#shared/context";
 import { found, Refusal } from "#shared/refusal";
 import type { Viewer } from "#shared/viewer";
@@ -13,7 +13,6 @@ import type { PollView } from "./views";
 
 const POLL_ID = param("pollId", "uuid");
 const OPTION_ID = param("optionId", "uuid");
-const NOW = param("now", "timestamptz");
 
 const selectPoll = statement((db) =>
   db

@@ -1,7 +1,7 @@
 import { bestStyles } from "@dfc/rules/reputation";
 import { and, eq, sql } from "drizzle-orm";
 import { designerProfiles, users } from "#domains/people/tables";
-import { param, statement } from "#lib/database/statements";
+import { NOW, param, statement } from "#lib/database/statements";
 import type { Context } from "#shared/context";
 import { found } from "#shared/refusal";
 import type { Viewer } from "#shared/viewer";
@@ -36,8 +36,6 @@ export const presentTrack = (track: Track): TrackRecordView => ({
   onTimeRate: ratio(track.deliveredCount, track.deliveredCount + track.missedCount),
   averageTurnaroundMs: ratio(track.turnaroundMs, track.deliveredCount),
 });
-
-const NOW = param("now", "timestamptz");
 
 const selectSummary = statement((db) =>
   db

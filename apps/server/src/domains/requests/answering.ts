@@ -26,7 +26,6 @@ import {
   withRequest,
 } from "./life";
 import { findRequest, getRequest } from "./reading";
-import { settleRequests } from "./settling";
 import { feedbackImages, type RequestRow } from "./tables";
 import type { RequestView } from "./views";
 
@@ -42,7 +41,6 @@ const actAs = async (
   const { request } = await findRequest(ctx, viewer, id);
   if (request[`${role}Id`] !== viewer.id) throw new Refusal(ROLE_REFUSALS[role]);
   await withRequest(ctx, id, act);
-  await settleRequests(ctx, viewer.id);
   return getRequest(ctx, viewer, id);
 };
 

@@ -47,7 +47,7 @@ export const announceRequest = async (
   actorId?: string,
   type = NOTICES[request.status],
 ): Promise<void> => {
-  const people = [request.requesterId, request.designerId];
+  const people = [request.requesterId, ...(request.hasStood ? [request.designerId] : [])];
   await notify(ctx, people, { type, targetId: request.id, dilemmaId: request.dilemmaId, actorId });
   for (const userId of people)
     ctx.signals.send({
@@ -84,7 +84,7 @@ export const saveRequest = async (
       .returning(),
   );
 
-/** Reverses the earning, and says how the money goes back. `sendRefunds` then sends what is due. */
+/** Reverses the earning, and says how the money goes back. A job sends what is then due. */
 const giveBack = async (
   ctx: Context,
   request: RequestRow,
@@ -96,8 +96,9 @@ const giveBack = async (
   const purchase = found(
     await ctx.db.select().from(purchases).where(eq(purchases.id, request.purchaseId)).for("update"),
   );
-  if (purchase.refundedByStoreAt) return { refundReason, refundState: "refunded" };
   const store = ctx.stores[purchase.store];
+  if (purchase.refundedByStoreAt || store?.isPretend)
+    return { refundReason, refundState: "refunded" };
   if (!store || store.refund) return { refundReason, refundState: "due" };
   await ctx.db.update(purchases).set({ isCredit: true }).where(eq(purchases.id, purchase.id));
   return { refundReason, refundState: "credited" };

@@ -30,7 +30,7 @@ export const termsFor = async (
   ctx: Context,
   { requesterId, designerId, dilemmaId }: Parties,
 ): Promise<Terms | RefusalCode> => {
-  const values = asViewer({ id: requesterId, isStaff: false });
+  const values = { ...asViewer({ id: requesterId, isStaff: false }), now: ctx.clock.now() };
   const [dilemma] = await ctx.db
     .select()
     .from(dilemmas)

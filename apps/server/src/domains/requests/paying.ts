@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { PurchaseInput } from "@dfc/rules/inputs/request";
 import { grossOf } from "@dfc/rules/money";
 import { nextDeadline, timingAtPayment } from "@dfc/rules/request-life";
-import { and, eq } from "drizzle-orm";
+import { and, eq, or } from "drizzle-orm";
 import { recordEarning } from "#domains/ledger/entries";
 import { lockPeople } from "#domains/people/follows";
 import type { Context } from "#shared/context";
@@ -11,6 +11,7 @@ import type { Viewer } from "#shared/viewer";
 import { announceRequest, applyEvent } from "./life";
 import { presentOrder, termsFor } from "./ordering";
 import { getRequest } from "./reading";
+import { isReportedRefunded } from "./refunding";
 import { settleRequests } from "./settling";
 import {
   feedbackRequests,
@@ -41,6 +42,7 @@ const openRequest = async (
   isDuplicate: boolean,
 ): Promise<string> => {
   const terms = await termsFor(ctx, order);
+  const hasStood = !isDuplicate && typeof terms !== "string";
   const { requesterId, designerId, dilemmaId } = order;
   const createdAt = ctx.clock.now();
   const timing = timingAtPayment(createdAt, order.turnaroundDays);
@@ -56,10 +58,17 @@ const openRequest = async (
         requesterId,
         designerId,
         dilemmaId,
+        hasStood,
         createdAt,
       })
       .returning(),
   );
+  if (!hasStood) {
+    const reason = isDuplicate || terms === "request_already_open" ? "duplicate" : "unavailable";
+    await applyEvent(ctx, { request, order, styles: [] }, reason);
+    return request.id;
+  }
+
   await recordEarning(ctx, {
     requestId: request.id,
     designerId,
@@ -67,11 +76,7 @@ const openRequest = async (
     currency: purchase.currency,
     isTest: purchase.isTest,
   });
-
-  const deal = { request, order, styles: [] };
-  if (isDuplicate || terms === "request_already_open") await applyEvent(ctx, deal, "duplicate");
-  else if (typeof terms === "string") await applyEvent(ctx, deal, "unavailable");
-  else await announceRequest(ctx, request, requesterId);
+  await announceRequest(ctx, request, requesterId);
   return request.id;
 };
 
@@ -86,8 +91,31 @@ const payOrder = async (
     await lockPeople(ctx, [order.requesterId, order.designerId]);
     return fund(await requestsOf(ctx, order));
   });
-  await settleRequests(ctx, viewer.id);
   return getRequest(ctx, viewer, id);
+};
+
+/** The request that this purchase has already made for this order. */
+const findRecorded = async (
+  ctx: Context,
+  orderId: string,
+  { store, storeTransactionId, purchaseToken }: PurchaseInput,
+): Promise<string | undefined> => {
+  const [recorded] = await ctx.db
+    .select({ id: feedbackRequests.id })
+    .from(feedbackRequests)
+    .innerJoin(purchases, eq(purchases.id, feedbackRequests.purchaseId))
+    .where(
+      and(
+        eq(feedbackRequests.orderId, orderId),
+        eq(purchases.orderId, orderId),
+        eq(purchases.store, store),
+        or(
+          eq(purchases.storeTransactionId, storeTransactionId),
+          purchaseToken ? eq(purchases.purchaseToken, purchaseToken) : undefined,
+        ),
+      ),
+    );
+  return recorded?.id;
 };
 
 export const confirmOrder = async (
@@ -97,6 +125,10 @@ export const confirmOrder = async (
   claim: PurchaseInput,
 ): Promise<RequestView> => {
   const order = await findOrder(ctx, viewer, orderId);
+  // A replay needs no word from the store, which may be down or have refunded it since.
+  const recordedId = await findRecorded(ctx, orderId, claim);
+  if (recordedId) return getRequest(ctx, viewer, recordedId);
+
   const store = ctx.stores[claim.store];
   if (!store) throw new Refusal("store_not_offered", "store");
   const verified = await store.verify(claim, presentOrder(order)).catch((cause) => {
@@ -105,6 +137,7 @@ export const confirmOrder = async (
   if (typeof verified === "string") throw new Refusal(verified);
 
   return payOrder(ctx, viewer, order, async (earlier) => {
+    const isRefunded = await isReportedRefunded(ctx, claim.store, verified.storeTransactionId);
     const grossMinor = grossOf(verified.amountMinor - verified.taxMinor, store.feePercent);
     const purchase = found(
       await ctx.db
@@ -125,10 +158,10 @@ export const confirmOrder = async (
         .returning(),
     );
     if (purchase.orderId !== orderId) throw new Refusal("purchase_used");
-    return (
-      earlier.find((request) => request.purchaseId === purchase.id)?.id ??
-      openRequest(ctx, order, purchase, earlier.length > 0)
-    );
+    const made = earlier.find((request) => request.purchaseId === purchase.id);
+    if (made) return made.id;
+    if (isRefunded) throw new Refusal("purchase_cancelled");
+    return openRequest(ctx, order, purchase, earlier.length > 0);
   });
 };
 
@@ -139,6 +172,7 @@ export const payWithCredit = async (
   orderId: string,
 ): Promise<RequestView> => {
   const order = await findOrder(ctx, viewer, orderId);
+  await settleRequests(ctx, viewer.id);
   return payOrder(ctx, viewer, order, async ([earlier]) => {
     if (earlier) return earlier.id;
     const [credit] = await ctx.db

@@ -12,11 +12,12 @@ import { LAST_ID, mapPage, PAGE_FETCH, type Page, readCursor, toPage } from "#sh
 import { found } from "#shared/refusal";
 import type { Viewer } from "#shared/viewer";
 import { asViewer, canSeeDilemma, canSeePerson, VIEWER } from "#shared/visibility";
-import { endStrandedRequests, settleRequests } from "./settling";
+import { settleRequests } from "./settling";
 import { feedbackRequests, orders, purchases } from "./tables";
 import type { RequestSummaryView, RequestView } from "./views";
 
-const IS_PARTY = sql`${VIEWER.id} in (feedback_requests.requester_id, feedback_requests.designer_id)`;
+const IS_PARTY = sql`(feedback_requests.requester_id = ${VIEWER.id}
+  or (feedback_requests.designer_id = ${VIEWER.id} and feedback_requests.has_stood))`;
 const OTHER_ID = sql`case when feedback_requests.requester_id = ${VIEWER.id} then feedback_requests.designer_id else feedback_requests.requester_id end`;
 
 /** Open requests by what is due next, then ended ones, newest first. */
@@ -58,34 +59,29 @@ const selectPage = requestsWhere(
 
 type Row = Awaited<ReturnType<typeof selectOne>>[number];
 
+/** What the other person wrote goes out of sight when they do. A delivery alone stays. */
+const wordsOf = (authorId: string, text: string, viewer: Viewer, other: Row["other"]): string =>
+  authorId === viewer.id || other ? text : "";
+
 const summarise = (
   ctx: Context,
   viewer: Viewer,
   { request, order, purchase, other, title, cover }: Row,
 ): RequestSummaryView => {
   const isRequester = request.requesterId === viewer.id;
-  const {
-    id,
-    status,
-    dilemmaId,
-    requesterId,
-    designerId,
-    declineReason,
-    refundState,
-    refundReason,
-  } = request;
+  const { id, status, dilemmaId, requesterId, designerId, refundState, refundReason } = request;
   return {
     id,
     status,
     dilemmaId,
     requesterId,
     designerId,
-    declineReason,
+    declineReason: wordsOf(designerId, request.declineReason, viewer, other),
     role: isRequester ? "requester" : "designer",
     other: other && presentPerson(other),
     title: title ?? (isRequester ? order.dilemmaTitle : null),
     cover: cover && presentMedia(ctx, cover, viewer),
-    note: order.note,
+    note: wordsOf(requesterId, order.note, viewer, other),
     keepPrivate: order.keepPrivate,
     turnaroundDays: order.turnaroundDays,
     priceTierId: order.priceTierId,
@@ -104,26 +100,24 @@ const summarise = (
 export const findRequest = async (ctx: Context, viewer: Viewer, id: string): Promise<Row> =>
   found(await selectOne(ctx, { id, ...asViewer(viewer) }));
 
-const settleLapsed = async (ctx: Context, viewer: Viewer): Promise<void> => {
-  if (await endStrandedRequests(ctx, viewer.id)) await settleRequests(ctx, viewer.id);
-};
-
 export const getRequest = async (
   ctx: Context,
   viewer: Viewer,
   id: string,
 ): Promise<RequestView> => {
-  await settleLapsed(ctx, viewer);
+  await settleRequests(ctx, viewer.id);
   const row = await findRequest(ctx, viewer, id);
-  const { feedbackBody, deliveredAt, rating, review } = row.request;
+  const { feedbackBody, deliveredAt, rating, review, requesterId } = row.request;
+  // The photos are of the requester's home, so the designer has them only with the dilemma.
+  const hasPhotos = requesterId === viewer.id || row.title !== null;
   return {
     ...summarise(ctx, viewer, row),
     feedback: deliveredAt && {
       body: feedbackBody ?? "",
-      images: presentImages(ctx, viewer, row.images),
+      images: presentImages(ctx, viewer, hasPhotos ? row.images : null),
       deliveredAt: deliveredAt.toISOString(),
       rating,
-      review,
+      review: wordsOf(requesterId, review, viewer, row.other),
     },
   };
 };
@@ -136,7 +130,7 @@ export const listRequests = async (
   { role, cursor }: { role?: "sent" | "received"; cursor?: string },
 ): Promise<Page<RequestSummaryView>> => {
   const [place, afterId] = readCursor(cursor, placeKey, [0, LAST_ID]);
-  await settleLapsed(ctx, viewer);
+  await settleRequests(ctx, viewer.id);
   const rows = await selectPage(ctx, {
     isSent: role ? [role === "sent"] : [true, false],
     place,

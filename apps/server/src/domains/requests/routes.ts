@@ -15,7 +15,8 @@ import { listMessages, sendMessage } from "./messages";
 import { createOrder, getBilling } from "./ordering";
 import { confirmOrder, payWithCredit } from "./paying";
 import { getRequest, listRequests } from "./reading";
-import { recordStoreRefunds } from "./settling";
+import { recordStoreRefunds } from "./refunding";
+import { settleRequests } from "./settling";
 import { billingView, messageView, orderView, requestSummaryView, requestView } from "./views";
 
 const one = { params: idParams, response: { 200: requestView } };
@@ -27,7 +28,7 @@ export const orderRoutes: Routes = (api, ctx) => {
   api.get(
     "/me/billing",
     { schema: { operationId: "getBilling", response: { 200: billingView } } },
-    ({ viewer }) => getBilling(ctx, viewer),
+    ({ viewer }) => settleRequests(ctx, viewer.id).then(() => getBilling(ctx, viewer)),
   );
 
   api.post(

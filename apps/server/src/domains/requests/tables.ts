@@ -78,6 +78,17 @@ export const purchases = pgTable(
 
 export type PurchaseRow = typeof purchases.$inferSelect;
 
+/** Every refund that a store has reported, since one can arrive before its purchase does. */
+export const storeRefunds = pgTable(
+  "store_refunds",
+  {
+    store: text({ enum: BILLING_STORES }).notNull(),
+    storeTransactionId: text().notNull(),
+    reportedAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.store, table.storeTransactionId] })],
+);
+
 export const feedbackRequests = pgTable(
   "feedback_requests",
   {
@@ -97,6 +108,8 @@ export const feedbackRequests = pgTable(
       .notNull()
       .references(() => users.id),
     status: text({ enum: REQUEST_STATUSES }).notNull(),
+    /** False if it was refunded as it was paid. The designer then never hears of it. */
+    hasStood: boolean().notNull().default(true),
     acceptBy: instant().notNull(),
     dueAt: instant().notNull(),
     /** Whichever of the two comes next. Null once the request has ended. */

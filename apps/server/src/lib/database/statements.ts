@@ -1,9 +1,11 @@
 import { fillPlaceholders, type SQL, sql } from "drizzle-orm";
 import { PgDialect } from "drizzle-orm/pg-core";
 import type pg from "pg";
+import type { Clock } from "#lib/clock";
 import type { Database, Db } from "./database";
 
 type Values = Record<string, unknown>;
+type Timed<Part extends keyof Database> = Pick<Database, Part> & { clock: Clock };
 type Preparable<Result> = {
   prepare: (name: string) => { execute: (values?: Values) => Promise<Result> };
 };
@@ -15,16 +17,19 @@ const nextName = (): string => `s${++statementCount}`;
 export const param = (name: string, type: string): SQL =>
   sql`${sql.placeholder(name)}::${sql.raw(type)}`;
 
+/** The server's clock. Statements fill it in, and any other query needs `now` among its values. */
+export const NOW = param("now", "timestamptz");
+
 /** A query that is built and parsed once, which is several times cheaper than on each call. */
 export const statement = <Result>(
   build: (db: Db) => Preparable<Result>,
-): ((database: Pick<Database, "db">, values?: Values) => Promise<Result>) => {
+): ((ctx: Timed<"db">, values?: Values) => Promise<Result>) => {
   const name = nextName();
   const prepared = new WeakMap<Db, ReturnType<Preparable<Result>["prepare"]>>();
-  return ({ db }, values) => {
+  return ({ db, clock }, values) => {
     const query = prepared.get(db) ?? build(db).prepare(name);
     prepared.set(db, query);
-    return query.execute(values);
+    return query.execute({ now: clock.now(), ...values });
   };
 };
 
@@ -33,11 +38,13 @@ const dialect = new PgDialect({ casing: "snake_case" });
 /** The same for SQL that the query builder cannot say clearly. Alias each column to its key. */
 export const rawStatement = <Row extends pg.QueryResultRow>(
   query: SQL,
-): ((database: Pick<Database, "query">, values?: Values) => Promise<Row[]>) => {
+): ((ctx: Timed<"query">, values?: Values) => Promise<Row[]>) => {
   const name = nextName();
   const { sql: text, params } = dialect.sqlToQuery(query);
-  return async (database, values = {}) =>
-    (await database.query<Row>({ name, text }, fillPlaceholders(params, values))).rows;
+  return async (ctx, values) => {
+    const filled = fillPlaceholders(params, { now: ctx.clock.now(), ...values });
+    return (await ctx.query<Row>({ name, text }, filled)).rows;
+  };
 };
 
 export type JsonStatement<Row> = (

@@ -4,9 +4,11 @@ import { SignJWT } from "jose";
 import * as z from "zod";
 
 const SCOPE = "https://www.googleapis.com/auth/androidpublisher";
-const TIMEOUT_MS = 4 * SECOND_MS;
+/** Verifying takes up to three calls, which together must fit in the app's ten seconds. */
+const TIMEOUT_MS = 3 * SECOND_MS;
 /** A token is renewed this long before it expires, so that none expires in flight. */
 const RENEWAL_MARGIN_SECONDS = 60;
+const UNAUTHORISED = 401;
 
 /** The fields that we use from a service account's JSON key file. */
 export const serviceAccountKey = z.object({
@@ -64,6 +66,10 @@ export const openGoogleApi = (baseUrl: string, key: ServiceAccountKey): GoogleAp
 
   return async (method, path) => {
     if (Date.now() >= token.renewAtMs) await renewToken();
-    return send(baseUrl + path, { method, headers: { authorization: `Bearer ${token.value}` } });
+    const headers = { authorization: `Bearer ${token.value}` };
+    return send(baseUrl + path, { method, headers }).catch((error: unknown) => {
+      if (error instanceof GoogleFailure && error.status === UNAUTHORISED) token.renewAtMs = 0;
+      throw error;
+    });
   };
 };

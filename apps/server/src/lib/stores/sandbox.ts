@@ -3,6 +3,7 @@ import type { Store } from "./store";
 /** Local mode's store. It charges nothing, so its earnings may become payable for a try-out. */
 export const sandboxStore: Store = {
   feePercent: 0,
+  isPretend: true,
   verify: async ({ storeTransactionId }, { priceTierId, amountMinor, currency }) =>
     storeTransactionId.startsWith("sandbox-")
       ? {
@@ -15,5 +16,4 @@ export const sandboxStore: Store = {
           isTest: false,
         }
       : "purchase_invalid",
-  refund: () => Promise.resolve(),
 };

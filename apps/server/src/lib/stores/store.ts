@@ -26,6 +26,8 @@ export type PurchaseFault = Extract<RefusalCode, `purchase_${string}`>;
 /** A call that rejects means that the store could not answer, and is safe to make again. */
 export type Store = {
   feePercent: number;
+  /** No money moves, so a refund is complete as soon as it is decided. */
+  isPretend?: boolean;
   verify: (claim: PurchaseInput, order: OrderTerms) => Promise<Purchase | PurchaseFault>;
   /** Absent where the store lets no developer refund: the buyer gets a credit instead. */
   refund?: (purchase: PurchaseRef) => Promise<void>;

@@ -1,0 +1,90 @@
+import { expect, test } from "vitest";
+import { sharedCommunity } from "#test/community";
+import { comment, publish } from "#test/dilemmas";
+import { hire } from "#test/hiring";
+import { deliver } from "#test/requests";
+
+const community = sharedCommunity();
+
+const report = (person, targetType, { id }) =>
+  person.try.post("/reports", { targetType, targetId: id, reason: "spam" });
+const decide = async (action, targetType, { id }) =>
+  (await community.join("moderator")).post("/moderation/decisions", {
+    targetType,
+    targetId: id,
+    action,
+  });
+const casesOn = async ({ id }, list = "queue") =>
+  (await (await community.join("moderator")).all(`/moderation/${list}`)).filter(
+    (item) => item.targetId === id,
+  );
+
+const commented = async () => {
+  const [owner, author, ...reporters] = await Promise.all(
+    Array.from({ length: 5 }, () => community.join()),
+  );
+  const dilemma = await publish(owner);
+  const remark = await comment(author, dilemma, "Buy my rugs");
+  const isShownTo = async (person) =>
+    (await person.all(`/dilemmas/${dilemma.id}/comments`)).length > 0;
+  return { owner, author, reporters, remark, isShownTo };
+};
+
+test("check 11: three people's reports hide a comment from all but moderators", async () => {
+  const { owner, author, reporters, remark, isShownTo } = await commented();
+  const [first, second, third] = reporters;
+  for (const person of [first, first, first, second]) await report(person, "comment", remark);
+  expect((await report(author, "comment", remark)).code).toBe("not_yourself");
+  expect(await isShownTo(owner)).toBe(true);
+
+  await report(third, "comment", remark);
+  for (const person of [owner, author, first]) expect(await isShownTo(person)).toBe(false);
+  expect(await owner.all("/notifications")).toEqual([]);
+  expect(await isShownTo(await community.join("moderator"))).toBe(true);
+  expect(await casesOn(remark)).toMatchObject([
+    { reportCount: 3, content: { handle: author.handle, text: "Buy my rugs", isHidden: true } },
+  ]);
+});
+
+test.each(["restore", "dismiss"])("after %s, the same reports hide it no more", async (action) => {
+  const { owner, reporters, remark, isShownTo } = await commented();
+  for (const person of reporters) await report(person, "comment", remark);
+  await decide(action, "comment", remark);
+  for (const person of reporters) await report(person, "comment", remark);
+  expect(await isShownTo(owner)).toBe(true);
+  expect(await casesOn(remark)).toEqual([]);
+  expect(await casesOn(remark, "decisions")).toMatchObject([{ action, moderator: "moderator" }]);
+});
+
+test("a moderator's hiding outlasts a dismissal, and leaves the requester's copy", async () => {
+  const { owner, designer, dilemma, request, path } = await hire(community);
+  await deliver(designer, request);
+  const [pinned] = await owner.all(`/dilemmas/${dilemma.id}/comments`);
+  for (const action of ["hide", "dismiss"]) await decide(action, "comment", pinned);
+  expect(await owner.all(`/dilemmas/${dilemma.id}/comments`)).toEqual([]);
+  expect((await owner.get(path)).feedback.body).toBe(pinned.body);
+});
+
+test("staff can open a followers-only dilemma once someone who sees it reports it", async () => {
+  const [owner, follower] = [await community.join(), await community.join()];
+  const moderator = await community.join("moderator");
+  const dilemma = await publish(owner, { visibility: "followers" });
+  expect((await report(follower, "dilemma", dilemma)).status).toBe(404);
+  expect((await moderator.try.get(`/dilemmas/${dilemma.id}`)).status).toBe(404);
+  await follower.put(`/users/${owner.id}/follow`);
+  await report(follower, "dilemma", dilemma);
+  expect((await moderator.get(`/dilemmas/${dilemma.id}`)).title).toBe(dilemma.title);
+});
+
+test("a hidden person can't sign in or be seen until restored", async () => {
+  const [person, other] = [await community.join(), await community.join()];
+  const paths = [`/users/${person.id}`, `/dilemmas/${(await publish(person)).id}`];
+  await decide("hide", "user", person);
+  expect((await person.try.get("/me")).status).toBe(401);
+  await expect(community.join(person.handle)).rejects.toThrow("account_hidden");
+  for (const path of paths) expect((await other.try.get(path)).status).toBe(404);
+
+  await decide("restore", "user", person);
+  expect((await community.join(person.handle)).id).toBe(person.id);
+  for (const path of paths) expect((await other.try.get(path)).status).toBe(200);
+});
