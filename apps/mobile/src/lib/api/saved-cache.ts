@@ -49,7 +49,10 @@ export const serializeWithinBudget = (client: PersistedClient): string => {
     .map(slim)
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .filter((query) => {
-      size += JSON.stringify(query).length;
+      const { length } = JSON.stringify(query);
+      // One that could never fit, such as a crowded delivery, must not push out all the rest.
+      if (length > MAX_CHARACTERS) return false;
+      size += length;
       return size <= MAX_CHARACTERS;
     });
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
