@@ -4,8 +4,9 @@ import { fitInside } from "@/shared/zoom/geometry";
 
 export type Line = Exclude<Annotation, { type: "pin" }>;
 
-const SHEET = { width: 1000, height: 1000 } as const;
-const ARROW_HEAD = { length: 46, spread: 0.5, shareOfShaft: 0.5 } as const;
+/** Fine enough for whole numbers, which are several times quicker to write out than decimals. */
+const SHEET = { width: 5000, height: 5000 } as const;
+const ARROW_HEAD = { length: 220, spread: 0.5, shareOfShaft: 0.5 } as const;
 
 /** Lines are drawn in these units and then scaled, so they look the same on every screen. */
 export const sheetFor = (picture: Size): Size => fitInside(picture, SHEET);
@@ -18,7 +19,7 @@ export const scaleTo = ({ x, y }: Point, { width, height }: Size): Point => ({
 export const pointsOf = (line: Line): Point[] =>
   line.type === "arrow" ? [line.from, line.to] : line.points;
 
-const pair = ({ x, y }: Point): string => `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
+const pair = ({ x, y }: Point): string => `${Math.round(x)} ${Math.round(y)}`;
 
 const arrowPath = (from: Point, to: Point): string => {
   const heading = Math.atan2(to.y - from.y, to.x - from.x);

@@ -1,5 +1,5 @@
 import type { AnnotatedImage } from "@dfc/client/types";
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Picture } from "@/shared/ui/picture/Picture";
@@ -15,6 +15,9 @@ export const AnnotatedPicture = ({ image }: { image: AnnotatedImage }): ReactEle
   const { t } = useTranslation();
   const styles = useStyles();
   const { media, annotations } = image;
+  // A crowded photo's marks are drawn in a later task than the screen around them.
+  const drawn = useDeferredValue<AnnotatedImage | null>(image, null);
+  const marks = drawn?.mediaId === image.mediaId ? drawn.annotations : [];
   const aspectRatio = media.width / media.height;
   return (
     <View style={styles.mount}>
@@ -25,8 +28,8 @@ export const AnnotatedPicture = ({ image }: { image: AnnotatedImage }): ReactEle
         style={[styles.photo, { aspectRatio, maxWidth: MAX_HEIGHT * aspectRatio }]}
       >
         <Picture media={media} style={StyleSheet.absoluteFill} />
-        <LineLayer picture={media} annotations={annotations} />
-        {numberPins(annotations).map((pin) => (
+        <LineLayer picture={media} annotations={marks} />
+        {numberPins(marks).map((pin) => (
           <PinDisc
             key={pin.number}
             pin={pin}

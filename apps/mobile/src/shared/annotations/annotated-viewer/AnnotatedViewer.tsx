@@ -39,7 +39,7 @@ export const AnnotatedViewer = ({
   const [isBare, setIsBare] = useState(false);
   const { photo, annotation: selected } = place;
   const image = images[photo];
-  // The photo answers the tap at once; up to a hundred pins follow without holding up the screen.
+  // The photo answers the tap at once; up to a hundred marks follow without holding up the screen.
   const isSettled = useDeferredValue<number | null>(photo, null) === photo;
   if (!image) return null;
 
@@ -79,7 +79,7 @@ export const AnnotatedViewer = ({
         <View style={styles.fill}>
           <ZoomFrame key={media.id} picture={media} onSwipe={(direction) => swipes[direction]()}>
             <LayeredPicture media={media} />
-            {!isBare && <LineLayer picture={media} annotations={annotations} />}
+            {!isBare && isSettled && <LineLayer picture={media} annotations={annotations} />}
             {!isBare &&
               pins.map((pin) => (
                 <PinButton

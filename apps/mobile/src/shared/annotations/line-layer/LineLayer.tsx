@@ -6,11 +6,11 @@ import type { Size } from "@/shared/zoom/geometry";
 import { inkAgainst, inkOf } from "../inks";
 import { linePath, sheetFor } from "../line-path";
 
-const INK_WIDTH = 10;
+const INK_WIDTH = 45;
 /** A faint edge keeps any ink readable on any wall. A selected line has a broad one. */
 const EDGES = {
-  rest: { strokeWidth: 16, strokeOpacity: 0.35 },
-  selected: { strokeWidth: 26, strokeOpacity: 0.7 },
+  rest: { strokeWidth: 72, strokeOpacity: 0.35 },
+  selected: { strokeWidth: 115, strokeOpacity: 0.7 },
 } as const;
 
 type LineLayerProps = { picture: Size; annotations: readonly Annotation[]; isSelected?: boolean };

@@ -122,7 +122,13 @@ export const Workspace = ({ request, dilemma, kept }: WorkspaceProps): ReactElem
       }
       width="wide"
       isScroll={!isDrawing}
-      footer={footers[step]}
+      footer={
+        footers[step] && (
+          <Column gap="sm" style={isWide && styles.footerBeside}>
+            {footers[step]}
+          </Column>
+        )
+      }
     >
       {warning && <Notice tone="warning" message={warning} />}
       <View style={[isDrawing && styles.fill, isWide && styles.sideBySide]}>
@@ -188,6 +194,7 @@ const styles = StyleSheet.create({
   steps: { maxWidth: COLUMN_WIDTH },
   stepsOnPhone: { width: "100%", alignSelf: "center" },
   sideBySide: { flexDirection: "row", gap: SPACE.xl },
+  footerBeside: { width: COLUMN_WIDTH, alignSelf: "flex-end" },
   side: { width: COLUMN_WIDTH },
   sideContent: { gap: SPACE.xl, padding: SPACE.lg, paddingLeft: 0 },
   body: { minHeight: BODY_HEIGHT },
