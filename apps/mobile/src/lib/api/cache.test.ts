@@ -35,6 +35,7 @@ test("the saved cache keeps the newest queries that fit, and three pages of a li
     saved("oldest", 1, half),
     saved("list", 3, { pages: [1, 2, 3, 4], pageParams: [1, 2, 3, 4] }),
     saved("newer", 2, half),
+    saved("too large", 4, half + half),
   ];
   const kept = JSON.parse(serializeWithinBudget({ clientState: { queries } })).clientState.queries;
   expect(kept.map(({ queryKey }) => queryKey[0])).toEqual(["list", "newer"]);

@@ -126,5 +126,5 @@ const useStyles = themed((colors) => ({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
   },
-  inks: { marginLeft: -SPACE.sm },
+  inks: { marginHorizontal: -SPACE.sm },
 }));
