@@ -1,20 +1,7 @@
-import { randomBytes } from "node:crypto";
-import { createCaller } from "@dfc/server/test/caller";
+import { joinAt } from "@dfc/server/test/caller";
 import { PHONE } from "./browser";
 
-/** Signs a person in through the API. With no name, the person is new. */
-export const joinAs = async (
-  url: string,
-  name = `p_${randomBytes(4).toString("hex")}`,
-  profile = {},
-) => {
-  const { token, isNew, user } = await createCaller(() => url).post("/auth/signin", {
-    credential: `local:${name}`,
-  });
-  const caller = createCaller(() => url, token);
-  const me = isNew ? await caller.patch("/me", { handle: name, ...profile }) : user;
-  return { ...caller, id: me.id, handle: me.handle, me };
-};
+export const joinAs = (url: string, name?, profile?) => joinAt(() => url, name, profile);
 
 /** A browser of its own, signed in as `person` unless that is null. */
 export const openAs = async (

@@ -41,12 +41,14 @@ const refuse = (
 
 export const createHttp = async (ctx: Context, serializer = plainJson): Promise<Api> => {
   const { settings } = ctx;
+  const headers = securityHeaders(settings);
   const app = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: settings.LOG_LEVEL !== "debug" }),
     bodyLimit: BODY_LIMIT_BYTES,
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
-    frameworkErrors: refuse,
+    // A malformed address is refused before any hook runs.
+    frameworkErrors: (error, request, reply) => refuse(error, request, reply.headers(headers)),
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validateInput);
@@ -64,7 +66,6 @@ export const createHttp = async (ctx: Context, serializer = plainJson): Promise<
     (request, body, done) => (body === "" ? done(null, undefined) : parseJson(request, body, done)),
   );
 
-  const headers = securityHeaders(settings);
   app.addHook("onRequest", (_request, reply, done) => {
     reply.headers(headers);
     done();

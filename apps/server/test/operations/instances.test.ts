@@ -67,7 +67,7 @@ describe.runIf(POSTGRES_URL)("two instances", () => {
     );
 
     const told = (await owner.all("/notifications")).map(
-      ({ requestId, type }) => `${requestId} ${type}`,
+      ({ targetId, type }) => `${targetId} ${type}`,
     );
     expect(new Set(told).size).toBe(8);
     expect(told).toHaveLength(8);

@@ -74,7 +74,7 @@ test("data stored by an earlier release opens whole after every migration", asyn
   expect(comments.flatMap(({ images }) => images)).toMatchObject([
     { annotations: [DELIVERED_PIN] },
   ]);
-  expect(await designer.all("/requests?role=designer")).toMatchObject([{ status: "delivered" }]);
+  expect(await designer.all("/requests?role=received")).toMatchObject([{ status: "delivered" }]);
   expect(await designer.all("/me/ledger")).toHaveLength(stored.tables.ledger_entries.length);
   expect((await comment(owner, dilemma, "Still here.")).body).toBe("Still here.");
 }, 180_000);

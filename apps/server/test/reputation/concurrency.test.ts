@@ -77,7 +77,7 @@ describe.skipIf(!POSTGRES_URL)("all at once", () => {
       await pay(owner, await becomeDesigner(designer), await publish(owner)),
     );
     expect(
-      successes(await times(5, () => owner.try.post(`/requests/${id}/rating`, { rating: 5 }))),
+      successes(await times(5, () => owner.try.put(`/requests/${id}/rating`, { rating: 5 }))),
     ).toBe(1);
     expect(await reputationOf(designer)).toMatchObject({ points: 30, ratingCount: 1 });
   });

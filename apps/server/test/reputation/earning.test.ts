@@ -232,7 +232,7 @@ describe("paid feedback", () => {
   test("only the requester rates, after delivery, and once", async () => {
     const { owner, designer, request } = await hire();
     const tryRate = async (person, rating = 5) =>
-      refusalOf(await person.try.post(`/requests/${request.id}/rating`, { rating }));
+      refusalOf(await person.try.put(`/requests/${request.id}/rating`, { rating }));
     expect(await tryRate(owner)).toEqual([409, "not_delivered"]);
     await deliver(designer, request);
     expect(await tryRate(designer)).toEqual([403, "requester_only"]);

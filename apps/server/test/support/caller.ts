@@ -1,3 +1,5 @@
+import { randomBytes } from "node:crypto";
+
 /**
  * Calls the API over HTTP. `get`, `post` and the rest return the body and throw on a refusal;
  * `try.get` and the rest return `{ status, body, code, fields }` whatever happens.
@@ -50,4 +52,18 @@ export const createCaller = (baseUrl: () => string, token?: string) => {
   };
 
   return { ...verbs(succeed), try: verbs(send), all, token, baseUrl };
+};
+
+/** Signs a person in, and onboards them if they are new. "moderator" is staff. */
+export const joinAt = async (
+  baseUrl: () => string,
+  name = `p_${randomBytes(6).toString("hex")}`,
+  profile = {},
+) => {
+  const { token, isNew, user } = await createCaller(baseUrl).post("/auth/signin", {
+    credential: `local:${name}`,
+  });
+  const caller = createCaller(baseUrl, token);
+  const me = await caller.patch("/me", { handle: isNew ? name : user.handle, ...profile });
+  return { ...caller, id: me.id, handle: me.handle, me };
 };

@@ -6,7 +6,7 @@ import { join } from "node:path";
 import { afterAll, beforeAll, inject } from "vitest";
 import { startServer } from "#app/server";
 import { readSettings } from "#shared/settings";
-import { createCaller } from "./caller";
+import { createCaller, joinAt } from "./caller";
 import { administer, databaseUrl, POSTGRES_URL } from "./postgres";
 
 /** Fails a reply that has a field more or less than the route's schema says. */
@@ -51,13 +51,7 @@ export const startCommunity = async (env = {}, options = {}) => {
     url,
     ctx: () => server.ctx,
     sql: async (text, values?) => (await server.ctx.query({ text }, values)).rows,
-    /** Signs in an onboarded person. "moderator" is staff; with no name, the person is new. */
-    join: async (name = `p_${randomBytes(6).toString("hex")}`, profile = {}) => {
-      const { token } = await anonymous.post("/auth/signin", { credential: `local:${name}` });
-      const caller = createCaller(url, token);
-      const { id, handle } = await caller.patch("/me", { handle: name, ...profile });
-      return { ...caller, id, handle };
-    },
+    join: (name?, profile?) => joinAt(url, name, profile),
     advance: (ms) => anonymous.post("/sandbox/clock", { advanceSeconds: ms / 1000 }),
     restart: async (more = {}) => {
       await server.close();

@@ -27,7 +27,7 @@ export const creditedAdvice = async (owner, adviser, fields = {}) => {
 };
 
 export const rate = (owner, { id }, rating, review = "") =>
-  owner.post(`/requests/${id}/rating`, { rating, review });
+  owner.put(`/requests/${id}/rating`, { rating, review });
 
 export const ratedDelivery = async (owner, designer, rating, fields = {}, terms = {}) => {
   const dilemma = await publish(owner, fields);

@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { type AddressInfo, createServer } from "node:net";
 import { fileURLToPath } from "node:url";
 
-const BUILT_COMMAND = [
+export const BUILT_COMMAND = [
   process.execPath,
   fileURLToPath(new URL("../../../../dist/server/cli.js", import.meta.url)),
 ];

@@ -39,6 +39,8 @@ i18n.init({
 });
 
 z.config({
+  // The web build's content security policy forbids the `eval` that zod would otherwise try.
+  jitless: true,
   customError: (issue) => {
     const { kind, count } = faultOf(issue);
     return i18n.t(`errors.fields.${kind}`, { count });
