@@ -47,10 +47,7 @@ export const rawStatement = <Row extends pg.QueryResultRow>(
   };
 };
 
-export type JsonStatement<Row> = (
-  database: Pick<Database, "query">,
-  values?: Values,
-) => Promise<Row[]>;
+export type JsonStatement<Row> = (ctx: Timed<"query">, values?: Values) => Promise<Row[]>;
 
 /**
  * The same for the busiest reads. Their rows come as one JSON value, which Node parses several
@@ -60,7 +57,7 @@ export const jsonStatement = <Row>(query: SQL): JsonStatement<Row> => {
   const select = rawStatement<{ rows: Row[] | null }>(
     sql`select json_agg(found) as rows from (${query}) found`,
   );
-  return async (database, values) => (await select(database, values))[0]?.rows ?? [];
+  return async (ctx, values) => (await select(ctx, values))[0]?.rows ?? [];
 };
 
 /** PostgreSQL's JSON gives a time in the session's zone, with no fixed number of decimals. */
