@@ -43,7 +43,11 @@ test("a pin stays on its spot under zoom and at another size, and leads to its c
   await button(page, "Next picture").click();
   const picture = page.getByTestId("zoom-picture");
   await expect(picture).toHaveCSS("width", "390px");
-  await picture.click({ position: { x: 390 * 0.25, y: 292 * 0.7 } });
+  const unzoomed = await picture.boundingBox();
+  await page.mouse.move(unzoomed.x + 390 * 0.25, unzoomed.y + 292 * 0.7);
+  await page.mouse.wheel(0, -300);
+  await expect.poll(async () => (await picture.boundingBox()).width).toBeCloseTo(780, -1);
+  await picture.click({ position: { x: 780 * 0.25, y: 585 * 0.7 } });
   await button(page, "Use this spot").click();
   await send(page, "A floor lamp here.");
 

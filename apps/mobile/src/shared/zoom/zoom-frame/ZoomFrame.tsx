@@ -1,6 +1,6 @@
 import { HOUR_MS } from "@dfc/rules/time";
 import { type ReactElement, type ReactNode, type RefObject, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import {
@@ -53,9 +53,12 @@ export const ZoomFrame = ({
     .enabled(Boolean(onPoint))
     .maxDistance(TAP_SLOP)
     .runOnJS(true)
-    .onStart(({ x, y }) =>
-      onPoint?.({ x: clampBetween(x / size.width, 0, 1), y: clampBetween(y / size.height, 0, 1) }),
-    );
+    .onStart(({ x, y }) => {
+      // Phones report a tap in the picture's own units, and the web in the screen's.
+      const units = Platform.OS === "web" ? scale.get() : 1;
+      const share = (at: number, side: number): number => clampBetween(at / units / side, 0, 1);
+      onPoint?.({ x: share(x, size.width), y: share(y, size.height) });
+    });
 
   return (
     <View
