@@ -1,13 +1,9 @@
 import { deepStrictEqual } from "node:assert";
-import { randomBytes } from "node:crypto";
-import { cp, mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
-import { afterAll, beforeAll, inject } from "vitest";
+import { afterAll, beforeAll } from "vitest";
 import { startServer } from "#app/server";
 import { readSettings } from "#shared/settings";
 import { createCaller, joinAt } from "./caller";
-import { administer, databaseUrl, POSTGRES_URL } from "./postgres";
+import { createScratchData } from "./scratch-data";
 
 /** Fails a reply that has a field more or less than the route's schema says. */
 const checkedJson =
@@ -20,20 +16,8 @@ const checkedJson =
 
 /** A real server on a fresh database. Jobs run only when `advance` moves its clock. */
 export const startCommunity = async (env = {}, options = {}) => {
-  const template = inject("template");
-  const database = `test_${randomBytes(6).toString("hex")}`;
-  const dataDir = await mkdtemp(join(tmpdir(), "dfc-test-"));
-  if (POSTGRES_URL) await administer(`create database ${database} template ${template.name}`);
-  else await cp(template.folder, dataDir, { recursive: true });
-
-  const base = {
-    PORT: "0",
-    DATA_DIR: dataDir,
-    DATABASE_URL: databaseUrl(database),
-    RATE_LIMITS: "off",
-    LOG_LEVEL: "error",
-    ...env,
-  };
+  const scratch = await createScratchData();
+  const base = { ...scratch.env, PORT: "0", RATE_LIMITS: "off", LOG_LEVEL: "error", ...env };
   const start = (more) =>
     startServer(readSettings({ ...base, ...more }), {
       serializer: checkedJson,
@@ -45,7 +29,7 @@ export const startCommunity = async (env = {}, options = {}) => {
   const anonymous = createCaller(url);
 
   return {
-    dataDir,
+    dataDir: scratch.env.DATA_DIR,
     env: base,
     anonymous,
     url,
@@ -59,8 +43,7 @@ export const startCommunity = async (env = {}, options = {}) => {
     },
     stop: async () => {
       await server.close();
-      if (POSTGRES_URL) await administer(`drop database ${database} with (force)`);
-      await rm(dataDir, { recursive: true });
+      await scratch.remove();
     },
   };
 };

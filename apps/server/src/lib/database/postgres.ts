@@ -4,6 +4,7 @@ import type { Backend, Listener } from "./backend";
 
 const POOL_SIZE = 16;
 const CONNECT_TIMEOUT_MS = 5000;
+const QUEUE_TIMEOUT_MS = 30_000;
 const RELISTEN_MS = 500;
 
 /** Compiling a plan takes far longer than any of our queries runs, and their data is mostly in memory. */
@@ -12,10 +13,15 @@ const SESSION_SETTINGS = "-c jit=off -c random_page_cost=1.1";
 export const openPostgres = (connectionString: string, log: Logger): Backend => {
   const config = { connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
   const pool = new pg.Pool({
-    ...config,
     max: POOL_SIZE,
     idleTimeoutMillis: 0,
-    options: SESSION_SETTINGS,
+    connectionTimeoutMillis: QUEUE_TIMEOUT_MS,
+    // The pool would pass its own, longer, time-out on to each new connection.
+    Client: class extends pg.Client {
+      constructor() {
+        super({ ...config, options: SESSION_SETTINGS });
+      }
+    },
   });
   const noteLoss = (error: Error): void => log.warn({ err: error }, "database connection lost");
   pool.on("error", () => {});

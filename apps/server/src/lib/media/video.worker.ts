@@ -4,7 +4,6 @@ import {
   type AudioCodec,
   Conversion,
   FilePathSource,
-  FilePathTarget,
   Input,
   type InputAudioTrack,
   type InputTrack,
@@ -23,6 +22,7 @@ import { isCutShort } from "./cut-short";
 import { MediaFault } from "./fault";
 import { reportOutcome } from "./off-thread";
 import type { VideoFormat } from "./sniff";
+import { writeVideoFile } from "./video-file";
 
 export type VideoTask = { sourcePath: string; sourceFormat: VideoFormat; targetPath: string };
 export type VideoColour = { isHdr: boolean; isBt709: boolean; isFullRange: boolean };
@@ -117,8 +117,9 @@ const remux = async (input: Input, targetPath: string): Promise<Video> => {
   }
 
   const format = chooseContainer(pictureCodec, soundCodec);
-  const target = new FilePathTarget(targetPath, { chunkSize: BUFFER_BYTES });
-  await copyTracks(input, tracks, new Output({ format, target }));
+  await writeVideoFile(targetPath, BUFFER_BYTES, (target) =>
+    copyTracks(input, tracks, new Output({ format, target })),
+  );
   return {
     format: format instanceof WebMOutputFormat ? "webm" : "mp4",
     width: await picture.getDisplayWidth(),
