@@ -150,6 +150,9 @@ CREATE TABLE "designer_profiles" (
 	"turnaround_ms" bigint DEFAULT 0 NOT NULL,
 	"rating_count" integer DEFAULT 0 NOT NULL,
 	"rating_sum" integer DEFAULT 0 NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"style_points" integer[] DEFAULT '{}' NOT NULL,
+	"standing" double precision GENERATED ALWAYS AS (0.5 * ln((1 + greatest(0, points))::float8) + 4 * (rating_sum + 20)::float8 / (rating_count + 5)) STORED,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

@@ -19,23 +19,21 @@ import type { DesignerView, DirectoryQuery } from "./views";
 
 const NEW_FOR_MS = 60 * DAY_MS;
 const RISING_COUNT = 6;
+const SHORTLIST = 3 * PAGE_FETCH;
 const RESULT_COUNT = 3;
 const WANTED_SLOTS = Array.from(
   { length: COUNT_LIMITS.interestStyles.max },
   (_, slot) => `wanted${slot}`,
 );
 
-const pointsIn = (position: SQL): SQL => sql`coalesce(reputations.style_points[${position}], 0)`;
+const pointsIn = (position: SQL): SQL =>
+  sql`coalesce(designer_profiles.style_points[${position}], 0)`;
 const WANTED_POINTS = sql.join(
   WANTED_SLOTS.map((name) => pointsIn(param(name, "int"))),
   sql` + `,
 );
 
-// Points count by their logarithm, so that nobody is out of reach. Every designer starts with five
-// ratings of 4, so that one 5 (4.17) does not beat forty of 4.8 (4.71).
-const SCORE = sql<number>`(1000 * (
-  ln((1 + greatest(0, ${WANTED_POINTS}))::float8) + 0.5::float8 * ln((1 + greatest(0, reputations.points))::float8)
-  + 4 * (rating_sum + 20)::float8 / (rating_count + 5)))::int`;
+const SCORE = sql<number>`(1000 * (standing + ln((1 + greatest(0, ${WANTED_POINTS}))::float8)))::int`;
 
 const RESULTS = sql<MediaFacts[] | null>`(
   select json_agg(${MEDIA_FACTS_JSON} order by latest.credited_at desc) from (
@@ -50,14 +48,18 @@ const RESULTS = sql<MediaFacts[] | null>`(
 
 const designersBy = (score: SQL<number>, condition: SQL, personCondition: SQL = sql`true`) =>
   statement((db) => {
-    // Ranking reads two narrow tables. People are then looked up only until the page is full.
+    // Ranking reads one narrow table. People are then looked up only until the page is full.
     const ranked = db
       .select({ userId: designerProfiles.userId, score: score.as("score") })
       .from(designerProfiles)
-      .innerJoin(reputations, eq(reputations.userId, designerProfiles.userId))
-      .where(condition)
+      .where(
+        and(
+          condition,
+          sql`(${param("isFirstPage", "boolean")} or (${score}, ${designerProfiles.userId}) < (${param("score", "int")}, ${param("beforeId", "uuid")}))`,
+        ),
+      )
       .orderBy(sql`score desc`, desc(designerProfiles.userId))
-      .offset(sql.placeholder("none"))
+      .limit(sql.placeholder("shortlist"))
       .as("ranked");
     return db
       .select({
@@ -79,17 +81,20 @@ const designersBy = (score: SQL<number>, condition: SQL, personCondition: SQL = 
       .innerJoin(users, eq(users.id, ranked.userId))
       .innerJoin(designerProfiles, eq(designerProfiles.userId, ranked.userId))
       .innerJoin(reputations, eq(reputations.userId, ranked.userId))
-      .where(
-        and(
-          users.isDesigner,
-          canSeePerson(users.id),
-          personCondition,
-          sql`(score, ranked.user_id) < (${param("score", "int")}, ${param("beforeId", "uuid")})`,
-        ),
-      )
+      .where(and(users.isDesigner, canSeePerson(users.id), personCondition))
       .orderBy(sql`score desc`, desc(ranked.userId))
       .limit(PAGE_FETCH);
   });
+
+/** Sorting out a shortlist is much quicker than sorting everyone, and nearly always fills a page. */
+const selectRanked = async (
+  ctx: Context,
+  select: typeof selectRising,
+  values: Record<string, unknown>,
+): ReturnType<typeof selectRising> => {
+  const rows = await select(ctx, { ...values, shortlist: SHORTLIST });
+  return rows.length === PAGE_FETCH ? rows : select(ctx, { ...values, shortlist: null });
+};
 
 const STYLE = param("style", "text");
 
@@ -101,8 +106,8 @@ const selectDirectory = designersBy(
 );
 
 const selectRising = designersBy(
-  sql`reputations.points + 0`,
-  sql`designer_profiles.created_at > ${param("since", "timestamptz")} and reputations.points > 0`,
+  sql`points + 0`,
+  sql`designer_profiles.created_at > ${param("since", "timestamptz")} and points > 0`,
 );
 
 const selectStyles = statement((db) =>
@@ -133,7 +138,7 @@ export const listDesigners = async (
   const wanted = style
     ? [style]
     : (query.forStyles ?? found(await selectStyles(ctx, asViewer(viewer))).styles);
-  const rows = await selectDirectory(ctx, {
+  const rows = await selectRanked(ctx, selectDirectory, {
     ...Object.fromEntries(
       WANTED_SLOTS.map((name, slot) => [name, STYLE_IDS.indexOf(wanted[slot] as StyleId) + 1]),
     ),
@@ -141,9 +146,10 @@ export const listDesigners = async (
     onlyAccepting: query.accepting === "true",
     style: style ?? null,
     maxDays,
+    isFirstPage: !query.cursor,
     score,
     beforeId,
-    none: 0,
+
     ...asViewer(viewer),
   });
   return mapPage(
@@ -155,11 +161,12 @@ export const listDesigners = async (
 /** Those who turned designer mode on lately, by their points. */
 export const listRising = async (ctx: Context, viewer: Viewer): Promise<Page<DesignerView>> => {
   const since = addMs(ctx.clock.now(), -NEW_FOR_MS);
-  const rows = await selectRising(ctx, {
+  const rows = await selectRanked(ctx, selectRising, {
     since,
+    isFirstPage: true,
     score: TOP[0],
     beforeId: TOP[1],
-    none: 0,
+
     ...asViewer(viewer),
   });
   return {

@@ -4,6 +4,7 @@ import { type SQL, sql } from "drizzle-orm";
 import {
   bigint,
   boolean,
+  doublePrecision,
   index,
   integer,
   pgTable,
@@ -65,6 +66,17 @@ export const designerProfiles = pgTable("designer_profiles", {
   turnaroundMs: bigint({ mode: "number" }).notNull().default(0),
   ratingCount: integer().notNull().default(0),
   ratingSum: integer().notNull().default(0),
+  /** A trigger copies these two from `reputations`, so that ranking reads one table. */
+  points: integer().notNull().default(0),
+  stylePoints: integer().array().notNull().default([]),
+  /**
+   * The part of a designer's rank that is the same for every style. Points count by their logarithm,
+   * so that nobody is out of reach. Everyone starts with five ratings of 4, so that one 5 (4.17)
+   * does not beat forty of 4.8 (4.71).
+   */
+  standing: doublePrecision().generatedAlwaysAs(
+    sql`0.5 * ln((1 + greatest(0, points))::float8) + 4 * (rating_sum + 20)::float8 / (rating_count + 5)`,
+  ),
   createdAt: instant().notNull(),
 });
 

@@ -1,9 +1,9 @@
-import { STYLE_IDS, TIER_CURRENCY, TIER_IDS, TIER_PRICES } from "@dfc/rules/catalog";
+import { STYLE_IDS, TIER_IDS } from "@dfc/rules/catalog";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
+import { useTierPrice } from "@/lib/billing/useTiers";
 import { useCatalogNames } from "@/lib/i18n/useCatalogNames";
-import { useFormat } from "@/lib/i18n/useFormat";
 import { Tag } from "@/shared/ui/tag/Tag";
 import { SPACE } from "@/theme/scales";
 import type { FiltersProps } from "../../filters";
@@ -13,7 +13,7 @@ const DAY_CHOICES = [1, 2, 3, 5];
 
 export const FilterBar = ({ filters, onChange }: FiltersProps): ReactElement => {
   const { t } = useTranslation();
-  const { money } = useFormat();
+  const priceOf = useTierPrice();
   const { styleName } = useCatalogNames();
   return (
     <ScrollView
@@ -33,7 +33,7 @@ export const FilterBar = ({ filters, onChange }: FiltersProps): ReactElement => 
         name={t("designers.filters.price")}
         options={TIER_IDS.slice(0, -1).map((value) => ({
           value,
-          label: t("designers.filters.upTo", { price: money(TIER_PRICES[value], TIER_CURRENCY) }),
+          label: t("designers.filters.upTo", { price: priceOf(value) }),
         }))}
         value={filters.maxTier}
         onChange={(maxTier) => onChange({ ...filters, maxTier })}
