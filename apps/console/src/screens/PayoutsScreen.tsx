@@ -41,7 +41,7 @@ export const PayoutsScreen = (): ReactElement => {
           >
             Make a payout
           </button>
-          <p>It holds everyone who has a contact and a balance above zero.</p>
+          <p>This makes a list to export. It sends no money.</p>
         </div>
       )}
       <h2>Payouts</h2>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { Switcher } from "@/shared/ui/switcher/Switcher";
-import { SPACE } from "@/theme/scales";
+import { CONTENT_WIDTH, SPACE } from "@/theme/scales";
 import { Directory } from "../components/directory/Directory";
 import { FeedbackStream } from "../components/feedback-stream/FeedbackStream";
 import type { Filters } from "../filters";
@@ -36,5 +36,9 @@ export const DesignersScreen = (): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  switcher: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+  switcher: {
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: SPACE.sm,
+    maxWidth: CONTENT_WIDTH.narrow,
+  },
 });

@@ -70,12 +70,12 @@ export const DilemmaCard = ({ dilemma }: { dilemma: DilemmaSummary }): ReactElem
           {badges}
         </View>
       )}
-      <Column gap="md" padding="lg">
+      <Column gap="md" padding="lg" style={styles.body}>
         {!cover && badges}
         <Text variant="heading" numberOfLines={2}>
           {dilemma.title}
         </Text>
-        <Row gap="sm" canWrap>
+        <Row gap="sm" canWrap style={styles.tags}>
           {tags.slice(0, TAG_LIMIT).map((tag) => (
             <Tag key={tag} label={tag} />
           ))}
@@ -110,6 +110,9 @@ const useStyles = themed((colors) => ({
   },
   framed: { flex: 1, borderWidth: BORDER, borderRadius: RADIUS.sm, overflow: "hidden" },
   fullBleed: { marginBottom: SPACE.lg, borderBottomWidth: BORDER },
+  // Cards in a row are equally tall, and their last lines level.
+  body: { flexGrow: 1 },
+  tags: { marginBottom: "auto" },
   cover: { width: "100%", aspectRatio: 4 / 3, backgroundColor: colors.inset },
   badges: { position: "absolute", top: SPACE.md, left: SPACE.lg, right: SPACE.lg },
 }));

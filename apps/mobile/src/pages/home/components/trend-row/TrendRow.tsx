@@ -11,7 +11,7 @@ import { Column } from "@/shared/ui/column/Column";
 import { Row } from "@/shared/ui/row/Row";
 import { Tap } from "@/shared/ui/tap/Tap";
 import { Text } from "@/shared/ui/text/Text";
-import { SPACE } from "@/theme/scales";
+import { CONTENT_WIDTH, SPACE } from "@/theme/scales";
 
 type TrendRowProps = { interest: Interest; rank: number; score: number };
 
@@ -57,7 +57,7 @@ export const TrendRow = ({ interest, rank, score }: TrendRowProps): ReactElement
       </Tap>
       <Button
         isCompact
-        variant={isFollowed ? "inset" : "outlined"}
+        variant={isFollowed ? "outlined" : "inset"}
         label={t(isFollowed ? "home.trends.following" : "home.trends.follow")}
         aria-label={t(isFollowed ? "home.trends.unfollowName" : "home.trends.followName", { name })}
         onPress={toggle}
@@ -73,7 +73,7 @@ export const TrendRow = ({ interest, rank, score }: TrendRowProps): ReactElement
 };
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
+  row: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs, maxWidth: CONTENT_WIDTH.narrow },
   link: { flex: 1 },
   rank: { minWidth: SPACE.xl + SPACE.xs },
 });

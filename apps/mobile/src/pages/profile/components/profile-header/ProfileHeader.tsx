@@ -2,7 +2,7 @@ import type { Profile } from "@dfc/client/types";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useCatalogNames } from "@/lib/i18n/useCatalogNames";
 import { DesignerOffer } from "@/pages/profile/components/designer-offer/DesignerOffer";
 import { paths } from "@/shared/navigation/paths";
@@ -17,7 +17,8 @@ import { Row } from "@/shared/ui/row/Row";
 import { Tag } from "@/shared/ui/tag/Tag";
 import { Tap } from "@/shared/ui/tap/Tap";
 import { Text } from "@/shared/ui/text/Text";
-import { CONTENT_WIDTH, SPACE } from "@/theme/scales";
+import { SPACE } from "@/theme/scales";
+import { useIsWide } from "@/theme/useIsWide";
 
 export const ProfileHeader = ({
   profile,
@@ -28,6 +29,7 @@ export const ProfileHeader = ({
 }): ReactElement => {
   const { t } = useTranslation();
   const { styleName } = useCatalogNames();
+  const isWide = useIsWide();
   const counts = [
     {
       label: t("profile.followerCount", { count: profile.followerCount }),
@@ -40,56 +42,62 @@ export const ProfileHeader = ({
   ];
   return (
     <Column gap="lg" style={styles.header}>
-      <Row gap="lg" align="flex-start">
-        <Avatar person={profile} size="lg" />
-        <Column isFill>
-          <Row gap="sm" canWrap>
-            <Text variant="heading" role="heading" aria-level={2}>
-              @{profile.handle}
-            </Text>
-            {profile.isDesigner && <Badge label={t("common.designer")} tone="accent" />}
-          </Row>
-          <Row canWrap style={styles.counts}>
-            {counts.map(({ label, path }) => (
-              <Tap key={path} role="link" onPress={() => router.push(path)}>
-                <Text variant="mono" tone="soft">
-                  {label}
+      <View style={isWide ? styles.sideBySide : styles.stacked}>
+        <Column gap="lg" isFill={isWide}>
+          <Row gap="lg" align="flex-start">
+            <Avatar person={profile} size="lg" />
+            <Column isFill>
+              <Row gap="sm" canWrap>
+                <Text variant="heading" role="heading" aria-level={2}>
+                  @{profile.handle}
                 </Text>
-              </Tap>
-            ))}
+                {profile.isDesigner && <Badge label={t("common.designer")} tone="accent" />}
+              </Row>
+              <Row canWrap style={styles.counts}>
+                {counts.map(({ label, path }) => (
+                  <Tap key={path} role="link" onPress={() => router.push(path)}>
+                    <Text variant="mono" tone="soft">
+                      {label}
+                    </Text>
+                  </Tap>
+                ))}
+              </Row>
+            </Column>
           </Row>
+          {profile.bio !== "" && <Text>{profile.bio}</Text>}
+          {profile.styles.length > 0 && (
+            <Row gap="sm" canWrap>
+              {profile.styles.map((id) => (
+                <Tag key={id} label={styleName(id)} />
+              ))}
+            </Row>
+          )}
+          {isMine ? (
+            <Row gap="sm" canWrap>
+              <Button
+                variant="inset"
+                label={t("common.edit")}
+                style={styles.action}
+                onPress={() => router.push(paths.editProfile)}
+              />
+              <Button
+                variant="inset"
+                label={t("profile.designerSettings")}
+                style={styles.action}
+                onPress={() => router.push(paths.designerSettings)}
+              />
+            </Row>
+          ) : (
+            <FollowButton personId={profile.id} isFollowing={profile.isFollowing} />
+          )}
+          {profile.designer && (
+            <DesignerOffer designerId={profile.id} terms={profile.designer} isMine={isMine} />
+          )}
         </Column>
-      </Row>
-      {profile.bio !== "" && <Text>{profile.bio}</Text>}
-      {profile.styles.length > 0 && (
-        <Row gap="sm" canWrap>
-          {profile.styles.map((id) => (
-            <Tag key={id} label={styleName(id)} />
-          ))}
-        </Row>
-      )}
-      {isMine ? (
-        <Row gap="sm" canWrap>
-          <Button
-            variant="inset"
-            label={t("common.edit")}
-            style={styles.action}
-            onPress={() => router.push(paths.editProfile)}
-          />
-          <Button
-            variant="inset"
-            label={t("profile.designerSettings")}
-            style={styles.action}
-            onPress={() => router.push(paths.designerSettings)}
-          />
-        </Row>
-      ) : (
-        <FollowButton personId={profile.id} isFollowing={profile.isFollowing} />
-      )}
-      {profile.designer && (
-        <DesignerOffer designerId={profile.id} terms={profile.designer} isMine={isMine} />
-      )}
-      <ProfileReputation profile={profile} />
+        <Column isFill={isWide}>
+          <ProfileReputation profile={profile} />
+        </Column>
+      </View>
       <Group title={t("profile.dilemmas")} />
     </Column>
   );
@@ -99,8 +107,9 @@ const styles = StyleSheet.create({
   header: {
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
-    maxWidth: CONTENT_WIDTH.narrow,
   },
+  stacked: { gap: SPACE.lg },
+  sideBySide: { flexDirection: "row", gap: SPACE.xxl },
   counts: { columnGap: SPACE.lg },
   action: { flexGrow: 1 },
 });

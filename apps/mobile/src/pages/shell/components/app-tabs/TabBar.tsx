@@ -80,7 +80,7 @@ const useStyles = themed((colors) => ({
   },
   tab: { minHeight: BAR_HEIGHT, alignItems: "center" },
   narrowTab: { flex: 1, gap: 2 },
-  wideTab: { flexDirection: "row", gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+  wideTab: { flexDirection: "row", gap: SPACE.md, paddingHorizontal: SPACE.lg },
   smallLabel: { fontSize: 11, lineHeight: 14 },
   count: {
     position: "absolute",
