@@ -18,7 +18,6 @@ const navigation = {
 
 export const route = { params: {} };
 
-export const useRouter = () => router;
 export const useNavigation = () => navigation;
 export const useLocalSearchParams = () => route.params;
 export const useIsFocused = () => true;

@@ -5,7 +5,6 @@ export const DILEMMA_STATUSES = ["draft", ...PUBLISHED_STATUSES] as const;
 export type DilemmaStatus = (typeof DILEMMA_STATUSES)[number];
 
 export const VISIBILITIES = ["public", "followers"] as const;
-export type Visibility = (typeof VISIBILITIES)[number];
 
 export const STAGES = ["open", "feedback", "in_progress", "done"] as const;
 export type Stage = (typeof STAGES)[number];

@@ -10,7 +10,6 @@ export type LedgerState = (typeof LEDGER_STATES)[number];
 
 /** A `clawback` takes back what was already paid out; a `credit` is owed to a deleted account. */
 export const LEDGER_KINDS = ["earning", "clawback", "credit"] as const;
-export type LedgerKind = (typeof LEDGER_KINDS)[number];
 
 export const DESIGNER_SHARE_PERCENT = 70;
 export const DEFAULT_STORE_FEE_PERCENT = 30;

@@ -8,7 +8,6 @@ export type RequestRole = (typeof REQUEST_ROLES)[number];
 
 /** `credited` is how the App Store's payments come back, since Apple lets no developer refund. */
 export const REFUND_STATES = ["due", "refunded", "credited"] as const;
-export type RefundState = (typeof REFUND_STATES)[number];
 
 /**
  * `unavailable` covers a block, a deleted account, a moderator's decision and an order that went

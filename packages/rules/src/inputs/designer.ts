@@ -10,7 +10,6 @@ export const designerSettingsInput = z.object({
   /** Where the operator sends this person's money. Only they and staff see it. */
   payoutContact: text(TEXT_LIMITS.payoutContact),
 });
-export type DesignerSettingsInput = z.output<typeof designerSettingsInput>;
 
 /** A field left out stays as it is. */
 export const designerSettingsChanges = designerSettingsInput.partial();

@@ -21,7 +21,6 @@ export const purchaseInput = z.object({
 export type PurchaseInput = z.output<typeof purchaseInput>;
 
 export const declineInput = z.object({ reason: text(TEXT_LIMITS.declineReason).default("") });
-export type DeclineInput = z.output<typeof declineInput>;
 
 export const messageInput = z.object({ id: uuid.optional(), body: text(TEXT_LIMITS.message) });
 export type MessageInput = z.output<typeof messageInput>;

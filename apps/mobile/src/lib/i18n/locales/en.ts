@@ -16,7 +16,6 @@ import { profile } from "./en/profile";
 import { reports } from "./en/reports";
 import { reputation } from "./en/reputation";
 import { requests } from "./en/requests";
-import { safety } from "./en/safety";
 import { search } from "./en/search";
 import { settings } from "./en/settings";
 import { uploads } from "./en/uploads";
@@ -31,7 +30,6 @@ export const en = {
   profile,
   settings,
   notifications,
-  safety,
   compose,
   camera,
   uploads,

@@ -17,7 +17,6 @@ import { profile } from "./fr/profile";
 import { reports } from "./fr/reports";
 import { reputation } from "./fr/reputation";
 import { requests } from "./fr/requests";
-import { safety } from "./fr/safety";
 import { search } from "./fr/search";
 import { settings } from "./fr/settings";
 import { uploads } from "./fr/uploads";
@@ -32,7 +31,6 @@ export const fr: typeof en = {
   profile,
   settings,
   notifications,
-  safety,
   compose,
   camera,
   uploads,
