@@ -15,7 +15,10 @@ export const TrackRecord = ({ reputation }: { reputation: Reputation }): ReactEl
   if (onTimeRate === null) return null;
 
   const figures = [
-    { value: number(deliveredCount), label: t("reputation.track.delivered") },
+    {
+      value: number(deliveredCount),
+      label: t("reputation.track.delivered", { count: deliveredCount }),
+    },
     ratingAvg !== null && {
       value: t("reputation.track.outOfFive", { rating: number(ratingAvg, 1) }),
       label: t("reputation.track.ratings", { count: ratingCount }),

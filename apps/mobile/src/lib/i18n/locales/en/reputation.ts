@@ -23,7 +23,8 @@ export const reputation = {
   stars_one: "{{count}} star out of 5",
   stars_other: "{{count}} stars out of 5",
   track: {
-    delivered: "Delivered",
+    delivered_one: "Delivery",
+    delivered_other: "Deliveries",
     outOfFive: "{{rating}} / 5",
     ratings_one: "{{count, number}} rating",
     ratings_other: "{{count, number}} ratings",

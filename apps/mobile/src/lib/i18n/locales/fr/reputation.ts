@@ -25,7 +25,8 @@ export const reputation: typeof english = {
   stars_one: "{{count}} étoile sur 5",
   stars_other: "{{count}} étoiles sur 5",
   track: {
-    delivered: "Avis livrés",
+    delivered_one: "Avis livré",
+    delivered_other: "Avis livrés",
     outOfFive: "{{rating}} / 5",
     ratings_one: "{{count, number}} note",
     ratings_other: "{{count, number}} notes",

@@ -30,7 +30,7 @@ export const FeedbackCard = ({ feedback }: { feedback: PublicFeedback }): ReactE
             {dilemma.title}
           </Text>
           <Text tone="soft" numberOfLines={4}>
-            {feedback.body}
+            {feedback.body.replace(/\s+/g, " ")}
           </Text>
           <Row gap="sm" canWrap>
             {dilemma.styles.map((style) => (

@@ -1,4 +1,6 @@
 import { router } from "expo-router";
+import Check from "lucide-react-native/icons/check";
+import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -57,6 +59,7 @@ export const TrendRow = ({ interest, rank, score }: TrendRowProps): ReactElement
       </Tap>
       <Button
         isCompact
+        icon={isFollowed ? Check : Plus}
         variant={isFollowed ? "outlined" : "inset"}
         label={t(isFollowed ? "home.trends.following" : "home.trends.follow")}
         aria-label={t(isFollowed ? "home.trends.unfollowName" : "home.trends.followName", { name })}
