@@ -1,7 +1,14 @@
 import { run } from "./lib/run";
 
 /** The generated client is checked through the apps that import it. */
-const PROJECTS = ["apps/mobile", "apps/server", "apps/console", "packages/rules", "scripts"];
+const PROJECTS = [
+  "apps/mobile",
+  "apps/server",
+  "apps/console",
+  "packages/rules",
+  "scripts",
+  "bench",
+];
 
 const results = await Promise.allSettled(
   PROJECTS.map((project) => run(["tsc", "--project", project], { isQuiet: true })),

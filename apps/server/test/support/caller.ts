@@ -38,7 +38,7 @@ export const createCaller = (baseUrl: () => string, token?: string) => {
 
   /** Every item of a list, page after page. */
   const all = async (path) => {
-    const items = [];
+    const items: unknown[] = [];
     for (let cursor = ""; cursor !== null; ) {
       const page = await succeed(
         "GET",
