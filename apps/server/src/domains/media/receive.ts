@@ -1,6 +1,5 @@
-import { createWriteStream } from "node:fs";
+import { open } from "node:fs/promises";
 import type { Readable } from "node:stream";
-import { pipeline } from "node:stream/promises";
 import { MEDIA_LIMITS } from "@dfc/rules/limits";
 import { MINUTE_MS } from "@dfc/rules/time";
 import { MediaFault } from "#lib/media/fault";
@@ -11,7 +10,6 @@ import type { MediaRow } from "./tables";
 export type Incoming = { stream: Readable; announcedBytes?: number };
 
 const STALL_LIMIT_MS = MINUTE_MS;
-const WRITE_BUFFER_BYTES = 1024 * 1024;
 
 export const checkByteSize = (kind: MediaRow["kind"], byteSize: number): void => {
   if (byteSize > MEDIA_LIMITS[`${kind}Bytes`]) throw new MediaFault(`${kind}_too_large`);
@@ -24,21 +22,18 @@ export const receive = async (
   path: string,
 ): Promise<number> => {
   checkByteSize(kind, announcedBytes);
-  let byteSize = 0;
+  const file = await open(path, "w");
   const stall = setTimeout(() => stream.destroy(), STALL_LIMIT_MS);
+  let byteSize = 0;
 
-  // The stream outlives a refusal, or the sender would see a broken connection and not the cause.
-  async function* counted(): AsyncGenerator<Buffer> {
+  try {
+    // The stream outlives a refusal, or the sender would see a broken connection and not the cause.
     for await (const chunk of stream.iterator({ destroyOnReturn: false })) {
       stall.refresh();
       byteSize += chunk.length;
       checkByteSize(kind, byteSize);
-      yield chunk;
+      await file.appendFile(chunk);
     }
-  }
-
-  try {
-    await pipeline(counted, createWriteStream(path, { highWaterMark: WRITE_BUFFER_BYTES }));
     return byteSize;
   } catch (error) {
     const wasCutOff = stream.destroyed && !stream.readableEnded;
@@ -46,5 +41,6 @@ export const receive = async (
   } finally {
     clearTimeout(stall);
     stream.resume();
+    await file.close();
   }
 };
