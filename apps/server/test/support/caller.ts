@@ -57,7 +57,7 @@ export const createCaller = (baseUrl: () => string, token?: string) => {
 /** Signs a person in, and onboards them if they are new. "moderator" is staff. */
 export const joinAt = async (
   baseUrl: () => string,
-  name = `p_${randomBytes(6).toString("hex")}`,
+  name = `p_${randomBytes(4).toString("hex")}`,
   profile = {},
 ) => {
   const { token, isNew, user } = await createCaller(baseUrl).post("/auth/signin", {
