@@ -1,10 +1,10 @@
 import { randomBytes } from "node:crypto";
 import type { IncomingHttpHeaders } from "node:http";
 import { addMs, DAY_MS, HOUR_MS } from "@dfc/rules/time";
-import { and, eq, isNull, sql } from "drizzle-orm";
+import { and, eq, isNull } from "drizzle-orm";
 import { users } from "#domains/people/tables";
 import { batched } from "#lib/database/batched";
-import { param, statement } from "#lib/database/statements";
+import { isAnyOf, statement } from "#lib/database/statements";
 import { digestOf } from "#lib/digest";
 import type { Context } from "#shared/context";
 import { Refusal } from "#shared/refusal";
@@ -37,11 +37,7 @@ const selectSessions = statement((db) =>
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(
-      and(
-        sql`${sessions.id} = any(${param("ids", "text[]")})`,
-        isNull(users.hiddenAt),
-        isNull(users.deletedAt),
-      ),
+      and(isAnyOf(sessions.id, "ids", "text"), isNull(users.hiddenAt), isNull(users.deletedAt)),
     ),
 );
 

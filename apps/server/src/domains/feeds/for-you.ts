@@ -6,7 +6,7 @@ import { dilemmas } from "#domains/dilemmas/tables";
 import type { DilemmaCardView } from "#domains/dilemmas/views";
 import { users } from "#domains/people/tables";
 import { batched } from "#lib/database/batched";
-import { param, statement } from "#lib/database/statements";
+import { isAnyOf, param, statement } from "#lib/database/statements";
 import type { Context } from "#shared/context";
 import { mapPage, PAGE_FETCH, type Page, readCursor, toPage } from "#shared/paging";
 import { found } from "#shared/refusal";
@@ -36,7 +36,7 @@ const selectInterests = statement((db) =>
       latest: sql`(select coalesce(max(tag_version), 0) from dilemmas)`.mapWith(Number),
     })
     .from(users)
-    .where(sql`users.id = any(${param("ids", "uuid[]")})`),
+    .where(isAnyOf(users.id, "ids", "uuid")),
 );
 const findInterests = batched(selectInterests);
 
@@ -56,7 +56,7 @@ const selectChanges = statement((db) =>
 );
 
 const selectVisibleCards = cardsWhere(
-  sql`dilemmas.seq = any(${param("seqs", "int[]")}) and ${canListDilemma()}`,
+  sql`${isAnyOf(dilemmas.seq, "seqs", "int")} and ${canListDilemma()}`,
 );
 
 type ForYou = (viewer: Viewer, cursor?: string) => Promise<Page<DilemmaCardView>>;

@@ -1,4 +1,4 @@
-import { fillPlaceholders, type SQL, sql } from "drizzle-orm";
+import { fillPlaceholders, type SQL, type SQLWrapper, sql } from "drizzle-orm";
 import { PgDialect } from "drizzle-orm/pg-core";
 import type pg from "pg";
 import type { Clock } from "#lib/clock";
@@ -62,3 +62,10 @@ export const jsonStatement = <Row>(query: SQL): JsonStatement<Row> => {
 
 /** PostgreSQL's JSON gives a time in the session's zone, with no fixed number of decimals. */
 export const isoOf = (time: string): string => new Date(time).toISOString();
+
+/**
+ * Membership of a list that is a named value. The list is hidden from the planner, which would
+ * otherwise plan the statement afresh for each short one.
+ */
+export const isAnyOf = (column: SQLWrapper, name: string, type: string): SQL =>
+  sql`${column} = any(array(select unnest(${param(name, `${type}[]`)})))`;
