@@ -4,6 +4,7 @@ export { OnboardingScreen } from "@/pages/auth/screens/OnboardingScreen";
 export { CameraScreen } from "@/pages/camera/screens/CameraScreen";
 export { ComposeScreen } from "@/pages/compose/screens/ComposeScreen";
 export { DraftsScreen } from "@/pages/compose/screens/DraftsScreen";
+export { DeliverScreen } from "@/pages/deliver/screens/DeliverScreen";
 export { DesignerSettingsScreen } from "@/pages/designer-settings/screens/DesignerSettingsScreen";
 export { DesignersScreen } from "@/pages/designers/screens/DesignersScreen";
 export { DilemmaScreen } from "@/pages/dilemma/screens/DilemmaScreen";
