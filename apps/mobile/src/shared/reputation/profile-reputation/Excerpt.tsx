@@ -1,11 +1,11 @@
-import { router } from "expo-router";
+import { type Href, router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { Column } from "@/shared/ui/column/Column";
 import { Group } from "@/shared/ui/group/Group";
 import { Tap } from "@/shared/ui/tap/Tap";
 import { Text } from "@/shared/ui/text/Text";
 
-type ExcerptProps = { title: string; linkLabel: string; href: string; children: ReactNode };
+type ExcerptProps = { title: string; linkLabel: string; href: Href; children: ReactNode };
 
 /** The start of something that the Reputation screen shows in full. */
 export const Excerpt = ({ title, linkLabel, href, children }: ExcerptProps): ReactElement => (
