@@ -1,7 +1,7 @@
 import { DAY_MS } from "@dfc/rules/time";
 import { expect, test } from "vitest";
 import { sharedCommunity } from "#test/community";
-import { hire } from "#test/hiring";
+import { hire, ledgerOf } from "#test/hiring";
 import { download, upload } from "#test/media";
 import { deliver } from "#test/requests";
 
@@ -96,4 +96,19 @@ test("a reason for declining is hidden by a block, and erased with the account",
   await designer.delete("/me");
   const stored = "select decline_reason from feedback_requests where id = $1";
   expect(await community.sql(stored, [request.id])).toEqual([{ decline_reason: "" }]);
+});
+
+test.each([
+  ["declining", (h) => h.designer.post(`${h.path}/decline`), true],
+  ["a block", (h) => h.owner.put(`/users/${h.designer.id}/block`), false],
+  ["the requester's account", (h) => h.owner.delete("/me"), false],
+])("a ledger row's followers-only title doesn't outlive %s", async (_, change, isNamed) => {
+  const hired = await hire(community, { visibility: "followers" });
+  const { owner, designer, dilemma } = hired;
+  const requester = { id: owner.id };
+  expect(await ledgerOf(designer)).toMatchObject([{ title: dilemma.title, requester }]);
+  await change(hired);
+  expect(await ledgerOf(designer)).toMatchObject([
+    { title: null, requester: isNamed ? requester : null, grossMinor: 999 },
+  ]);
 });

@@ -1,5 +1,10 @@
 import type { LedgerState } from "@dfc/rules/money";
 import { and, desc, eq, not, type SQL, sql } from "drizzle-orm";
+import { dilemmas } from "#domains/dilemmas/tables";
+import { personColumns, presentPerson } from "#domains/people/present";
+import { users } from "#domains/people/tables";
+import { feedbackRequests } from "#domains/requests/tables";
+import { statement } from "#lib/database/statements";
 import type { Context } from "#shared/context";
 import {
   isBeforeCursor,
@@ -10,9 +15,27 @@ import {
   toPage,
 } from "#shared/paging";
 import type { Viewer } from "#shared/viewer";
+import { asViewer, canSeeDilemma, canSeePerson, VIEWER } from "#shared/visibility";
 import { matureEntries } from "./entries";
 import { ledgerEntries } from "./tables";
 import type { LedgerEntryView, LedgerTotalView } from "./views";
+
+const selectPage = statement((db) =>
+  db
+    .select({ entry: ledgerEntries, title: dilemmas.title, requester: personColumns })
+    .from(ledgerEntries)
+    .leftJoin(feedbackRequests, eq(feedbackRequests.id, ledgerEntries.requestId))
+    .leftJoin(dilemmas, and(eq(dilemmas.id, feedbackRequests.dilemmaId), canSeeDilemma()))
+    .leftJoin(users, and(eq(users.id, feedbackRequests.requesterId), canSeePerson(users.id)))
+    .where(
+      and(
+        eq(ledgerEntries.designerId, VIEWER.id),
+        isBeforeCursor(ledgerEntries.createdAt, ledgerEntries.id),
+      ),
+    )
+    .orderBy(desc(ledgerEntries.createdAt), desc(ledgerEntries.id))
+    .limit(PAGE_FETCH),
+);
 
 export const listLedger = async (
   ctx: Context,
@@ -20,24 +43,15 @@ export const listLedger = async (
   cursor?: string,
 ): Promise<Page<LedgerEntryView>> => {
   await matureEntries(ctx, viewer.id);
-  const rows = await ctx.db
-    .select()
-    .from(ledgerEntries)
-    .where(
-      and(
-        eq(ledgerEntries.designerId, viewer.id),
-        isBeforeCursor(ledgerEntries.createdAt, ledgerEntries.id),
-      ),
-    )
-    .orderBy(desc(ledgerEntries.createdAt), desc(ledgerEntries.id))
-    .limit(PAGE_FETCH)
-    .execute(readNewestFirstCursor(cursor));
+  const rows = await selectPage(ctx, { ...readNewestFirstCursor(cursor), ...asViewer(viewer) });
   return mapPage(
-    toPage(rows, (row) => [row.createdAt, row.id]),
-    ({ designerId: _owed, payoutId: _batch, ...row }) => ({
-      ...row,
-      payableAt: row.payableAt?.toISOString() ?? null,
-      createdAt: row.createdAt.toISOString(),
+    toPage(rows, ({ entry }) => [entry.createdAt, entry.id]),
+    ({ entry: { designerId: _owed, payoutId: _batch, ...entry }, title, requester }) => ({
+      ...entry,
+      title,
+      requester: requester && presentPerson(requester),
+      payableAt: entry.payableAt?.toISOString() ?? null,
+      createdAt: entry.createdAt.toISOString(),
     }),
   );
 };

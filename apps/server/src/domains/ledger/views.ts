@@ -1,11 +1,16 @@
 import { LEDGER_KINDS, LEDGER_STATES } from "@dfc/rules/money";
 import * as z from "zod";
+import { personView } from "#domains/people/views";
 import { isoTime } from "#shared/routes";
 
 export const ledgerEntryView = z
   .object({
     id: z.string(),
     requestId: z.string(),
+    /** The dilemma's. Null if the designer may no longer see it. */
+    title: z.string().nullable(),
+    /** Null after a block or once their account is gone. */
+    requester: personView.nullable(),
     kind: z.enum(LEDGER_KINDS),
     grossMinor: z.int(),
     designerShareMinor: z.int(),

@@ -1,4 +1,5 @@
 import { page, refusal, serve } from "@test/fake-server";
+import { person } from "@test/people";
 import { renderScreen } from "@test/render-screen";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { DesignerSettingsScreen } from "./DesignerSettingsScreen";
@@ -37,19 +38,30 @@ test("a tier shows take-home pay after the store's fee, is chosen at once, and g
   expect(await screen.findByRole("radio", { name: /^\$9\.99/, checked: true })).toBeOnTheScreen();
 });
 
+const entry = {
+  id: "entry",
+  requestId: "request",
+  title: "Dark hallway",
+  requester: person("robin"),
+  kind: "earning",
+  grossMinor: 1050,
+  designerShareMinor: 735,
+  currency: "JPY",
+  state: "payable",
+  isTest: false,
+  payableAt: null,
+  createdAt: "2027-01-01T00:00:00.000Z",
+};
+
+test("an earning names its dilemma and requester, unless they are gone", async () => {
+  const gone = { ...entry, id: "gone", title: null, requester: null };
+  show({ "GET /me/ledger": { ...page([entry, gone]), totals: [] } });
+  await screen.findByRole("link", { name: "Dark hallway, ¥735, Payable" });
+  expect(screen.getByText(/^@robin · /)).toBeOnTheScreen();
+  expect(screen.getByText(/^Former member · /i)).toBeOnTheScreen();
+});
+
 test("earnings are totalled by currency, and stay in view with designer mode off", async () => {
-  const entry = {
-    id: "entry",
-    requestId: "request",
-    kind: "earning",
-    grossMinor: 1050,
-    designerShareMinor: 735,
-    currency: "JPY",
-    state: "payable",
-    isTest: false,
-    payableAt: null,
-    createdAt: "2027-01-01T00:00:00.000Z",
-  };
   const totals = [
     { currency: "JPY", pending: 0, payable: 735, paidOut: 0 },
     { currency: "USD", pending: 0, payable: 0, paidOut: 245 },

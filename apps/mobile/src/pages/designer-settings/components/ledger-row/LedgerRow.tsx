@@ -18,8 +18,8 @@ const TONES = {
 
 export const LedgerRow = ({ entry }: { entry: LedgerEntry }): ReactElement => {
   const { t } = useTranslation();
-  const { money, date, dateTime } = useFormat();
-  const { state, currency, payableAt } = entry;
+  const { money, date } = useFormat();
+  const { state, currency, payableAt, requester } = entry;
   const amount = money(entry.designerShareMinor, currency);
   const stateName = t(`billing.ledger.states.${state}`);
 
@@ -33,14 +33,15 @@ export const LedgerRow = ({ entry }: { entry: LedgerEntry }): ReactElement => {
       ? t("billing.ledger.payableOn", { date: date(payableAt) })
       : t("billing.ledger.afterDelivery");
   };
-  const when = dateTime(entry.createdAt);
+  const title = entry.title ?? t("requests.dilemmaGone");
+  const name = requester ? `@${requester.handle}` : t("common.formerMember");
 
   return (
     <OptionRow
       role="link"
-      label={when}
-      aria-label={`${amount}, ${stateName}, ${when}`}
-      hint={explain()}
+      label={title}
+      aria-label={`${title}, ${amount}, ${stateName}`}
+      hint={`${name} · ${date(entry.createdAt)}\n${explain()}`}
       onPress={() => router.push(paths.request(entry.requestId))}
     >
       <Column gap="xs" align="flex-end">
