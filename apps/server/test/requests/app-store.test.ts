@@ -171,3 +171,14 @@ test("a refund after a payout is taken from the next one", async () => {
   const next = await order(owner, designer, dilemma);
   expect(await payOut((await tryConfirm(owner, next, await apple.buy(next))).body)).toBe(980 - 490);
 });
+
+test("a credit still pays a year later", async () => {
+  const { owner, designer, dilemma } = await credited();
+  // In steps, since a sign-in that goes unused for 90 days ends.
+  for (let day = 0; day < 365; day += 73) {
+    await community.advance(73 * DAY_MS);
+    expect(await creditsOf(owner)).toHaveLength(1);
+  }
+  const { id } = await order(owner, designer, dilemma);
+  expect((await owner.post(`/orders/${id}/use-credit`)).status).toBe("paid");
+});

@@ -41,6 +41,8 @@ test("an unknown, wrong, free or cancelled purchase makes no request", async () 
   const claims = [
     ["purchase_invalid", { ...claim, purchaseToken: "never-issued" }],
     ["purchase_invalid", { ...claim, purchaseToken: undefined }],
+    ["purchase_invalid", buy({ tokenFault: 404 })],
+    ["purchase_invalid", buy({ tokenFault: 410 })],
     ["purchase_invalid", buy({ productId: "tier_1" })],
     ["purchase_invalid", buy({ orderId: undefined, purchaseType: 1 })],
     ["purchase_mismatch", buy({ quantity: 2 })],
@@ -60,17 +62,45 @@ test("a purchase that waits for approval makes its request once approved", async
   expect(await owner.all("/requests")).toMatchObject([{ status: "paid" }]);
 });
 
-test("an outage delays a confirmation and its acknowledgement, and loses neither", async () => {
+test("an outage delays a confirmation and its consumption, and loses neither", async () => {
   const { sale, send } = await charged();
   google.outage = "reads";
   expect(await send()).toMatchObject({ status: 503, code: "store_unavailable" });
   google.outage = "writes";
   expect((await send()).body.status).toBe("paid");
   await runJobs();
-  expect(sale.acknowledgementState).toBe(0);
+  expect(sale.consumptionState).toBe(0);
   google.outage = "none";
   await runJobs();
-  expect(sale.acknowledgementState).toBe(1);
+  expect(sale.consumptionState).toBe(1);
+});
+
+test("a package name that Google doesn't know delays a purchase, and doesn't refuse it", async () => {
+  const { send } = await charged();
+  google.outage = "package";
+  expect((await send()).code).toBe("store_unavailable");
+  google.outage = "none";
+  expect((await send()).body.status).toBe("paid");
+});
+
+test("after three days, Google has refunded only the purchase that was never recorded", async () => {
+  const [recorded, forgotten] = [await bought(), await charged()];
+  await runJobs();
+  google.passThreeDays();
+  await runJobs();
+  expect(await recorded.owner.get(recorded.path)).toMatchObject({ status: "paid", refund: null });
+  expect((await forgotten.send()).code).toBe("purchase_cancelled");
+});
+
+test.each([
+  ["the app has consumed", { consumptionState: 1 }],
+  ["has a token that Google has dropped", { tokenFault: 410 }],
+])("Google is asked only once about a purchase that %s", async (_case, change) => {
+  Object.assign((await bought()).sale, change);
+  await runJobs();
+  const acknowledge = vi.spyOn(community.ctx().stores.google_play, "acknowledge").mockClear();
+  await runJobs();
+  expect(acknowledge).not.toHaveBeenCalled();
 });
 
 test("a recorded purchase returns its request in an outage, and after its refund", async () => {

@@ -9,6 +9,12 @@ const PACKAGE_NAME = "org.example.designfeedback";
 const API = `/androidpublisher/v3/applications/${PACKAGE_NAME}`;
 const ACCOUNT = "billing@example.invalid";
 
+const TOKEN_FAULTS = {
+  400: "invalidValue",
+  404: "purchaseTokenNotFound",
+  410: "purchaseTokenNoLongerValid",
+} as const;
+
 type GoogleMoney = { currencyCode: string; units?: string; nanos?: number };
 
 /** One sale: the fields of Google's ProductPurchase and Order together. */
@@ -18,26 +24,33 @@ export type MockSale = {
   productId: string;
   obfuscatedExternalProfileId: string;
   purchaseState: number;
-  acknowledgementState: number;
+  consumptionState: number;
   purchaseType?: number;
   quantity?: number;
   state: string;
   total: GoogleMoney;
   tax?: GoogleMoney;
   refundCalls: number;
+  /** The status with which Google now turns its token down. */
+  tokenFault?: keyof typeof TOKEN_FAULTS;
 };
 
 export type MockGooglePlay = {
   settings: GooglePlaySettings;
-  /** `reads` fails everything, `writes` only changes; `replies` makes a change and then fails. */
-  outage: "none" | "reads" | "writes" | "replies";
+  /**
+   * `reads` fails everything, `writes` only changes; `replies` makes a change and then fails.
+   * `package` is an app that Google doesn't know.
+   */
+  outage: "none" | "reads" | "writes" | "replies" | "package";
   buy: (order: OrderTerms, fields?: Partial<MockSale>) => { claim: PurchaseInput; sale: MockSale };
   /** A refund or chargeback that Google makes by itself. */
   voidSale: (sale: MockSale) => void;
+  /** Google refunds whatever is paid for and not yet consumed. */
+  passThreeDays: () => void;
   close: () => Promise<void>;
 };
 
-/** The Developer API as Google documents it. It has never been compared with Google's. */
+/** The Developer API as Google documents it. It has never been compared with the live one. */
 export const startMockGooglePlay = async (): Promise<MockGooglePlay> => {
   const keys = generateKeyPairSync("rsa", { modulusLength: 2048 });
   const accessToken = randomUUID();
@@ -69,6 +82,10 @@ export const startMockGooglePlay = async (): Promise<MockGooglePlay> => {
     if (mock.outage === "reads" || (mock.outage === "writes" && method === "POST")) {
       return reply.code(503).send();
     }
+    const refuse = (code: number, reason: string): unknown =>
+      reply.code(code).send({ error: { code, errors: [{ reason }] } });
+    if (mock.outage === "package") return refuse(404, "applicationNotFound");
+
     const [path, action] = params["*"].split(":");
     if (path === "purchases/voidedpurchases") {
       // One to a page, so that paging is always exercised.
@@ -83,10 +100,16 @@ export const startMockGooglePlay = async (): Promise<MockGooglePlay> => {
         path === `orders/${orderId}` ||
         path === `purchases/products/${productId}/tokens/${purchaseToken}`,
     );
-    if (!sale) return reply.code(400).send({ error: { code: 400, message: "Invalid Value" } });
+    if (!sale) return refuse(400, TOKEN_FAULTS[400]);
+    if (sale.tokenFault && path?.startsWith("purchases/")) {
+      return refuse(sale.tokenFault, TOKEN_FAULTS[sale.tokenFault]);
+    }
     if (method === "GET") return sale;
 
-    if (action === "acknowledge") sale.acknowledgementState = 1;
+    if (action === "consume") {
+      if (sale.consumptionState === 1) return refuse(400, "productNotOwnedByUser");
+      sale.consumptionState = 1;
+    }
     if (action === "refund") {
       sale.refundCalls += 1;
       sale.state = "REFUNDED";
@@ -115,7 +138,7 @@ export const startMockGooglePlay = async (): Promise<MockGooglePlay> => {
         productId: priceTierId,
         obfuscatedExternalProfileId: id,
         purchaseState: 0,
-        acknowledgementState: 0,
+        consumptionState: 0,
         state: "PROCESSED",
         total: {
           currencyCode: currency,
@@ -132,6 +155,11 @@ export const startMockGooglePlay = async (): Promise<MockGooglePlay> => {
     voidSale: (sale) => {
       Object.assign(sale, { state: "REFUNDED", purchaseState: 1 });
       voided.push(sale);
+    },
+    passThreeDays: () => {
+      for (const sale of sales) {
+        if (sale.purchaseState === 0 && sale.consumptionState === 0) mock.voidSale(sale);
+      }
     },
     close: () => http.close(),
   };

@@ -7,7 +7,7 @@ import { mockAppStore } from "./mock-app-store";
 import { startMockGooglePlay } from "./mock-google-play";
 
 /** A server set up as an operator would, for mocks of both stores. Await it at the top of a file. */
-export const communityWithStores = async () => {
+export const communityWithStores = async (settings = {}) => {
   const apple = mockAppStore();
   const google = await startMockGooglePlay();
   const folder = await mkdtemp(join(tmpdir(), "dfc-stores-"));
@@ -26,6 +26,7 @@ export const communityWithStores = async () => {
     GOOGLE_PLAY_PACKAGE: google.settings.packageName,
     GOOGLE_PLAY_KEY_FILE: keyFile,
     GOOGLE_PLAY_API_URL: google.settings.apiUrl,
+    ...settings,
   });
   const appleSays = async (type, claim, signer = apple) =>
     community.anonymous.try.post("/stores/app-store/notices", await signer.notice(type, claim));

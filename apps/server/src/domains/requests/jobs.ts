@@ -49,6 +49,7 @@ const pollRefunds = async (ctx: Context): Promise<void> => {
 export const requestJobs: Job[] = [
   { name: "settle requests", schedule: "*/20 * * * * *", run: (ctx) => settleRequests(ctx) },
   { name: "send refunds", schedule: "*/20 * * * * *", run: sendRefunds },
-  { name: "acknowledge purchases", schedule: "*/5 * * * *", run: acknowledgePurchases },
+  // Google allows three days, but only three minutes for a licence tester's purchase.
+  { name: "acknowledge purchases", schedule: "*/20 * * * * *", run: acknowledgePurchases },
   { name: "ask for the stores' refunds", schedule: "*/30 * * * *", run: pollRefunds },
 ];

@@ -29,10 +29,14 @@ export class GoogleFailure extends Error {
   }
 }
 
-export type GoogleApi = (method: "GET" | "POST", path: string) => Promise<unknown>;
+export type GoogleApi = (
+  method: "GET" | "POST",
+  path: string,
+  timeoutMs?: number,
+) => Promise<unknown>;
 
-const send = async (url: string, init: RequestInit): Promise<unknown> => {
-  const reply = await fetch(url, { ...init, signal: AbortSignal.timeout(TIMEOUT_MS) });
+const send = async (url: string, init: RequestInit, timeoutMs = TIMEOUT_MS): Promise<unknown> => {
+  const reply = await fetch(url, { ...init, signal: AbortSignal.timeout(timeoutMs) });
   const body = await reply.text();
   if (!reply.ok) throw new GoogleFailure(reply.status, body);
   return body === "" ? null : JSON.parse(body);
@@ -64,10 +68,10 @@ export const openGoogleApi = (baseUrl: string, key: ServiceAccountKey): GoogleAp
     token = { value: access_token, renewAtMs: Date.now() + lifeMs };
   };
 
-  return async (method, path) => {
+  return async (method, path, timeoutMs) => {
     if (Date.now() >= token.renewAtMs) await renewToken();
     const headers = { authorization: `Bearer ${token.value}` };
-    return send(baseUrl + path, { method, headers }).catch((error: unknown) => {
+    return send(baseUrl + path, { method, headers }, timeoutMs).catch((error: unknown) => {
       if (error instanceof GoogleFailure && error.status === UNAUTHORISED) token.renewAtMs = 0;
       throw error;
     });

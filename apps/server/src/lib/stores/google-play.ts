@@ -1,4 +1,5 @@
 import { toMinorUnits } from "@dfc/rules/money";
+import { SECOND_MS } from "@dfc/rules/time";
 import * as z from "zod";
 import { GoogleFailure, openGoogleApi, type ServiceAccountKey } from "./google-api";
 import type { PurchaseRef, Store } from "./store";
@@ -12,14 +13,16 @@ export type GooglePlaySettings = {
 
 const PURCHASE_STATE = { purchased: 0, pending: 2 } as const;
 const TEST_PURCHASE = 0;
-const ACKNOWLEDGED = 1;
+const CONSUMED = 1;
 const NANO_DIGITS = 9;
-/** What Google answers for a token that it never issued, or issued for something else. */
+/** What Google answers for a token that is malformed, unknown or no longer valid. */
 const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
+/** A page holds up to 1,000 purchases, and nobody waits for it. */
+const VOIDED_TIMEOUT_MS = 30 * SECOND_MS;
 
 const purchaseShape = z.object({
   purchaseState: z.int(),
-  acknowledgementState: z.int().optional(),
+  consumptionState: z.int().optional(),
   purchaseType: z.int().optional(),
   orderId: z.string().optional(),
   productId: z.string().optional(),
@@ -47,6 +50,12 @@ const voidedShape = z.object({
 const isGivenBack = ({ state }: GoogleOrder): boolean =>
   ["CANCELED", "PENDING_REFUND", "REFUNDED"].includes(state);
 
+/** A wrong or unpublished package name is a 404 too, but that is ours to fix, not the buyer's. */
+const isUnknownToken = (error: unknown): boolean =>
+  error instanceof GoogleFailure &&
+  UNKNOWN_TOKEN_STATUSES.includes(error.status) &&
+  !error.message.includes("applicationNotFound");
+
 const purchasePath = (tier: string, token: string | null | undefined): string =>
   `/purchases/products/${tier}/tokens/${encodeURIComponent(token ?? "")}`;
 
@@ -57,8 +66,11 @@ export const openGooglePlay = (settings: GooglePlaySettings): Store => {
     `${settings.apiUrl}/androidpublisher/v3/applications/${settings.packageName}`,
     settings.serviceAccount,
   );
-  const getPurchase = async (path: string): Promise<GooglePurchase> =>
-    purchaseShape.parse(await call("GET", path));
+  const findPurchase = (path: string): Promise<GooglePurchase | null> =>
+    call("GET", path).then(purchaseShape.parse, (error: unknown) => {
+      if (isUnknownToken(error)) return null;
+      throw error;
+    });
   const getOrder = async (orderId: string): Promise<GoogleOrder> =>
     orderShape.parse(await call("GET", orderPath(orderId)));
 
@@ -67,14 +79,7 @@ export const openGooglePlay = (settings: GooglePlaySettings): Store => {
 
     verify: async ({ purchaseToken }, { id, priceTierId }) => {
       if (!purchaseToken) return "purchase_invalid";
-      const purchase = await getPurchase(purchasePath(priceTierId, purchaseToken)).catch(
-        (error: unknown) => {
-          if (error instanceof GoogleFailure && UNKNOWN_TOKEN_STATUSES.includes(error.status)) {
-            return null;
-          }
-          throw error;
-        },
-      );
+      const purchase = await findPurchase(purchasePath(priceTierId, purchaseToken));
       if (!purchase) return "purchase_invalid";
 
       const { purchaseState, orderId, productId = priceTierId, quantity } = purchase;
@@ -103,12 +108,14 @@ export const openGooglePlay = (settings: GooglePlaySettings): Store => {
       await call("POST", `${orderPath(storeTransactionId)}:refund?revoke=true`);
     },
 
+    // A consumable is acknowledged by consuming it, which also lets its tier be bought again.
     acknowledge: async ({ priceTierId, purchaseToken }: PurchaseRef) => {
       const path = purchasePath(priceTierId, purchaseToken);
-      const { acknowledgementState, purchaseState } = await getPurchase(path);
-      if (acknowledgementState === ACKNOWLEDGED || purchaseState !== PURCHASE_STATE.purchased)
-        return;
-      await call("POST", `${path}:acknowledge`);
+      const purchase = await findPurchase(path);
+      const isOwned =
+        purchase?.purchaseState === PURCHASE_STATE.purchased &&
+        purchase.consumptionState !== CONSUMED;
+      if (isOwned) await call("POST", `${path}:consume`);
     },
 
     // With no start time Google lists the last 30 days, which is as far back as it goes.
@@ -117,7 +124,9 @@ export const openGooglePlay = (settings: GooglePlaySettings): Store => {
       let pageToken: string | undefined;
       do {
         const query = pageToken ? `?token=${encodeURIComponent(pageToken)}` : "";
-        const page = voidedShape.parse(await call("GET", `/purchases/voidedpurchases${query}`));
+        const page = voidedShape.parse(
+          await call("GET", `/purchases/voidedpurchases${query}`, VOIDED_TIMEOUT_MS),
+        );
         orderIds.push(...page.voidedPurchases.flatMap(({ orderId }) => orderId ?? []));
         pageToken = page.tokenPagination?.nextPageToken;
       } while (pageToken);
