@@ -6,6 +6,15 @@ import { attachmentSchema } from "@/lib/uploads/attachment";
 
 const [pin, arrow, stroke] = annotation.options;
 
+/**
+ * A line is stored as x, y, x, y. As objects, the largest draft's points take 2.9 MB, and Android
+ * can't read back a value over 2 MB.
+ */
+const storedPoints = z
+  .array(z.number())
+  .transform((flat): unknown => flat.flatMap((x, at) => (at % 2 ? [] : { x, y: flat[at + 1] })))
+  .pipe(stroke.shape.points);
+
 /** The work as typed: a text that is still too long is kept like any other. */
 export const draftSchema = z.object({
   body: z.string(),
@@ -13,7 +22,11 @@ export const draftSchema = z.object({
     z.object({
       mediaId: z.string(),
       annotations: z.array(
-        z.discriminatedUnion("type", [pin.extend({ note: z.string() }), arrow, stroke]),
+        z.discriminatedUnion("type", [
+          pin.extend({ note: z.string() }),
+          arrow,
+          stroke.extend({ points: storedPoints }),
+        ]),
       ),
       /** One of the dilemma's own, which can still be delivered if its owner removes it meanwhile. */
       original: z.custom<Media>().optional(),
@@ -23,6 +36,17 @@ export const draftSchema = z.object({
 });
 export type DeliveryDraft = z.output<typeof draftSchema>;
 export type DraftImage = DeliveryDraft["images"][number];
+
+/** What `draftSchema` reads back. It checks nothing, since it runs at every keystroke. */
+export const toStored = ({ body, images }: DeliveryDraft): z.input<typeof draftSchema> => ({
+  body,
+  images: images.map((image) => ({
+    ...image,
+    annotations: image.annotations.map((one) =>
+      one.type === "stroke" ? { ...one, points: one.points.flatMap(({ x, y }) => [x, y]) } : one,
+    ),
+  })),
+});
 
 export const BLANK_DRAFT: DeliveryDraft = { body: "", images: [] };
 

@@ -8,6 +8,7 @@ import { type MediaList, useMediaList } from "@/shared/media-input/useMediaList"
 import { askToConfirm } from "@/shared/ui/confirm/confirm";
 import type { DraftImage } from "../form/delivery-draft";
 import type { Edit } from "../form/editing";
+import { draftFolder } from "./kept-draft";
 
 /** It has no `media` while it uploads. */
 export type Photo = DraftImage & { media: Media | undefined };
@@ -38,7 +39,7 @@ export const usePhotos = ({ requestId, dilemma, images, edit }: PhotoSources): P
         kind: "addImages",
         images: change([]).map((upload) => ({ mediaId: upload.id, annotations: [], upload })),
       }),
-    folder: `delivery-${requestId}`,
+    folder: draftFolder(requestId),
     limit: COUNT_LIMITS.feedbackImages.max - (images.length - items.length),
     isPhotosOnly: true,
   });

@@ -1,14 +1,20 @@
+import { COUNT_LIMITS, TEXT_LIMITS } from "@dfc/rules/limits";
+import { DAY_MS } from "@dfc/rules/time";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { dilemma, photo, poll } from "@test/dilemmas";
+import { cacheFile, PHOTO } from "@test/fake-device";
 import { router } from "@test/fake-router";
 import { callsTo, refusal, serve } from "@test/fake-server";
 import { ME } from "@test/people";
 import { press } from "@test/press";
 import { renderScreen, setOnline } from "@test/render-screen";
 import { request } from "@test/requests";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-import { draftSlot } from "../hooks/kept-draft";
+import { accountKey, slotNames } from "@/lib/storage/account-storage";
+import { findFile, keepFile } from "@/lib/uploads/kept-files";
+import { draftFolder, draftSlot } from "../hooks/kept-draft";
 import { DeliverScreen } from "./DeliverScreen";
 
 // The zoom measures itself natively. Here the photo is 400 by 300, at twice its size.
@@ -137,4 +143,49 @@ test("another account on the device sees neither the work nor the editor", async
   show({ role: "requester" }, { id: "someone-else" });
   expect(await screen.findByRole("button", { name: "Open the request" })).toBeOnTheScreen();
   expect(screen.queryByText("Go green.")).toBeNull();
+});
+
+test("the largest draft fits in one of Android's 2 MB rows, and is read back unchanged", async () => {
+  const points = Array(COUNT_LIMITS.strokePoints.max).fill({ x: 0.1234, y: 0.9876 });
+  const annotations = Array(COUNT_LIMITS.annotations.max).fill({
+    type: "stroke",
+    points,
+    color: "#ff5b1f",
+  });
+  const draft = {
+    body: "🛋".repeat(TEXT_LIMITS.feedback.max),
+    images: Array(COUNT_LIMITS.feedbackImages.max).fill({
+      mediaId: ROOM.id,
+      original: ROOM,
+      annotations,
+    }),
+  };
+  await slot.write(ME.id, draft);
+  const stored = await AsyncStorage.getItem(accountKey(ME.id, "delivery:request"));
+  expect(Buffer.byteLength(stored)).toBeLessThan(2_000_000);
+  expect(JSON.stringify(await slot.read(ME.id))).toHaveLength(JSON.stringify(draft).length);
+  expect((await slot.read(ME.id)).images.at(-1).annotations.at(-1)).toEqual(annotations[0]);
+});
+
+test("work is erased with its photos a week after an ended request was due, and never on a guess", async () => {
+  const due = (status, daysAgo) =>
+    request({ status, dueAt: new Date(Date.now() - daysAgo * DAY_MS).toISOString() });
+  const answers = {
+    open: due("accepted", -1),
+    recent: due("refunded", 6),
+    unanswered: refusal("internal"),
+    old: due("refunded", 8),
+  };
+  const photoOf = (id) => `${ME.id}/${draftFolder(id)}/photo/media.jpg`;
+  for (const id of Object.keys(answers)) {
+    await draftSlot(id).write(ME.id, { body: "Go green.", images: [] });
+    await keepFile(cacheFile(PHOTO), photoOf(id));
+  }
+  show();
+  serve({ "GET /requests/:id": ({ params }) => answers[params.id] ?? answers.open });
+
+  const kept = ["open", "recent", "unanswered"];
+  await waitFor(async () => expect(await slotNames(ME.id, "delivery:")).toEqual(kept));
+  expect(await findFile(photoOf("old"))).toBeUndefined();
+  for (const id of kept) expect(await findFile(photoOf(id))).toBeDefined();
 });

@@ -75,7 +75,8 @@ export const annotate = {
   delivered: "Feedback delivered.",
   refused: "{{reason}} Your work is kept.",
   unsaved: "Your latest changes couldn’t be saved on this device. Deliver before you leave.",
-  ended: "This request is no longer waiting for feedback. Your work is kept on this device.",
+  ended:
+    "This request is no longer waiting for feedback. Your work stays on this device for a week after the due date.",
   notOpen: "Feedback is written by the designer, once they have accepted the request.",
   toRequest: "Open the request",
 };

@@ -83,7 +83,8 @@ export const annotate: typeof english = {
   refused: "{{reason}} Votre travail est conservé.",
   unsaved:
     "Vos dernières modifications n’ont pas pu être enregistrées ici. Livrez avant de partir.",
-  ended: "Cette demande n’attend plus d’avis. Votre travail reste sur cet appareil.",
+  ended:
+    "Cette demande n’attend plus d’avis. Votre travail reste sur cet appareil une semaine après l’échéance.",
   notOpen: "L’avis est rédigé par le designer, une fois la demande acceptée.",
   toRequest: "Ouvrir la demande",
 };
