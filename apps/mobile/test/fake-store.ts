@@ -70,7 +70,10 @@ export const native = {
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };
   },
-  initConnection: async () => store.isReachable,
+  initConnection: async () => {
+    if (!store.isReachable && !isApple) throw new Error("Failed to initialize connection");
+    return store.isReachable;
+  },
   fetchProducts: async () =>
     ["tier_1", "tier_2"].map((id, index) => ({
       id,
@@ -81,6 +84,12 @@ export const native = {
     const purchase = isApple
       ? storePurchase(args.request.apple.appAccountToken, undefined, args.request.apple.sku)
       : storePurchase(args.obfuscatedProfileId, args.obfuscatedAccountId, args.skus[0]);
+    // Google Play sells no tier that is still owned, and the library hands back that purchase.
+    const owned = store.held.filter(({ productId }) => productId === purchase.productId);
+    if (!isApple && owned.length > 0) {
+      for (const one of owned) emit("purchase-updated", one);
+      return owned;
+    }
     if (store.answer === "pending") {
       store.deferred.push(purchase);
       return isApple ? refuse("deferred-payment") : [asPending(purchase)];

@@ -54,7 +54,8 @@ const confirmThenFinish = async (
     const { data } = await confirmOrder({ path: { id: orderId }, body, throwOnError: true });
     announceRequest(data);
   } catch (error) {
-    // This includes another account's order, which is not found, and so waits for that account.
+    // Another account's order. Its purchase stays unfinished until that account signs in.
+    if (isFailure(error, "not_found")) return undefined;
     if (!isFailure(error, "purchase_cancelled")) return stepAfter(error);
   }
   // If this fails the store offers the purchase again, and the server knows it already.
@@ -62,11 +63,14 @@ const confirmThenFinish = async (
   return undefined;
 };
 
-/** Tells the server of a purchase, and only then lets the store forget it. Never rejects. */
+/**
+ * Tells the server of a purchase, and only then lets the store forget it. Returns the step at which
+ * it is held up, if it is, and never rejects.
+ */
 export const settlePurchase = async (
   { userId, billing }: Till,
   purchase: Purchase,
-): Promise<void> => {
+): Promise<Step | undefined> => {
   const key = `${userId}:${purchase.storeTransactionId}`;
   const work =
     settling.get(key) ?? confirmThenFinish(billing, purchase).finally(() => settling.delete(key));
@@ -74,19 +78,24 @@ export const settlePurchase = async (
   const step = await work;
   const { orderId } = purchase;
   await (step ? setCheckoutStep(userId, orderId, step) : dropCheckout(userId, orderId));
+  return step;
 };
 
-/** Settles whatever the store still holds. */
-export const replayPurchases = async (till: Till): Promise<void> => {
+/** Settles whatever the store still holds, and returns the steps at which payments are held up. */
+export const replayPurchases = async (till: Till): Promise<Step[]> => {
   const { userId, billing } = till;
   const known = await changeCheckouts(userId, (all) => all);
   const unfinished = await billing.listUnfinished().catch(() => undefined);
-  if (!unfinished || !isSignedIn(userId)) return;
+  if (!unfinished || !isSignedIn(userId)) return known.map(({ step }) => step);
 
-  // The store has refunded these by itself, or never charged. It doesn't list a pending one.
+  // Never charged, refunded by the store, or consumed by the server. A pending one isn't listed.
   const gone = known.filter(
     ({ orderId, step }) => step !== "pending" && !unfinished.some((one) => one.orderId === orderId),
   );
+  if (gone.length > 0) invalidate("listRequests");
   await changeCheckouts(userId, (all) => all.filter((one) => !gone.includes(one)));
-  await Promise.all(unfinished.map((purchase) => settlePurchase(till, purchase)));
+  // The store's list also has what this device has no note of, as after a reinstall.
+  const steps = await Promise.all(unfinished.map((purchase) => settlePurchase(till, purchase)));
+  const left = await changeCheckouts(userId, (all) => all);
+  return [...steps, ...left.map(({ step }) => step)].filter((step) => step !== undefined);
 };

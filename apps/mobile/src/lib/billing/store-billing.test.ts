@@ -66,3 +66,10 @@ test("a store that can't be reached has no tiers, and fails a purchase", async (
   await expect(billing.listTiers()).rejects.toThrow();
   expect(await billing.purchase("tier_2", ORDER)).toEqual({ status: "failed" });
 });
+
+test("an unfinished purchase of the same tier is never taken for a new order's", async () => {
+  store.held.push(storePurchase("5d1c9a0e-7b3f-4e26-8a41-c0f2e6b7d913", "me"));
+  expect(await billing.purchase("tier_2", ORDER)).toMatchObject(
+    isApple ? { status: "purchased", purchase: { orderId: ORDER } } : { status: "failed" },
+  );
+});

@@ -5,11 +5,12 @@ import { useMutation } from "@tanstack/react-query";
 import { type Control, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { showFormFailure } from "@/lib/api/form-failure";
+import { queryClient } from "@/lib/api/query-client";
 import { endSession, useMe } from "@/lib/auth/session";
 import { wipeAccountStorage } from "@/lib/storage/account-storage";
 import { showToast } from "@/lib/toast";
 import { askToConfirm } from "@/shared/ui/confirm/confirm";
-import type { MoneyAtStake } from "./useMoneyAtStake";
+import { type MoneyAtStake, moneyAtStakeQuery } from "./useMoneyAtStake";
 
 const contactInput = designerSettingsInput.pick({ payoutContact: true });
 
@@ -37,8 +38,12 @@ export const useAccountDeletion = (stake: MoneyAtStake | undefined): AccountDele
     onError: (error) => showFormFailure(error, form),
   });
 
-  const submit = form.handleSubmit(async (contact) => {
-    const isUnpayable = stake?.needsContact && contact.payoutContact === "";
+  const confirmThenDelete = async (contact: Contact, latest: MoneyAtStake): Promise<void> => {
+    if (latest.unrecorded) {
+      showToast(t(`settings.deletion.unrecorded.${latest.unrecorded}`), "error");
+      return;
+    }
+    const isUnpayable = latest.needsContact && contact.payoutContact === "";
     const isConfirmed = await askToConfirm({
       title: t("settings.deletion.question", { handle }),
       message: t(isUnpayable ? "settings.deletion.finalUnpaid" : "settings.deletion.final"),
@@ -46,7 +51,17 @@ export const useAccountDeletion = (stake: MoneyAtStake | undefined): AccountDele
       isDanger: true,
     });
     if (isConfirmed) deletion.mutate(contact);
-  });
+  };
 
-  return { control: form.control, submit: () => submit(), isBusy: deletion.isPending };
+  // Read again, since a purchase may have been approved or confirmed while the screen was open.
+  const check = useMutation({ mutationFn: () => queryClient.fetchQuery(moneyAtStakeQuery(id)) });
+  const submit = form.handleSubmit((contact) =>
+    check.mutate(undefined, { onSuccess: (latest) => confirmThenDelete(contact, latest) }),
+  );
+
+  return {
+    control: form.control,
+    submit: () => submit(),
+    isBusy: check.isPending || deletion.isPending,
+  };
 };

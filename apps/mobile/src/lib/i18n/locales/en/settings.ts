@@ -45,6 +45,10 @@ export const settings = {
     contact: "Payout contact",
     contactHint: "Where the operator can send your money. It is erased once you are paid.",
     start: "Delete my account",
+    unrecorded: {
+      paid: "A payment isn’t confirmed yet, and deleting now would lose it. Try again soon.",
+      pending: "A purchase still waits for approval. Settle it in Requests before you delete.",
+    },
     question: "Delete @{{handle}}?",
     final: "This can’t be undone.",
     finalUnpaid:

@@ -48,6 +48,10 @@ export const settings: typeof english = {
     contact: "Contact de versement",
     contactHint: "Où l’exploitant peut vous envoyer l’argent. Il est effacé après le versement.",
     start: "Supprimer mon compte",
+    unrecorded: {
+      paid: "Un paiement n’est pas encore confirmé et serait perdu. Réessayez bientôt.",
+      pending: "Un achat attend encore une approbation. Réglez cela d’abord dans Demandes.",
+    },
     question: "Supprimer @{{handle}} ?",
     final: "Cette action est définitive.",
     finalUnpaid:
