@@ -116,12 +116,11 @@ testAlone(
   async ({ world, open }) => {
     const people = await twoPeople(world);
     const page = await openForm(open, people);
-    await page.route("**/orders", async (route) => {
-      const response = await route.fetch();
-      await world.pause();
-      await route.fulfill({ response });
-    });
+    const held = new Promise((hold) => page.route(CONFIRM, hold, { times: 1 }));
     await payButton(page).click();
+    const confirmation = await held;
+    await world.pause();
+    await confirmation.continue();
     await expect(shown(page, "Paid, not sent yet")).toBeVisible();
     await expect(payButton(page)).toBeHidden();
     expect(await unfinishedIn(page, people.owner)).toHaveLength(1);

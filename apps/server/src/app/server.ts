@@ -4,8 +4,7 @@ import type { Settings } from "#shared/settings";
 import { createHttp, type Serializer } from "./http";
 import { scheduleJobs } from "./jobs";
 import { type ContextOptions, openContext } from "./open-context";
-
-const SHUTDOWN_GRACE_MS = 10_000;
+import { prepareShutdown } from "./shutdown";
 
 export type RunningServer = { url: string; ctx: Context; close: () => Promise<void> };
 
@@ -22,6 +21,7 @@ export const startServer = async (
   const { ctx, close: closeContext } = await openContext(settings, options);
   try {
     const http = await createHttp(ctx, options.serializer);
+    const stopServing = prepareShutdown(http);
     const isLoopbackOnly = settings.MODE === "local" && !settings.isLan;
     await http.listen({
       port: settings.PORT,
@@ -33,10 +33,9 @@ export const startServer = async (
       url: `http://127.0.0.1:${(http.server.address() as AddressInfo).port}`,
       ctx,
       close: async () => {
-        const grace = setTimeout(() => http.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
         ctx.ffmpeg.stop();
-        await Promise.all([http.close(), stopJobs?.()]);
-        clearTimeout(grace);
+        await Promise.all([stopServing(), stopJobs?.()]);
+
         await closeContext();
       },
     };

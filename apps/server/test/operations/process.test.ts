@@ -1,5 +1,6 @@
 import { once } from "node:events";
 import { readdir, readFile, stat, writeFile } from "node:fs/promises";
+import { connect } from "node:net";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { describe, expect, test } from "vitest";
@@ -55,6 +56,21 @@ test("a port in use is named, and SIGTERM closes sockets and ends cleanly", asyn
   const live = await listen(await server.join());
   expect(await server.stop()).toBe(0);
   expect(await live.closed).not.toBe(1006);
+});
+
+test("SIGTERM drops unused connections, and lets a call that is under way finish", async () => {
+  const server = await deploy(await scratchSettings());
+  const body = JSON.stringify({ credential: "local" });
+  const [unused, busy] = [0, 1].map(() => connect(server.port, "127.0.0.1").setEncoding("utf8"));
+  busy.write(`POST /auth/signin HTTP/1.1\r\nhost: localhost\r\nexpect: 100-continue\r\n`);
+  busy.write(`content-type: application/json\r\ncontent-length: ${body.length}\r\n\r\n`);
+  await once(busy, "data");
+
+  const exit = server.stop();
+  await once(unused.resume(), "close");
+  busy.write(body);
+  expect(await once(busy, "data")).toEqual([expect.stringContaining("200 OK")]);
+  expect(await exit).toBe(0);
 });
 
 test("even at the debug level, logs hold no token, signature or person's text", async () => {
