@@ -1,4 +1,5 @@
 import { fileURLToPath } from "node:url";
+import { SECOND_MS } from "@dfc/rules/time";
 import type { DestinationStream } from "pino";
 import { claimInstallation } from "#domains/system/installation";
 import { type Clock, createClock } from "#lib/clock";
@@ -30,7 +31,7 @@ export const openContext = async (
   const stores = openStores(settings);
   const database = createDatabase(
     settings.DATABASE_URL
-      ? openPostgres(settings.DATABASE_URL, log)
+      ? openPostgres(settings.DATABASE_URL, settings.DATABASE_TIMEOUT_SECONDS * SECOND_MS, log)
       : await openEmbedded(settings.DATA_DIR),
   );
   try {
@@ -40,13 +41,14 @@ export const openContext = async (
     const signals = await openSignals(database, log);
     const storage = await openStorage(settings);
     const ffmpeg = createFfmpeg(settings.FFMPEG_PATH);
-    const { db, query, transaction, afterCommit } = database;
+    const { db, query, transaction, afterCommit, isInTransaction } = database;
     return {
       ctx: {
         db,
         query,
         transaction,
         afterCommit,
+        isInTransaction,
         settings,
         clock,
         log,

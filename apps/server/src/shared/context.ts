@@ -8,7 +8,10 @@ import type { Settings } from "./settings";
 import type { Signals } from "./signals";
 
 /** Everything that a service needs from outside. Services are functions that take it first. */
-export type Context = Pick<Database, "db" | "query" | "transaction" | "afterCommit"> & {
+export type Context = Pick<
+  Database,
+  "db" | "query" | "transaction" | "afterCommit" | "isInTransaction"
+> & {
   settings: Settings;
   clock: Clock;
   log: Logger;

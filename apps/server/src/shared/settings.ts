@@ -35,6 +35,11 @@ const environment = z.object({
   DATABASE_URL: z
     .url({ protocol: /^postgres(ql)?$/, error: "must be a postgres:// address" })
     .optional(),
+  DATABASE_TIMEOUT_SECONDS: z.coerce
+    .number({ error: "must be a number of seconds" })
+    .positive()
+    .max(86_400)
+    .default(30),
   MEDIA_DIR: z.string().optional(),
   /** With a bucket, media is kept there and not in a folder. */
   S3_BUCKET: z.string().optional(),

@@ -2,7 +2,10 @@ import { once } from "node:events";
 import { connect, createServer } from "node:net";
 import { onTestFinished } from "vitest";
 
-/** A TCP relay to a test's own service. While cut, it drops every connection, old and new. */
+/**
+ * A TCP relay to a test's own service. While cut, it drops every connection, old and new. `jam`
+ * leaves the present ones open and silent, as a host that has vanished does.
+ */
 export const layCable = async (address) => {
   const { hostname, port } = new URL(address);
   const sockets = new Set();
@@ -34,6 +37,9 @@ export const layCable = async (address) => {
   return {
     url: url.href,
     cut,
+    jam: () => {
+      for (const socket of sockets) socket.unpipe();
+    },
     mend: () => {
       isCut = false;
     },

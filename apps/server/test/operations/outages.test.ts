@@ -58,6 +58,23 @@ test.runIf(POSTGRES_URL)(
   },
 );
 
+test.runIf(POSTGRES_URL)(
+  "a database that stops answering gives a 503, then new connections serve",
+  async () => {
+    const env = await scratchSettings();
+    const cable = await layCable(env.DATABASE_URL);
+    const server = await deploy({ ...env, DATABASE_URL: cable.url, DATABASE_TIMEOUT_SECONDS: "3" });
+    const owner = await server.join();
+
+    cable.jam();
+    const replies = await Promise.all(Array.from({ length: 20 }, () => owner.try.get("/health")));
+    expect(replies).toContainEqual(expect.objectContaining(UNAVAILABLE));
+    await expect
+      .poll(async () => (await owner.try.get("/me")).status, { timeout: 30_000 })
+      .toBe(200);
+  },
+);
+
 test.runIf(S3_SETTINGS)("a storage outage gives 503s for media alone, then recovers", async () => {
   const cable = await layCable(S3_SETTINGS.S3_ENDPOINT);
   const server = await deploy({

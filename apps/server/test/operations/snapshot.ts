@@ -7,7 +7,7 @@ import { openPostgres } from "#lib/database/postgres";
 /** Lends `work` a stopped server's database as it is, with no migration. */
 export const withDatabase = async ({ DATA_DIR, DATABASE_URL }, work) => {
   const database = createDatabase(
-    DATABASE_URL ? openPostgres(DATABASE_URL, console) : await openEmbedded(DATA_DIR),
+    DATABASE_URL ? openPostgres(DATABASE_URL, 60_000, console) : await openEmbedded(DATA_DIR),
   );
   const sql = async (text, values?) => (await database.query({ text }, values)).rows;
   try {

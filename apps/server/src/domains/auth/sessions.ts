@@ -1,10 +1,10 @@
 import { randomBytes } from "node:crypto";
 import type { IncomingHttpHeaders } from "node:http";
-import { addMs, DAY_MS, HOUR_MS } from "@dfc/rules/time";
-import { and, eq, isNull } from "drizzle-orm";
-import { users } from "#domains/people/tables";
-import { batched } from "#lib/database/batched";
-import { isAnyOf, statement } from "#lib/database/statements";
+import { DAY_MS, HOUR_MS } from "@dfc/rules/time";
+import { eq, sql } from "drizzle-orm";
+import { batchedStatement } from "#lib/database/batched";
+import { NOW, param } from "#lib/database/statements";
+
 import { digestOf } from "#lib/digest";
 import type { Context } from "#shared/context";
 import { Refusal } from "#shared/refusal";
@@ -26,31 +26,18 @@ export const startSession = async (ctx: Context, userId: string): Promise<string
   return token;
 };
 
-const selectSessions = statement((db) =>
-  db
-    .select({
-      id: sessions.id,
-      userId: users.id,
-      subject: users.authSubject,
-      lastUsedAt: sessions.lastUsedAt,
-    })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(
-      and(isAnyOf(sessions.id, "ids", "text"), isNull(users.hiddenAt), isNull(users.deletedAt)),
-    ),
-);
-
-const findSession = batched(selectSessions);
+const selectSession = batchedStatement<{ userId: string; subject: string; idleMs: number }>(sql`
+  select user_id as "userId", auth_subject as subject,
+    1000 * extract(epoch from ${NOW} - last_used_at) as "idleMs"
+  from sessions join users on users.id = sessions.user_id
+  where sessions.id = ${param("id", "text")} and hidden_at is null and deleted_at is null`);
 
 export const authenticate = async (ctx: Context, token: string): Promise<Viewer> => {
   const id = digestOf(token);
-  const now = ctx.clock.now();
-  const session = token ? await findSession(ctx, id) : undefined;
-  if (!session || addMs(session.lastUsedAt, SESSION_LIFE_MS) <= now)
-    throw new Refusal("signed_out");
-  if (addMs(session.lastUsedAt, USE_PRECISION_MS) <= now) {
-    await ctx.db.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.id, id));
+  const [session] = token ? await selectSession(ctx, { id }) : [];
+  if (!session || session.idleMs >= SESSION_LIFE_MS) throw new Refusal("signed_out");
+  if (session.idleMs >= USE_PRECISION_MS) {
+    await ctx.db.update(sessions).set({ lastUsedAt: ctx.clock.now() }).where(eq(sessions.id, id));
   }
   return { id: session.userId, isStaff: isStaffSubject(ctx.settings, session.subject) };
 };

@@ -2,13 +2,8 @@ import { and, eq, type SQL, sql } from "drizzle-orm";
 import * as z from "zod";
 import { dilemmas } from "#domains/dilemmas/tables";
 import { PERSON_FACTS, type PersonRow, presentPerson } from "#domains/people/present";
-import {
-  isoOf,
-  type JsonStatement,
-  jsonStatement,
-  param,
-  statement,
-} from "#lib/database/statements";
+import { type BatchedStatement, batchedStatement, isoText } from "#lib/database/batched";
+import { param, statement } from "#lib/database/statements";
 import type { Context } from "#shared/context";
 import { mapPage, PAGE_FETCH_SQL, type Page, readCursor, toPage } from "#shared/paging";
 import { found } from "#shared/refusal";
@@ -29,10 +24,10 @@ type CommentFacts = Omit<CommentView, "authorId" | "author" | "images"> & {
   sortKey: number[];
 };
 
-const commentsWhere = (condition: SQL): JsonStatement<CommentFacts> =>
-  jsonStatement(sql`
+const commentsWhere = (condition: SQL): BatchedStatement<CommentFacts> =>
+  batchedStatement(sql`
     select comments.id, comments.dilemma_id as "dilemmaId", ${PERSON_FACTS} as author, parent_id as "parentId",
-      body, pin, helpful_count as "helpfulCount", comments.created_at as "createdAt",
+      body, pin, helpful_count as "helpfulCount", ${isoText(sql`comments.created_at`)} as "createdAt",
       request_id is not null as "isDesignerFeedback", credited_at is not null as "isCredited",
       comments.hidden_at is not null as hidden, array[${THREAD_ORDER}] as "sortKey",
       helpful_count > 0 and exists (select from helpful_marks
@@ -71,7 +66,7 @@ const presentComment = (ctx: Context, viewer: Viewer, row: CommentFacts): Commen
   isMarkedHelpful: row.isMarkedHelpful,
   isCredited: row.isCredited,
   hidden: row.hidden,
-  createdAt: isoOf(row.createdAt),
+  createdAt: row.createdAt,
 });
 
 const threadKey = z.tuple([z.int().min(0).max(9), z.int(), z.int()]);

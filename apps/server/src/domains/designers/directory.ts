@@ -11,7 +11,7 @@ import { presentTrack, trackColumns } from "#domains/reputation/summary";
 import { reputations } from "#domains/reputation/tables";
 import { param, statement } from "#lib/database/statements";
 import type { Context } from "#shared/context";
-import { LAST_ID, mapPage, PAGE_FETCH, type Page, readCursor, toPage } from "#shared/paging";
+import { mapPage, PAGE_FETCH, type Page, readCursor, toPage } from "#shared/paging";
 import { found } from "#shared/refusal";
 import type { Viewer } from "#shared/viewer";
 import { asViewer, canDiscoverDilemma, canSeePerson, VIEWER } from "#shared/visibility";
@@ -26,8 +26,9 @@ const WANTED_SLOTS = Array.from(
   (_, slot) => `wanted${slot}`,
 );
 
+/** Position 0 is an unused slot. Skipping it spares unpacking each designer's array again. */
 const pointsIn = (position: SQL): SQL =>
-  sql`coalesce(designer_profiles.style_points[${position}], 0)`;
+  sql`case when ${position} = 0 then 0 else coalesce(designer_profiles.style_points[${position}], 0) end`;
 const WANTED_POINTS = sql.join(
   WANTED_SLOTS.map((name) => pointsIn(param(name, "int"))),
   sql` + `,
@@ -46,6 +47,9 @@ const RESULTS = sql<MediaFacts[] | null>`(
     order by credited_at desc limit ${sql.raw(String(RESULT_COUNT))}) latest
   join media_items on media_items.id = latest.after_media_id)`;
 
+/** Null on a first page, where each score is then worked out only once. */
+const SCORE_BEFORE = param("score", "int");
+
 const designersBy = (score: SQL<number>, condition: SQL, personCondition: SQL = sql`true`) =>
   statement((db) => {
     // Ranking reads one narrow table. People are then looked up only until the page is full.
@@ -55,7 +59,7 @@ const designersBy = (score: SQL<number>, condition: SQL, personCondition: SQL = 
       .where(
         and(
           condition,
-          sql`(${param("isFirstPage", "boolean")} or (${score}, ${designerProfiles.userId}) < (${param("score", "int")}, ${param("beforeId", "uuid")}))`,
+          sql`(${SCORE_BEFORE} is null or (${score}, ${designerProfiles.userId}) < (${SCORE_BEFORE}, ${param("beforeId", "uuid")}))`,
         ),
       )
       .orderBy(sql`score desc`, desc(designerProfiles.userId))
@@ -97,10 +101,11 @@ const selectRanked = async (
 };
 
 const STYLE = param("style", "text");
+const TIERS = param("tiers", "text[]");
 
 const selectDirectory = designersBy(
   SCORE,
-  sql`price_tier_id = any(${param("tiers", "text[]")}) and turnaround_days <= ${param("maxDays", "int")}
+  sql`(${TIERS} is null or price_tier_id = any(${TIERS})) and turnaround_days <= ${param("maxDays", "int")}
     and (accepting or not ${param("onlyAccepting", "boolean")})`,
   sql`(${STYLE} is null or ${STYLE} = any(users.styles) or ${pointsIn(param("wanted0", "int"))} > 0)`,
 );
@@ -125,7 +130,6 @@ const presentDesigner = (
   results: (row.results ?? []).map((photo) => presentMedia(ctx, photo, "public")),
 });
 
-const TOP: [number, string] = [2 ** 31 - 1, LAST_ID];
 const rankKey = z.tuple([z.int32(), z.guid()]);
 
 export const listDesigners = async (
@@ -134,7 +138,10 @@ export const listDesigners = async (
   query: DirectoryQuery,
 ): Promise<Page<DesignerView>> => {
   const { style, maxTier, maxDays = COUNT_LIMITS.turnaroundDays.max } = query;
-  const [score, beforeId] = readCursor(query.cursor, rankKey, TOP);
+  const [score, beforeId] = readCursor<[number, string] | [null, null]>(query.cursor, rankKey, [
+    null,
+    null,
+  ]);
   const wanted = style
     ? [style]
     : (query.forStyles ?? found(await selectStyles(ctx, asViewer(viewer))).styles);
@@ -142,14 +149,12 @@ export const listDesigners = async (
     ...Object.fromEntries(
       WANTED_SLOTS.map((name, slot) => [name, STYLE_IDS.indexOf(wanted[slot] as StyleId) + 1]),
     ),
-    tiers: TIER_IDS.filter((id) => !maxTier || TIER_PRICES[id] <= TIER_PRICES[maxTier]),
+    tiers: maxTier ? TIER_IDS.filter((id) => TIER_PRICES[id] <= TIER_PRICES[maxTier]) : null,
     onlyAccepting: query.accepting === "true",
     style: style ?? null,
     maxDays,
-    isFirstPage: !query.cursor,
     score,
     beforeId,
-
     ...asViewer(viewer),
   });
   return mapPage(
@@ -163,10 +168,8 @@ export const listRising = async (ctx: Context, viewer: Viewer): Promise<Page<Des
   const since = addMs(ctx.clock.now(), -NEW_FOR_MS);
   const rows = await selectRanked(ctx, selectRising, {
     since,
-    isFirstPage: true,
-    score: TOP[0],
-    beforeId: TOP[1],
-
+    score: null,
+    beforeId: null,
     ...asViewer(viewer),
   });
   return {

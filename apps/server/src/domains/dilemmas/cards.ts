@@ -3,7 +3,8 @@ import { type SQL, sql } from "drizzle-orm";
 import { type MediaFacts, mediaFactsOf, presentMedia } from "#domains/media/present";
 import { PERSON_FACTS, type PersonRow, presentPerson } from "#domains/people/present";
 import { requirePerson } from "#domains/people/profiles";
-import { isoOf, type JsonStatement, jsonStatement, param } from "#lib/database/statements";
+import { type BatchedStatement, batchedStatement, isoText } from "#lib/database/batched";
+import { param } from "#lib/database/statements";
 import type { Context } from "#shared/context";
 import {
   isBeforeCursor,
@@ -43,7 +44,7 @@ export const presentSummary = (
   commentCount: row.commentCount,
 });
 
-type CardFacts = SummaryFacts & {
+export type CardFacts = SummaryFacts & {
   seq: number;
   publishedAt: string;
   cover: MediaFacts | null;
@@ -51,18 +52,18 @@ type CardFacts = SummaryFacts & {
   closesAt: string | null;
 };
 
-/** A statement for the cards that meet a condition, newest first. */
-export const cardsWhere = (condition: SQL): JsonStatement<CardFacts> =>
-  jsonStatement(sql`
-    select ${SUMMARY_COLUMNS}, dilemmas.seq, dilemmas.published_at as "publishedAt",
+/** A statement for the cards that a `where` clause, and any `order by` after it, picks. */
+export const cardsWhere = (clause: SQL): BatchedStatement<CardFacts> =>
+  batchedStatement(sql`
+    select ${SUMMARY_COLUMNS}, dilemmas.seq, ${isoText(dilemmas.publishedAt)} as "publishedAt",
       ${mediaFactsOf(sql`dilemmas.cover_media_id`)} as cover,
       polls.vote_count as "voteCount", polls.closes_at as "closesAt"
     from dilemmas join users on users.id = dilemmas.owner_id left join polls on polls.dilemma_id = dilemmas.id
-    where ${condition} order by dilemmas.published_at desc, dilemmas.id desc`);
+    where ${clause}`);
 
 export const presentCard = (ctx: Context, viewer: Viewer, row: CardFacts): DilemmaCardView =>
   Object.assign(presentSummary(row), {
-    publishedAt: isoOf(row.publishedAt),
+    publishedAt: row.publishedAt,
     cover: row.cover && presentMedia(ctx, row.cover, audienceOf(row, viewer)),
     poll:
       row.closesAt === null
@@ -81,7 +82,9 @@ type CardPage = (
 
 /** A page of cards, newest first. `ids` yields `PAGE_FETCH` of them, and applies the visibility rule. */
 export const cardPageOf = (ids: SQL): CardPage => {
-  const select = cardsWhere(sql`dilemmas.id = any(array(${ids}))`);
+  const select = cardsWhere(
+    sql`dilemmas.id = any(array(${ids})) order by dilemmas.published_at desc, dilemmas.id desc`,
+  );
   return async (ctx, viewer, values) => {
     const cards = (await select(ctx, { ...values, ...asViewer(viewer) })).map((row) =>
       presentCard(ctx, viewer, row),

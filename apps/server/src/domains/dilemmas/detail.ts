@@ -4,7 +4,8 @@ import { MEDIA_FACTS_JSON, type MediaFacts, presentMedia } from "#domains/media/
 import type { ParentType } from "#domains/media/tables";
 import type { MediaView } from "#domains/media/views";
 import { POLL_FACTS, type PollFacts, presentPoll } from "#domains/polls/present";
-import { isoOf, jsonStatement, param } from "#lib/database/statements";
+import { batchedStatement, isoText } from "#lib/database/batched";
+import { param } from "#lib/database/statements";
 import type { Context } from "#shared/context";
 import { found } from "#shared/refusal";
 import type { Viewer } from "#shared/viewer";
@@ -17,12 +18,12 @@ type UpdateFacts = { id: string; body: string; createdAt: string; media: MediaFa
 
 const mediaOf = (type: ParentType, parentId: SQL): SQL<MediaFacts[]> => sql`(
   select coalesce(json_agg(${MEDIA_FACTS_JSON} order by media_items.sort_index), '[]') from media_items
-  where media_items.parent_id = ${parentId} and media_items.parent_type = ${type}
+  where media_items.parent_id = ${parentId} and media_items.parent_type = ${sql.raw(`'${type}'`)}
     and media_items.deleted_at is null)`;
 
 const UPDATES: SQL<UpdateFacts[]> = sql`(
   select coalesce(json_agg(json_build_object('id', step.id, 'body', step.body,
-    'createdAt', step.created_at, 'media', ${mediaOf("update", sql`step.id`)}) order by step.created_at), '[]')
+    'createdAt', ${isoText(sql`step.created_at`)}, 'media', ${mediaOf("update", sql`step.id`)}) order by step.created_at), '[]')
   from progress_updates step where step.dilemma_id = dilemmas.id)`;
 
 const HAS_FEEDBACK: SQL<boolean> = sql`(
@@ -43,10 +44,11 @@ type DetailFacts = SummaryFacts &
     updates: UpdateFacts[];
   };
 
-const selectDetail = jsonStatement<DetailFacts>(sql`
+const selectDetail = batchedStatement<DetailFacts>(sql`
   select ${SUMMARY_COLUMNS}, description, space, brief, after_media_id as "afterMediaId",
-    dilemmas.created_at as "createdAt", updated_at as "updatedAt", published_at as "publishedAt",
-    edited_at as "editedAt", ${HAS_FEEDBACK} as "hasFeedback", ${mediaOf("dilemma", sql`dilemmas.id`)} as media,
+    ${isoText(sql`dilemmas.created_at`)} as "createdAt", ${isoText(sql`updated_at`)} as "updatedAt",
+    ${isoText(sql`published_at`)} as "publishedAt", ${isoText(sql`edited_at`)} as "editedAt",
+    ${HAS_FEEDBACK} as "hasFeedback", ${mediaOf("dilemma", sql`dilemmas.id`)} as media,
     ${POLL_FACTS} as poll, ${UPDATES} as updates
   from dilemmas join users on users.id = dilemmas.owner_id
   where dilemmas.id = ${param("id", "uuid")} and ${canSeeDilemma()}`);
@@ -63,10 +65,8 @@ export const getDilemma = async (
     ...update,
     dilemmaId: id,
     media: update.media.map(present),
-    createdAt: isoOf(update.createdAt),
   }));
-  return {
-    ...presentSummary(row),
+  return Object.assign(presentSummary(row), {
     description: row.description,
     space: row.space,
     brief: row.brief,
@@ -77,9 +77,9 @@ export const getDilemma = async (
     after:
       updates.flatMap((update) => update.media).find((item) => item.id === row.afterMediaId) ??
       null,
-    createdAt: isoOf(row.createdAt),
-    updatedAt: isoOf(row.updatedAt),
-    publishedAt: row.publishedAt && isoOf(row.publishedAt),
-    editedAt: row.editedAt && isoOf(row.editedAt),
-  };
+    createdAt: row.createdAt,
+    updatedAt: row.updatedAt,
+    publishedAt: row.publishedAt,
+    editedAt: row.editedAt,
+  });
 };

@@ -1,44 +1,35 @@
 import { STORE_IDS, STYLE_IDS, type StoreId, type StyleId, tagMask } from "@dfc/rules/catalog";
 import { gt, sql } from "drizzle-orm";
 import * as z from "zod";
-import { cardsWhere, presentCard } from "#domains/dilemmas/cards";
+import { type CardFacts, cardsWhere, presentCard } from "#domains/dilemmas/cards";
 import { dilemmas } from "#domains/dilemmas/tables";
 import type { DilemmaCardView } from "#domains/dilemmas/views";
-import { users } from "#domains/people/tables";
-import { batched } from "#lib/database/batched";
-import { isAnyOf, param, statement } from "#lib/database/statements";
+import { batchedStatement } from "#lib/database/batched";
+import { param, statement } from "#lib/database/statements";
 import type { Context } from "#shared/context";
 import { mapPage, PAGE_FETCH, type Page, readCursor, toPage } from "#shared/paging";
 import { found } from "#shared/refusal";
 import type { Viewer } from "#shared/viewer";
-import { asViewer, canListDilemma } from "#shared/visibility";
+import { asViewer, canListDilemma, VIEWER } from "#shared/visibility";
 import { type Rank, TagIndex, type TagMasks } from "./tag-index";
 
 const CHANGES_PER_READ = 10_000;
-/** A few more than a page, since the viewer may not see them all. */
-const FIRST_CANDIDATES = PAGE_FETCH + 3;
-const MOST_CANDIDATES = 2000;
+/** Candidates beyond those needed, since the viewer may not see them all. */
+const SPARES = { first: 3, growth: 4, most: 2000 };
 
 const rankKey = z.tuple([z.int(), z.int(), z.int()]);
 const TOP: Rank = [Number.MAX_SAFE_INTEGER, 0, 0];
 
-const masksOf = (tags: { styles: StyleId[]; stores: StoreId[] }): TagMasks => ({
+type Tags = { styles: StyleId[]; stores: StoreId[] };
+
+const masksOf = (tags: Tags): TagMasks => ({
   styles: tagMask(STYLE_IDS, tags.styles),
   stores: tagMask(STORE_IDS, tags.stores),
 });
 
-const selectInterests = statement((db) =>
-  db
-    .select({
-      id: users.id,
-      styles: users.styles,
-      stores: users.stores,
-      latest: sql`(select coalesce(max(tag_version), 0) from dilemmas)`.mapWith(Number),
-    })
-    .from(users)
-    .where(isAnyOf(users.id, "ids", "uuid")),
-);
-const findInterests = batched(selectInterests);
+const selectInterests = batchedStatement<Tags & { latest: number }>(sql`
+  select styles, stores, (select coalesce(max(tag_version), 0) from dilemmas) as latest
+  from users where id = ${VIEWER.id}`);
 
 const selectChanges = statement((db) =>
   db
@@ -56,7 +47,7 @@ const selectChanges = statement((db) =>
 );
 
 const selectVisibleCards = cardsWhere(
-  sql`${isAnyOf(dilemmas.seq, "seqs", "int")} and ${canListDilemma()}`,
+  sql`dilemmas.seq = any(${param("seqs", "int[]")}) and ${canListDilemma()}`,
 );
 
 type ForYou = (viewer: Viewer, cursor?: string) => Promise<Page<DilemmaCardView>>;
@@ -90,15 +81,16 @@ export const createForYou = (ctx: Context): ForYou => {
 
   return async (viewer, cursor) => {
     let after = readCursor(cursor, rankKey, TOP);
-    const interests = found([await findInterests(ctx, viewer.id)]);
+    const interests = found(await selectInterests(ctx, asViewer(viewer)));
     await catchUp(interests.latest);
 
-    const ranked: Array<{ rank: Rank; card: DilemmaCardView }> = [];
+    const ranked: Array<{ rank: Rank; row: CardFacts }> = [];
     for (
-      let count = FIRST_CANDIDATES;
+      let spares = SPARES.first;
       ranked.length < PAGE_FETCH;
-      count = Math.min(2 * count, MOST_CANDIDATES)
+      spares = Math.min(SPARES.growth * spares, SPARES.most)
     ) {
+      const count = PAGE_FETCH - ranked.length + spares;
       const ranks = index.best(masksOf(interests), after, count);
       const rows = await selectVisibleCards(ctx, {
         seqs: ranks.map((rank) => rank[2]),
@@ -107,14 +99,14 @@ export const createForYou = (ctx: Context): ForYou => {
       const visible = new Map(rows.map((row) => [row.seq, row]));
       for (const rank of ranks) {
         const row = visible.get(rank[2]);
-        if (row) ranked.push({ rank, card: presentCard(ctx, viewer, row) });
+        if (row) ranked.push({ rank, row });
         after = rank;
       }
       if (ranks.length < count) break;
     }
     return mapPage(
       toPage(ranked, (item) => item.rank),
-      (item) => item.card,
+      (item) => presentCard(ctx, viewer, item.row),
     );
   };
 };

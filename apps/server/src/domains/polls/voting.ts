@@ -1,8 +1,8 @@
 import { and, eq, gt, sql } from "drizzle-orm";
 import { audienceOf, IS_OPEN_TO_ALL } from "#domains/dilemmas/access";
-import { dilemmas } from "#domains/dilemmas/tables";
 import { announce, raiseVoteNotification } from "#domains/notifications/notify";
-import { NOW, param, rawStatement, statement } from "#lib/database/statements";
+import { batchedStatement } from "#lib/database/batched";
+import { NOW, param, rawStatement } from "#lib/database/statements";
 import type { Context } from "#shared/context";
 import { found, Refusal } from "#shared/refusal";
 import type { Viewer } from "#shared/viewer";
@@ -14,18 +14,9 @@ import type { PollView } from "./views";
 const POLL_ID = param("pollId", "uuid");
 const OPTION_ID = param("optionId", "uuid");
 
-const selectPoll = statement((db) =>
-  db
-    .select({
-      poll: sql<PollFacts>`${POLL_FACTS}`,
-      ownerId: dilemmas.ownerId,
-      isOpenToAll: IS_OPEN_TO_ALL,
-    })
-    .from(dilemmas)
-    .where(
-      and(sql`dilemmas.id = (select dilemma_id from polls where id = ${POLL_ID})`, canSeeDilemma()),
-    ),
-);
+const selectPoll = batchedStatement<{ poll: PollFacts; ownerId: string; isOpenToAll: boolean }>(sql`
+  select ${POLL_FACTS} as poll, owner_id as "ownerId", ${IS_OPEN_TO_ALL} as "isOpenToAll" from dilemmas
+  where id = (select dilemma_id from polls where id = ${POLL_ID}) and ${canSeeDilemma()}`);
 
 const loadPoll = async (
   ctx: Context,

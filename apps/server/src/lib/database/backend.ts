@@ -9,6 +9,8 @@ export type Listener = {
 /** What differs between the embedded database and a PostgreSQL server. */
 export type Backend = {
   pool: pg.Pool;
+  /** A connection that takes longer to answer is given up. */
+  queryLimitMs?: number;
   listen: (channel: string, listener: Listener) => Promise<void>;
   close: () => Promise<void>;
 };

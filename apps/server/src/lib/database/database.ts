@@ -13,6 +13,7 @@ export type Database = Backend & {
   transaction: <Result>(work: () => Promise<Result>) => Promise<Result>;
   /** Runs `action` once the current transaction commits, or now if there is none. */
   afterCommit: (action: () => void) => void;
+  isInTransaction: () => boolean;
   query: <Row extends pg.QueryResultRow>(
     config: pg.QueryConfig,
     values?: unknown[],
@@ -34,13 +35,27 @@ export const createDatabase = (backend: Backend): Database => {
       throw new DatabaseUnreachable("No database connection", { cause });
     });
 
+  const ask = async <Row extends pg.QueryResultRow>(
+    client: pg.PoolClient,
+    config: pg.QueryConfig | string,
+    values?: unknown[],
+  ): Promise<pg.QueryResult<Row>> => {
+    // Ending a client in mid-query fails the query, and the pool then replaces the client.
+    const limit = backend.queryLimitMs && setTimeout(() => client.end(), backend.queryLimitMs);
+    try {
+      return await client.query<Row>(config, values);
+    } finally {
+      clearTimeout(limit);
+    }
+  };
+
   // Not `pool.query`, which throws its connection away after any SQL error.
   const query: Database["query"] = async (config, values) => {
     const transaction = current();
-    if (transaction) return transaction.client.query(config, values);
+    if (transaction) return ask(transaction.client, config, values);
     const client = await connect();
     try {
-      return await client.query(config, values);
+      return await ask(client, config, values);
     } finally {
       client.release();
     }
@@ -52,15 +67,15 @@ export const createDatabase = (backend: Backend): Database => {
     const state: Transaction = { client, actions: [], isOpen: true };
     let result: Awaited<ReturnType<typeof work>>;
     try {
-      await client.query("begin");
+      await ask(client, "begin");
       result = await ambient.run(state, work).finally(() => {
         state.isOpen = false;
       });
-      const { command } = await client.query("commit");
+      const { command } = await ask(client, "commit");
       if (command !== "COMMIT") throw new Error("A transaction went on after a failed query");
     } catch (error) {
       // A connection too broken to roll back is dropped by the pool on release.
-      await client.query("rollback").catch(() => {});
+      await ask(client, "rollback").catch(() => {});
       throw error;
     } finally {
       client.release();
@@ -74,6 +89,7 @@ export const createDatabase = (backend: Backend): Database => {
     db: drizzle({ client: { query } as unknown as pg.Client, casing: "snake_case" }),
     query,
     transaction,
+    isInTransaction: () => current() !== undefined,
     afterCommit: (action) => {
       const open = current();
       if (open) open.actions.push(action);

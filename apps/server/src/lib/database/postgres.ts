@@ -10,8 +10,17 @@ const RELISTEN_MS = 500;
 /** Compiling a plan takes far longer than any of our queries runs, and their data is mostly in memory. */
 const SESSION_SETTINGS = "-c jit=off -c random_page_cost=1.1";
 
-export const openPostgres = (connectionString: string, log: Logger): Backend => {
-  const config = { connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
+export const openPostgres = (
+  connectionString: string,
+  queryLimitMs: number,
+  log: Logger,
+): Backend => {
+  const config = {
+    connectionString,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: queryLimitMs,
+  };
   const pool = new pg.Pool({
     max: POOL_SIZE,
     idleTimeoutMillis: 0,
@@ -49,6 +58,7 @@ export const openPostgres = (connectionString: string, log: Logger): Backend => 
 
   return {
     pool,
+    queryLimitMs,
     listen,
     close: async () => {
       clearTimeout(retry);
