@@ -10,5 +10,5 @@ export const signInAs = async (page, name: string) => {
   await button(page, "Be someone else").click();
   await page.getByRole("textbox", { name: "Name" }).fill(name);
   await button(page, "Continue").click();
-  await page.getByRole("dialog").waitFor({ state: "detached" });
+  await page.getByRole("textbox", { name: "Name" }).waitFor({ state: "detached" });
 };

@@ -1,4 +1,5 @@
 import "@/lib/api/transport";
+import "@/lib/i18n/field-messages";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { notifyManager, onlineManager } from "@tanstack/react-query";
 import { act, cleanup, configure } from "@testing-library/react-native";

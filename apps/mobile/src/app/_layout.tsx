@@ -1,7 +1,7 @@
 import { Stack, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
-import { useLaterScreens } from "@/later/loading";
+import { useEarlyLoading } from "@/later/loading";
 import { useStanding } from "@/lib/auth/session";
 import { ConnectionFrame } from "@/pages/shell/components/connection-frame/ConnectionFrame";
 import { useStartUp } from "@/pages/shell/hooks/useStartUp";
@@ -14,7 +14,7 @@ const RootLayout = (): ReactElement | null => {
   const isReady = useStartUp();
   const standing = useStanding();
   const theme = useSystemChrome();
-  useLaterScreens();
+  useEarlyLoading();
   if (!isReady) return null;
 
   return (

@@ -1,28 +1,29 @@
 import { useEffect } from "react";
+import { create } from "zustand";
 
 export type Screens = typeof import("./screens");
 
 /** Long enough for the first screen to have drawn, and short enough to be done before a tap. */
 const HEAD_START_MS = 800;
 
-let loading: Promise<Screens> | undefined;
-let loaded: Screens | undefined;
+export const useLoadedScreens = create<Screens | undefined>(() => undefined);
 
-/** The screens, or the promise of them. */
-export const laterScreens = (): Screens | Promise<Screens> => {
+let loading: Promise<Screens> | undefined;
+
+export const loadScreens = (): Promise<Screens> => {
   loading ??= import("./screens").then((screens) => {
-    loaded = screens;
+    useLoadedScreens.setState(screens, true);
     return screens;
   });
-  return loaded ?? loading;
+  return loading;
 };
 
 /** Fetches the other screens soon after the first, so that they open at once, and offline. */
-export const useLaterScreens = (): void => {
+export const useEarlyLoading = (): void => {
   useEffect(() => {
     const fetchEarly = (): void => {
       // A failure here is not shown: opening a screen tries again.
-      Promise.resolve(laterScreens()).catch(() => {
+      loadScreens().catch(() => {
         loading = undefined;
       });
     };

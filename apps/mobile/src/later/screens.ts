@@ -1,4 +1,5 @@
-// Every screen but the two that the app opens on. One module makes them one download on the web.
+// Everything that Sign-in and Home's feeds can do without. One module makes it one download on the web.
+import "@/lib/i18n/field-messages";
 
 export { OnboardingScreen } from "@/pages/auth/screens/OnboardingScreen";
 export { CameraScreen } from "@/pages/camera/screens/CameraScreen";
@@ -9,12 +10,15 @@ export { DesignerSettingsScreen } from "@/pages/designer-settings/screens/Design
 export { DesignersScreen } from "@/pages/designers/screens/DesignersScreen";
 export { DilemmaScreen } from "@/pages/dilemma/screens/DilemmaScreen";
 export { UpdateScreen } from "@/pages/dilemma/screens/UpdateScreen";
+export { HomeRequests } from "@/pages/home/components/home-requests/HomeRequests";
+export { TrendList } from "@/pages/home/components/trend-list/TrendList";
 export { NotificationsScreen } from "@/pages/notifications/screens/NotificationsScreen";
 export { EditProfileScreen } from "@/pages/profile/screens/EditProfileScreen";
 export { FollowersScreen } from "@/pages/profile/screens/FollowersScreen";
 export { FollowingScreen } from "@/pages/profile/screens/FollowingScreen";
 export { ProfileScreen } from "@/pages/profile/screens/ProfileScreen";
 export { ReputationScreen } from "@/pages/reputation/screens/ReputationScreen";
+export { RequestsInBackground } from "@/pages/requests/components/requests-in-background/RequestsInBackground";
 export { NewRequestScreen } from "@/pages/requests/screens/NewRequestScreen";
 export { RequestScreen } from "@/pages/requests/screens/RequestScreen";
 export { SearchScreen } from "@/pages/search/screens/SearchScreen";

@@ -1,10 +1,10 @@
 import { type Href, router, Stack } from "expo-router";
 import { type ReactElement, useEffect } from "react";
 import { Platform } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+import { useLoadedScreens } from "@/later/loading";
 import { useIncomingNotifications } from "@/pages/notifications/hooks/useIncomingNotifications";
-import { useRequestsInBackground } from "@/pages/requests/hooks/useRequestsInBackground";
 import { useAccount } from "@/pages/shell/hooks/useAccount";
+import { useReducedMotion } from "@/shared/hooks/useReducedMotion";
 import { takeWaitingLink } from "@/shared/navigation/waiting-link";
 
 // On a phone, a screen opened by a link has the tabs behind it for the system's Back.
@@ -14,7 +14,7 @@ const MemberLayout = (): ReactElement => {
   const isMotionReduced = useReducedMotion();
   useAccount();
   useIncomingNotifications();
-  useRequestsInBackground();
+  const RequestsInBackground = useLoadedScreens()?.RequestsInBackground;
 
   useEffect(() => {
     const path = takeWaitingLink();
@@ -22,9 +22,14 @@ const MemberLayout = (): ReactElement => {
   }, []);
 
   return (
-    <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? "fade" : "default" }}>
-      <Stack.Screen name="(tabs)" />
-    </Stack>
+    <>
+      {RequestsInBackground && <RequestsInBackground />}
+      <Stack
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? "fade" : "default" }}
+      >
+        <Stack.Screen name="(tabs)" />
+      </Stack>
+    </>
   );
 };
 

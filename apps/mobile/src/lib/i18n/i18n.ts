@@ -1,10 +1,10 @@
 import "./plurals";
-import { faultOf } from "@dfc/rules/field-faults";
+
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getLocales } from "expo-localization";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
-import * as z from "zod";
+
 import { en } from "./locales/en";
 import { fr } from "./locales/fr";
 
@@ -36,15 +36,6 @@ i18n.init({
   initAsync: false,
   // React never reads text as markup, so escaping would only show entities.
   interpolation: { escapeValue: false },
-});
-
-z.config({
-  // The web build's content security policy forbids the `eval` that zod would otherwise try.
-  jitless: true,
-  customError: (issue) => {
-    const { kind, count } = faultOf(issue);
-    return i18n.t(`errors.fields.${kind}`, { count });
-  },
 });
 
 export const chooseLanguage = async (language: Language): Promise<void> => {

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import type * as z from "zod";
+
 import { eraseFolder } from "@/lib/uploads/kept-files";
 
 export const accountKey = (userId: string, name: string): string => `account:${userId}:${name}`;
@@ -11,6 +11,8 @@ export type AccountSlot<Value> = {
   remove: (userId: string) => Promise<void>;
 };
 
+type Schema<Value> = { safeParse: (stored: unknown) => { data?: Value } };
+
 export const readJson = async (key: string): Promise<unknown> => {
   const stored = await AsyncStorage.getItem(key);
   try {
@@ -21,7 +23,7 @@ export const readJson = async (key: string): Promise<unknown> => {
 };
 
 /** One value on the device for each account. It outlives sign-out, but not the account. */
-export const accountSlot = <Value>(name: string, schema: z.ZodType<Value>): AccountSlot<Value> => ({
+export const accountSlot = <Value>(name: string, schema: Schema<Value>): AccountSlot<Value> => ({
   read: async (userId) => schema.safeParse(await readJson(accountKey(userId, name))).data,
   write: (userId, value) => AsyncStorage.setItem(accountKey(userId, name), JSON.stringify(value)),
   remove: (userId) => AsyncStorage.removeItem(accountKey(userId, name)),

@@ -1,1 +1,9 @@
-export { HomeScreen as default } from "@/pages/home/screens/HomeScreen";
+import type { ReactElement } from "react";
+import { Later } from "@/later/Later";
+import { HomeScreen } from "@/pages/home/screens/HomeScreen";
+
+const HomeRoute = (): ReactElement => (
+  <HomeScreen trending={<Later name="TrendList" />} requests={<Later name="HomeRequests" />} />
+);
+
+export default HomeRoute;

@@ -1,4 +1,4 @@
 import type { ReactElement } from "react";
-import { LaterScreen } from "@/later/LaterScreen";
+import { Later } from "@/later/Later";
 
-export default (): ReactElement => <LaterScreen name="BlockedScreen" />;
+export default (): ReactElement => <Later name="BlockedScreen" />;

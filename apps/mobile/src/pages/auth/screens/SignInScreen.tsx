@@ -10,7 +10,7 @@ import { Wordmark } from "@/shared/ui/wordmark/Wordmark";
 import { SPACE } from "@/theme/scales";
 import { useIsWide } from "@/theme/useIsWide";
 import { RoomPoster } from "../components/room-poster/RoomPoster";
-import { StandInSheet } from "../components/stand-in-sheet/StandInSheet";
+import { StandInForm } from "../components/stand-in-form/StandInForm";
 import { useSignIn } from "../hooks/useSignIn";
 
 export const SignInScreen = (): ReactElement => {
@@ -41,22 +41,25 @@ export const SignInScreen = (): ReactElement => {
           </Text>
           <Text tone="soft">{t("auth.pitch")}</Text>
           {failure && <Notice tone="danger" message={failure} />}
-          <Column gap="xs">
-            <Button label={t("auth.signIn")} isBusy={isBusy} onPress={start} />
-            {/* The room is kept, so that the main button doesn't move under a thumb. */}
-            <View style={styles.standIn}>
-              {hasStandIn && (
-                <Button
-                  variant="bare"
-                  label={t("auth.standIn.open")}
-                  onPress={() => setIsChoosing(true)}
-                />
-              )}
-            </View>
-          </Column>
+          {isChoosing ? (
+            <StandInForm isBusy={isBusy} onChoose={startAs} onCancel={() => setIsChoosing(false)} />
+          ) : (
+            <Column gap="xs">
+              <Button label={t("auth.signIn")} isBusy={isBusy} onPress={start} />
+              {/* The room is kept, so that the main button doesn't move under a thumb. */}
+              <View style={styles.standIn}>
+                {hasStandIn && (
+                  <Button
+                    variant="bare"
+                    label={t("auth.standIn.open")}
+                    onPress={() => setIsChoosing(true)}
+                  />
+                )}
+              </View>
+            </Column>
+          )}
         </Column>
       </View>
-      <StandInSheet isOpen={isChoosing} onClose={() => setIsChoosing(false)} onChoose={startAs} />
     </Screen>
   );
 };

@@ -1,7 +1,7 @@
 import type { Comment } from "@dfc/client/types";
 import type { FlashListRef } from "@shopify/flash-list";
 import { type RefObject, useEffect, useRef, useState } from "react";
-import { useReducedMotion } from "react-native-reanimated";
+import { useReducedMotion } from "@/shared/hooks/useReducedMotion";
 import type { Thread } from "./useThread";
 
 /** How far down the list a comment comes to rest, from 0 to 1. */

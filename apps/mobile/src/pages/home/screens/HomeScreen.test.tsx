@@ -3,6 +3,7 @@ import { router } from "@test/fake-router";
 import { callsTo, page, refusal, serve } from "@test/fake-server";
 import { renderScreen } from "@test/render-screen";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { TrendList } from "@/pages/home/components/trend-list/TrendList";
 import { HomeScreen } from "./HomeScreen";
 
 test("opens on Following, whose empty state asks to follow people, with Post at hand", async () => {
@@ -30,7 +31,7 @@ test("following a trend is undone when the server refuses", async () => {
     "GET /trending": { styles: [{ value: "rustic", score: 3 }], stores: [] },
     "PATCH /me": refusal("unavailable"),
   });
-  renderScreen(<HomeScreen />, { me: { styles: ["modern"] } });
+  renderScreen(<HomeScreen trending={<TrendList />} />, { me: { styles: ["modern"] } });
   fireEvent.press(await screen.findByRole("tab", { name: "Trending" }));
   fireEvent.press(await screen.findByRole("button", { name: "Follow Rustic" }));
   await waitFor(() =>

@@ -1,23 +1,29 @@
 import { router } from "expo-router";
 import FilePenLineIcon from "lucide-react-native/icons/file-pen-line";
-import type { ReactElement } from "react";
+import { type ReactElement, Suspense, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { FollowingFeed } from "@/pages/home/components/following-feed/FollowingFeed";
 import { ForYouFeed } from "@/pages/home/components/for-you-feed/ForYouFeed";
-import { POST_BUTTON_SPACE, PostButton } from "@/pages/home/components/post-button/PostButton";
-import { TrendList } from "@/pages/home/components/trend-list/TrendList";
+import { PostButton } from "@/pages/home/components/post-button/PostButton";
+
 import { HOME_VIEWS, useHomeView } from "@/pages/home/hooks/useHomeView";
 import { paths } from "@/shared/navigation/paths";
-import { RequestsView } from "@/shared/requests/requests-view/RequestsView";
+
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { Switcher } from "@/shared/ui/switcher/Switcher";
 import { CONTENT_WIDTH, SPACE } from "@/theme/scales";
 
-export const HomeScreen = (): ReactElement => {
+/** The two views whose code is not in the first download. */
+type HomeScreenProps = { trending: ReactElement; requests: ReactElement };
+
+export const HomeScreen = (laterViews: HomeScreenProps): ReactElement => {
   const { t } = useTranslation();
   const [view, setView] = useHomeView();
+  // The switcher answers the tap at once, and the view follows.
+  const shown = useDeferredValue(view) ?? view;
+  const views = { forYou: <ForYouFeed />, following: <FollowingFeed />, ...laterViews };
   const options = HOME_VIEWS.map((value) => ({ value, label: t(`home.views.${value}`) }));
   return (
     <Screen
@@ -42,10 +48,7 @@ export const HomeScreen = (): ReactElement => {
           />
         </View>
       )}
-      {view === "forYou" && <ForYouFeed />}
-      {view === "following" && <FollowingFeed />}
-      {view === "trending" && <TrendList />}
-      {view === "requests" && <RequestsView endSpace={POST_BUTTON_SPACE} />}
+      <Suspense>{shown && views[shown]}</Suspense>
       <PostButton />
     </Screen>
   );

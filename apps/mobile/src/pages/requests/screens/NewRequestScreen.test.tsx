@@ -17,7 +17,7 @@ import { request } from "@test/requests";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import { useCheckoutsByUser } from "@/lib/billing/checkouts";
-import { useRequestsInBackground } from "../hooks/useRequestsInBackground";
+import { RequestsInBackground } from "@/pages/requests/components/requests-in-background/RequestsInBackground";
 import { NewRequestScreen } from "./NewRequestScreen";
 
 jest.mock("expo-iap/build/ExpoIapModule", () => require("@test/fake-store").nativeModule);
@@ -33,10 +33,12 @@ const studio = {
 };
 const made = ({ params }) => request({ dilemmaId, id: `for-${params.id}` });
 
-const App = () => {
-  useRequestsInBackground();
-  return <NewRequestScreen />;
-};
+const App = () => (
+  <>
+    <RequestsInBackground />
+    <NewRequestScreen />
+  </>
+);
 
 const launch = (replies = {}) => {
   const mine = dilemma({ id: dilemmaId, owner: ME });

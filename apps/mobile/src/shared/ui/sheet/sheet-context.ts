@@ -1,3 +1,5 @@
 import { createContext } from "react";
 
 export const IsInSheetContext = createContext(false);
+
+export const SHEET_LAYER_ID = "sheets";

@@ -1,9 +1,9 @@
 import { measureText } from "@dfc/rules/text";
-import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { type ReactElement, type ReactNode, type Ref, use, useState } from "react";
-import { Platform, TextInput, type TextInputProps, View } from "react-native";
+import { TextInput, type TextInputProps, View } from "react-native";
 import { Field, type FieldProps } from "@/shared/ui/field/Field";
 import { type Glyph, Icon } from "@/shared/ui/icon/Icon";
+import { SheetInput } from "@/shared/ui/sheet/SheetInput";
 import { IsInSheetContext } from "@/shared/ui/sheet/sheet-context";
 import { useColors, useScheme } from "@/theme/appearance";
 import { FONT } from "@/theme/fonts";
@@ -19,10 +19,6 @@ export type TextFieldProps = FieldProps &
     trailing?: ReactNode;
     ref?: Ref<TextInput>;
   };
-
-// The sheet's own input lifts it above the keyboard on phones, and throws on blur on the web.
-const SheetInput =
-  Platform.OS === "web" ? TextInput : (BottomSheetTextInput as unknown as typeof TextInput);
 
 export const TextField = ({
   label,

@@ -1,12 +1,12 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
-import { LaterScreen } from "@/later/LaterScreen";
+import { Later } from "@/later/Later";
 
 const DeliverRoute = (): ReactElement => (
   <>
     {/* On iOS, a line drawn to the right would otherwise swipe the screen away. */}
     <Stack.Screen options={{ gestureEnabled: false }} />
-    <LaterScreen name="DeliverScreen" />
+    <Later name="DeliverScreen" />
   </>
 );
 

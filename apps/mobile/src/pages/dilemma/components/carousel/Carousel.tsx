@@ -9,7 +9,7 @@ import {
 } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+import { useReducedMotion } from "@/shared/hooks/useReducedMotion";
 import { Badge } from "@/shared/ui/badge/Badge";
 import { Column } from "@/shared/ui/column/Column";
 import { Row } from "@/shared/ui/row/Row";

@@ -7,10 +7,10 @@ import { usePurchaseReplay } from "@/lib/billing/usePurchaseReplay";
 import { useLiveEvent } from "@/lib/realtime/live";
 import { showToast } from "@/lib/toast";
 import { haptic } from "@/shared/hooks/haptics";
-import { forgetRequestDraft } from "../form/request-draft";
+import { forgetRequestDraft } from "../../form/request-draft";
 
 /** Whatever the screen: sees purchases through, and keeps requests and earnings current. */
-export const useRequestsInBackground = (): void => {
+export const RequestsInBackground = (): null => {
   const { t } = useTranslation();
   usePurchaseReplay();
 
@@ -29,4 +29,6 @@ export const useRequestsInBackground = (): void => {
       }),
     [t],
   );
+
+  return null;
 };
