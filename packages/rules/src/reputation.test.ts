@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { EVENT_KINDS, levelOf, progressOf, scoreOf } from "./reputation";
+import { EVENT_KINDS, levelOf, progressOf, scoreOf, totalsAfter, totalsOf } from "./reputation";
 import { DAY_MS, HOUR_MS } from "./time";
 
 test.each([
@@ -66,4 +66,27 @@ test("a giver's cap softens no penalty, and lifts after exactly 30 days", () => 
   expect(score("rated_1", 1)).toBe(-10);
   expect(score("credit", 30 * DAY_MS - 1)).toBe(0);
   expect(score("credit", 30 * DAY_MS)).toBe(25);
+});
+
+test("totals that follow a change from the same givers' lines equal a recount", () => {
+  const entry = fc.record({
+    isChanged: fc.boolean(),
+    line: fc.record({
+      kind: fc.constantFrom(...EVENT_KINDS),
+      giverId: fc.constantFrom("a", "b", "c", "d"),
+      points: fc.integer({ min: -20, max: 25 }),
+      styles: fc.subarray(["japandi", "rustic", "modern"]),
+      isWithdrawn: fc.boolean(),
+    }),
+  });
+  const check = (entries) => {
+    const kept = entries.filter(({ isChanged }) => !isChanged).map(({ line }) => line);
+    const changed = entries
+      .filter(({ isChanged }) => isChanged)
+      .map(({ line }) => ({ ...line, isWithdrawn: !line.isWithdrawn }));
+    const before = totalsOf(entries.map(({ line }) => line));
+    const related = kept.filter(({ giverId }) => changed.some((line) => line.giverId === giverId));
+    expect(totalsAfter(before, changed, related)).toEqual(totalsOf([...kept, ...changed]));
+  };
+  fc.assert(fc.property(fc.array(entry), check), { seed: 3 });
 });

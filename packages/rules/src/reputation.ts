@@ -71,7 +71,7 @@ export const scoreOf = (
 /** `stylePoints` is in the order of `STYLE_IDS`. */
 export type Totals = Standing & { stylePoints: number[] };
 
-type Line = Omit<Cause, "createdAt"> & {
+export type Line = Omit<Cause, "createdAt"> & {
   points: number;
   styles: readonly StyleId[];
   isWithdrawn: boolean;
@@ -86,6 +86,27 @@ export const totalsOf = (history: readonly Line[]): Totals => {
     points: sum(standing),
     peopleHelped: new Set(helping.map((line) => line.giverId)).size,
     stylePoints: STYLE_IDS.map((id) => sum(standing.filter((line) => line.styles.includes(id)))),
+  };
+};
+
+/**
+ * The totals once the `changed` lines have been added, restored or withdrawn. Each giver's lines add
+ * up on their own, so of the unchanged history only the same givers' lines are needed.
+ */
+export const totalsAfter = (
+  totals: Totals,
+  changed: readonly Line[],
+  unchanged: readonly Line[],
+): Totals => {
+  const undone = changed.map((line) => ({ ...line, isWithdrawn: !line.isWithdrawn }));
+  const was = totalsOf([...unchanged, ...undone]);
+  const is = totalsOf([...unchanged, ...changed]);
+  return {
+    points: totals.points + is.points - was.points,
+    peopleHelped: totals.peopleHelped + is.peopleHelped - was.peopleHelped,
+    stylePoints: is.stylePoints.map(
+      (points, index) => (totals.stylePoints[index] ?? 0) + points - (was.stylePoints[index] ?? 0),
+    ),
   };
 };
 

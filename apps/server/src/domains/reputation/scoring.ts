@@ -4,16 +4,17 @@ import { LEVELS } from "@dfc/rules/levels";
 import {
   type EventKind,
   GIVER_CAP,
+  type Line,
   levelOf,
   MEMBERS_CAP,
   scoreOf,
-  totalsOf,
+  totalsAfter,
 } from "@dfc/rules/reputation";
 import { addMs } from "@dfc/rules/time";
-import { and, eq, gt, isNotNull, ne, type SQL, sql } from "drizzle-orm";
+import { and, eq, gt, isNotNull, ne, not, type SQL, sql } from "drizzle-orm";
 import { notify } from "#domains/notifications/notify";
 import { users } from "#domains/people/tables";
-import { param, statement } from "#lib/database/statements";
+import { isAnyOf, param, statement } from "#lib/database/statements";
 import type { Context } from "#shared/context";
 import { found } from "#shared/refusal";
 import { reputationEvents, reputations } from "./tables";
@@ -41,25 +42,38 @@ export const openReputation = async (
       .returning(),
   );
 
-// Members' marks are most of a long history, and who gave them changes no total, so they are merged.
-const selectLines = statement((db) =>
+const selectOtherLines = statement((db) =>
   db
     .select({
       kind: reputationEvents.kind,
-      giverId: sql<string | null>`case when kind <> 'member_helpful' then giver_id end`,
+      giverId: reputationEvents.giverId,
+      points: reputationEvents.points,
       styles: reputationEvents.styles,
       isWithdrawn: reputationEvents.isWithdrawn,
-      points: sql<number>`sum(points)::int`,
     })
     .from(reputationEvents)
-    .where(eq(reputationEvents.userId, param("userId", "uuid")))
-    .groupBy(sql`1, 2, 3, 4`),
+    .where(
+      and(
+        eq(reputationEvents.userId, param("userId", "uuid")),
+        isAnyOf(reputationEvents.giverId, "giverIds", "uuid"),
+        not(isAnyOf(reputationEvents.id, "ids", "uuid")),
+      ),
+    ),
 );
 
-/** Counts the whole history again, so that the stored totals cannot drift from it. */
-const updateTotals = async (ctx: Context, userId: string): Promise<void> => {
+/** Reads only what the same givers gave before, so the cost does not grow with the history. */
+const updateTotals = async (
+  ctx: Context,
+  userId: string,
+  changed: Array<Line & { id: string }>,
+): Promise<void> => {
   const before = await openReputation(ctx, userId);
-  const totals = totalsOf(await selectLines(ctx, { userId }));
+  const others = await selectOtherLines(ctx, {
+    userId,
+    giverIds: changed.map((line) => line.giverId),
+    ids: changed.map((line) => line.id),
+  });
+  const totals = totalsAfter(before, changed, others);
   await ctx.db.update(reputations).set(totals).where(eq(reputations.userId, userId));
   const level = levelOf(totals);
   if (level === levelOf(before)) return;
@@ -80,7 +94,7 @@ export const setWithdrawn = async (
   isWithdrawn: boolean,
   condition?: SQL,
 ): Promise<void> => {
-  const { rowCount } = await ctx.db
+  const changed = await ctx.db
     .update(reputationEvents)
     .set({ isWithdrawn })
     .where(
@@ -89,8 +103,9 @@ export const setWithdrawn = async (
         ne(reputationEvents.isWithdrawn, isWithdrawn),
         condition,
       ),
-    );
-  if (rowCount) await updateTotals(ctx, userId);
+    )
+    .returning();
+  if (changed.length > 0) await updateTotals(ctx, userId, changed);
 };
 
 const isSameCause = ({ kind, giverId }: Award): SQL =>
@@ -127,6 +142,6 @@ export const award = async (ctx: Context, cause: Award): Promise<void> => {
     createdAt,
     points: scoreOf({ ...cause, createdAt }, history),
   };
-  await ctx.db.insert(reputationEvents).values(event);
-  await updateTotals(ctx, cause.userId);
+  const added = await ctx.db.insert(reputationEvents).values(event).returning();
+  await updateTotals(ctx, cause.userId, added);
 };

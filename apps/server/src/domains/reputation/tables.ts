@@ -25,6 +25,7 @@ export const reputationEvents = pgTable(
   },
   (table) => [
     index("reputation_user").on(table.userId, table.createdAt, table.id),
+    index("reputation_giver").on(table.userId, table.giverId, table.createdAt),
     index("reputation_source").on(table.sourceId, table.giverId),
   ],
 );

@@ -1,0 +1,1 @@
+CREATE INDEX "reputation_giver" ON "reputation_events" USING btree ("user_id","giver_id","created_at");
