@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
+import { MINUTE_MS } from "@dfc/rules/time";
 import { expect, onTestFinished, test } from "vitest";
 import WebSocket, { WebSocketServer } from "ws";
 import { sendTo } from "#domains/live/connections";
@@ -29,6 +30,22 @@ test("a person's eleventh socket is turned away", async () => {
   const person = await community.join();
   for (let count = 0; count < 10; count++) await listen(person);
   expect(await (await listen(person)).closed).toBe(1013);
+});
+
+test("a socket may send 240 commands each minute, and is closed at one more", async () => {
+  const live = await listen(await community.join());
+  const sendWatches = (count) => {
+    const id = randomUUID();
+    for (let left = count - 1; left >= 0; left--)
+      live.socket.send(JSON.stringify({ type: "watch", dilemmaIds: left ? [] : [id] }));
+    return live.next("watching", ({ dilemmaIds }) => dilemmaIds.includes(id));
+  };
+  for (let minute = 0; minute < 2; minute++) {
+    await community.advance(MINUTE_MS);
+    await sendWatches(240);
+  }
+  live.socket.send(JSON.stringify({ type: "watch", dilemmaIds: [] }));
+  expect(await live.closed).toBe(1013);
 });
 
 test("a client that stops reading is dropped", async () => {

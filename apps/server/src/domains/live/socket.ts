@@ -1,5 +1,6 @@
 import { uuid } from "@dfc/rules/inputs/fields";
 import { LIVE_SIGNED_OUT, LIVE_WATCH_LIMIT, type LiveCommand } from "@dfc/rules/live";
+import { MINUTE_MS } from "@dfc/rules/time";
 import type { WebSocket } from "ws";
 import * as z from "zod";
 import { authenticate } from "#domains/auth/sessions";
@@ -10,6 +11,8 @@ import { type Connection, type Connections, sendTo } from "./connections";
 
 const AUTH_WAIT_MS = 10_000;
 const SOCKETS_PER_PERSON = 10;
+/** The app sends one when a dilemma opens and one when it closes. */
+const COMMANDS_PER_MINUTE = 240;
 const POLICY_VIOLATION = 1008;
 export const TRY_AGAIN_LATER = 1013;
 
@@ -55,8 +58,16 @@ export const serveSocket = (
       .catch((error) => socket.close(error instanceof Refusal ? LIVE_SIGNED_OUT : TRY_AGAIN_LATER));
   };
 
+  let minute = { endsAt: 0, commands: 0 };
+  const isOverLimit = (): boolean => {
+    const now = ctx.clock.now().getTime();
+    if (now >= minute.endsAt) minute = { endsAt: now + MINUTE_MS, commands: 0 };
+    return ++minute.commands > COMMANDS_PER_MINUTE;
+  };
+
   if (requestToken) enqueue({ type: "auth", token: requestToken });
   socket.on("message", (data) => {
+    if (isOverLimit()) return socket.close(TRY_AGAIN_LATER, "Too many commands");
     try {
       enqueue(liveCommand.parse(JSON.parse(String(data))));
     } catch {
