@@ -6,6 +6,8 @@ import { Refusal } from "./refusal";
 
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
 
+export type DatedRow = { id: string; createdAt: Date | null };
+
 /** One more than a page, which tells whether another follows. */
 export const PAGE_FETCH = PAGE_SIZE + 1;
 
@@ -62,6 +64,16 @@ export const readNewestFirstCursor = (
   const [beforeTime, beforeId] = readCursor(cursor, timeAndId, [END_OF_TIME, LAST_ID]);
   return { beforeTime, beforeId };
 };
+
+/** The page of such a list, where `createdAt` and `id` are what it is sorted by. */
+export const toNewestFirstPage = <Row extends DatedRow, Item>(
+  rows: Row[],
+  present: (row: Row) => Item,
+): Page<Item> =>
+  mapPage(
+    toPage(rows, (row) => [row.createdAt, row.id]),
+    present,
+  );
 
 export const isBeforeCursor = (time: SQLWrapper, id: SQLWrapper): SQL =>
   sql`(${time}, ${id}) < (${param("beforeTime", "timestamptz")}, ${param("beforeId", "uuid")})`;

@@ -5,11 +5,10 @@ import { statement } from "#lib/database/statements";
 import type { Context } from "#shared/context";
 import {
   isBeforeCursor,
-  mapPage,
   PAGE_FETCH,
   type Page,
   readNewestFirstCursor,
-  toPage,
+  toNewestFirstPage,
 } from "#shared/paging";
 import type { Viewer } from "#shared/viewer";
 import { asViewer, canSeeComment, canSeeDilemma, canSeePerson, VIEWER } from "#shared/visibility";
@@ -56,14 +55,11 @@ export const listNotifications = async (
     ...readNewestFirstCursor(cursor),
     ...asViewer(viewer),
   });
-  return mapPage(
-    toPage(rows, (row) => [row.createdAt, row.id]),
-    (row) => ({
-      ...row,
-      actor: row.actor && presentPerson(row.actor),
-      createdAt: row.createdAt.toISOString(),
-    }),
-  );
+  return toNewestFirstPage(rows, (row) => ({
+    ...row,
+    actor: row.actor && presentPerson(row.actor),
+    createdAt: row.createdAt.toISOString(),
+  }));
 };
 
 const selectUnread = statement((db) =>

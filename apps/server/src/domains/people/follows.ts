@@ -2,17 +2,11 @@ import { and, desc, eq, inArray } from "drizzle-orm";
 import { notify } from "#domains/notifications/notify";
 import { param, statement } from "#lib/database/statements";
 import type { Context } from "#shared/context";
-import {
-  isBeforeCursor,
-  mapPage,
-  PAGE_FETCH,
-  type Page,
-  readNewestFirstCursor,
-  toPage,
-} from "#shared/paging";
+import { isBeforeCursor, PAGE_FETCH } from "#shared/paging";
 import { Refusal } from "#shared/refusal";
 import type { Viewer } from "#shared/viewer";
-import { asViewer, canSeePerson } from "#shared/visibility";
+import { canSeePerson } from "#shared/visibility";
+import { type ListAbout, listAbout } from "./list-about";
 import { personColumns, presentPerson } from "./present";
 import { requirePerson } from "./profiles";
 import { follows, users } from "./tables";
@@ -56,38 +50,26 @@ export const endFollow = async (
 };
 
 type Side = typeof follows.followerId | typeof follows.followeeId;
-type ListPeople = (
-  ctx: Context,
-  viewer: Viewer,
-  id: string,
-  cursor?: string,
-) => Promise<Page<PersonView>>;
 
-const followList = (known: Side, listed: Side): ListPeople => {
-  const select = statement((db) =>
-    db
-      .select({ person: personColumns, since: follows.createdAt })
-      .from(follows)
-      .innerJoin(users, eq(users.id, listed))
-      .where(
-        and(
-          eq(known, param("id", "uuid")),
-          isBeforeCursor(follows.createdAt, listed),
-          canSeePerson(listed),
-        ),
-      )
-      .orderBy(desc(follows.createdAt), desc(listed))
-      .limit(PAGE_FETCH),
+const followList = (known: Side, listed: Side): ListAbout<PersonView> =>
+  listAbout(
+    statement((db) =>
+      db
+        .select({ ...personColumns, createdAt: follows.createdAt })
+        .from(follows)
+        .innerJoin(users, eq(users.id, listed))
+        .where(
+          and(
+            eq(known, param("id", "uuid")),
+            isBeforeCursor(follows.createdAt, listed),
+            canSeePerson(listed),
+          ),
+        )
+        .orderBy(desc(follows.createdAt), desc(listed))
+        .limit(PAGE_FETCH),
+    ),
+    ({ createdAt: _since, ...person }) => presentPerson(person),
   );
-  return async (ctx, viewer, id, cursor) => {
-    await requirePerson(ctx, viewer, id);
-    const rows = await select(ctx, { id, ...readNewestFirstCursor(cursor), ...asViewer(viewer) });
-    return mapPage(
-      toPage(rows, (row) => [row.since, row.person.id]),
-      (row) => presentPerson(row.person),
-    );
-  };
-};
 
 export const listFollowers = followList(follows.followeeId, follows.followerId);
 export const listFollowing = followList(follows.followerId, follows.followeeId);

@@ -3,59 +3,28 @@ import { comments } from "#domains/comments/tables";
 import { audienceOf, IS_OPEN_TO_ALL } from "#domains/dilemmas/access";
 import { dilemmas } from "#domains/dilemmas/tables";
 import { mediaFactsOf, presentMedia } from "#domains/media/present";
+import { type ListAbout, listAbout } from "#domains/people/list-about";
 import { personColumns, presentPerson } from "#domains/people/present";
-import { requirePerson } from "#domains/people/profiles";
 import { users } from "#domains/people/tables";
 import { feedbackRequests } from "#domains/requests/tables";
 import { param, statement } from "#lib/database/statements";
-import type { Context } from "#shared/context";
-import {
-  isBeforeCursor,
-  mapPage,
-  PAGE_FETCH,
-  type Page,
-  readNewestFirstCursor,
-  toPage,
-} from "#shared/paging";
-import type { Viewer } from "#shared/viewer";
-import { asViewer, canListComment, canListDilemma } from "#shared/visibility";
+import { isBeforeCursor, PAGE_FETCH } from "#shared/paging";
+import { canListComment, canListDilemma } from "#shared/visibility";
 import { reputationEvents } from "./tables";
 import type { HistoryLineView, PortfolioPieceView, ReviewView } from "./views";
-
-type List<Item> = (
-  ctx: Context,
-  viewer: Viewer,
-  id: string,
-  cursor?: string,
-) => Promise<Page<Item>>;
 
 const PERSON_ID = param("id", "uuid");
 const dilemmaLink = { id: dilemmas.id, title: dilemmas.title };
 
-/** A list about one person, newest first, which is a 404 if the viewer may not see them. */
-const listAbout =
-  <Row extends { id: string; at: Date | null }, Item>(
-    select: (ctx: Context, values: Record<string, unknown>) => Promise<Row[]>,
-    present: (row: Row, ctx: Context, viewer: Viewer) => Item,
-  ): List<Item> =>
-  async (ctx, viewer, id, cursor) => {
-    await requirePerson(ctx, viewer, id);
-    const rows = await select(ctx, { id, ...readNewestFirstCursor(cursor), ...asViewer(viewer) });
-    return mapPage(
-      toPage(rows, (row) => [row.at, row.id]),
-      (row) => present(row, ctx, viewer),
-    );
-  };
-
 /** Every line shows, so that they add up. A line names its dilemma only if the viewer may see that. */
-export const listHistory: List<HistoryLineView> = listAbout(
+export const listHistory: ListAbout<HistoryLineView> = listAbout(
   statement((db) =>
     db
       .select({
         id: reputationEvents.id,
         kind: reputationEvents.kind,
         points: reputationEvents.points,
-        at: reputationEvents.createdAt,
+        createdAt: reputationEvents.createdAt,
         dilemma: sql<
           HistoryLineView["dilemma"]
         >`(select json_build_object('id', dilemmas.id, 'title', title) from dilemmas
@@ -72,11 +41,11 @@ export const listHistory: List<HistoryLineView> = listAbout(
       .orderBy(desc(reputationEvents.createdAt), desc(reputationEvents.id))
       .limit(PAGE_FETCH),
   ),
-  ({ at, ...line }) => ({ ...line, createdAt: at.toISOString() }),
+  ({ createdAt, ...line }) => ({ ...line, createdAt: createdAt.toISOString() }),
 );
 
 /** A review shows only where the feedback that it speaks of does. Every rating counts in the average. */
-export const listReviews: List<ReviewView> = listAbout(
+export const listReviews: ListAbout<ReviewView> = listAbout(
   statement((db) =>
     db
       .select({
@@ -85,7 +54,7 @@ export const listReviews: List<ReviewView> = listAbout(
         review: feedbackRequests.review,
         author: personColumns,
         dilemma: dilemmaLink,
-        at: sql`rated_at`.mapWith(feedbackRequests.ratedAt),
+        createdAt: sql`rated_at`.mapWith(feedbackRequests.ratedAt),
       })
       .from(feedbackRequests)
       .innerJoin(comments, eq(comments.requestId, feedbackRequests.id))
@@ -102,20 +71,20 @@ export const listReviews: List<ReviewView> = listAbout(
       .orderBy(desc(feedbackRequests.ratedAt), desc(feedbackRequests.id))
       .limit(PAGE_FETCH),
   ),
-  ({ at, author, ...review }) => ({
+  ({ createdAt, author, ...review }) => ({
     ...review,
     author: presentPerson(author),
-    createdAt: at.toISOString(),
+    createdAt: createdAt.toISOString(),
   }),
 );
 
-export const listPortfolio: List<PortfolioPieceView> = listAbout(
+export const listPortfolio: ListAbout<PortfolioPieceView> = listAbout(
   statement((db) =>
     db
       .select({
         id: comments.id,
         advice: comments.body,
-        at: comments.creditedAt,
+        createdAt: comments.creditedAt,
         dilemma: dilemmaLink,
         isOpenToAll: IS_OPEN_TO_ALL,
         before: mediaFactsOf(sql`dilemmas.cover_media_id`),

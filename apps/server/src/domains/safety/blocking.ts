@@ -7,11 +7,10 @@ import { settleRequests } from "#domains/requests/settling";
 import type { Context } from "#shared/context";
 import {
   isBeforeCursor,
-  mapPage,
   PAGE_FETCH,
   type Page,
   readNewestFirstCursor,
-  toPage,
+  toNewestFirstPage,
 } from "#shared/paging";
 import { found, Refusal } from "#shared/refusal";
 import type { Viewer } from "#shared/viewer";
@@ -48,15 +47,15 @@ export const listBlocked = async (
   cursor?: string,
 ): Promise<Page<PersonView>> => {
   const rows = await ctx.db
-    .select({ person: personColumns, since: blocks.createdAt })
+    .select({ ...personColumns, createdAt: blocks.createdAt })
     .from(blocks)
     .innerJoin(users, eq(users.id, blocks.blockedId))
     .where(and(eq(blocks.blockerId, viewer.id), isBeforeCursor(blocks.createdAt, users.id)))
     .orderBy(desc(blocks.createdAt), desc(users.id))
     .limit(PAGE_FETCH)
     .execute(readNewestFirstCursor(cursor));
-  return mapPage(
-    toPage(rows, (row) => [row.since, row.person.id]),
-    (row) => ({ ...presentPerson(row.person), avatarUrl: null }),
-  );
+  return toNewestFirstPage(rows, ({ createdAt: _since, ...person }) => ({
+    ...presentPerson(person),
+    avatarUrl: null,
+  }));
 };

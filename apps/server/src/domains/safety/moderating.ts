@@ -10,11 +10,10 @@ import { settleRequests } from "#domains/requests/settling";
 import type { Context } from "#shared/context";
 import {
   isBeforeCursor,
-  mapPage,
   PAGE_FETCH,
   type Page,
   readNewestFirstCursor,
-  toPage,
+  toNewestFirstPage,
 } from "#shared/paging";
 import { found, Refusal } from "#shared/refusal";
 import type { Viewer } from "#shared/viewer";
@@ -35,7 +34,7 @@ export const listQueue = async (ctx: Context, cursor?: string): Promise<Page<Cas
   const rows = await ctx.db
     .select({
       targetType: reports.targetType,
-      targetId: reports.targetId,
+      id: reports.targetId,
       content: CONTENT,
       reportCount: sql<number>`count(*)::int`,
       reasons: sql<CaseView["reasons"]>`array_agg(distinct reason)`,
@@ -48,10 +47,11 @@ export const listQueue = async (ctx: Context, cursor?: string): Promise<Page<Cas
     .orderBy(desc(firstReport), desc(reports.targetId))
     .limit(PAGE_FETCH)
     .execute(readNewestFirstCursor(cursor));
-  return mapPage(
-    toPage(rows, (row) => [row.createdAt, row.targetId]),
-    (row) => ({ ...row, createdAt: row.createdAt.toISOString() }),
-  );
+  return toNewestFirstPage(rows, ({ id, ...row }) => ({
+    ...row,
+    targetId: id,
+    createdAt: row.createdAt.toISOString(),
+  }));
 };
 
 export const listDecisions = async (ctx: Context, cursor?: string): Promise<Page<DecisionView>> => {
@@ -71,10 +71,7 @@ export const listDecisions = async (ctx: Context, cursor?: string): Promise<Page
     .orderBy(desc(decisions.createdAt), desc(decisions.id))
     .limit(PAGE_FETCH)
     .execute(readNewestFirstCursor(cursor));
-  return mapPage(
-    toPage(rows, (row) => [row.createdAt, row.id]),
-    (row) => ({ ...row, createdAt: row.createdAt.toISOString() }),
-  );
+  return toNewestFirstPage(rows, (row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
 };
 
 const setHidden = async (
