@@ -7,5 +7,6 @@ export default defineConfig({
     globalSetup: ["test/support/build.ts", "test/support/template.ts"],
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 15_000 } },
   },
 });

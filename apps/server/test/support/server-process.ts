@@ -1,6 +1,5 @@
 import { type ChildProcess, spawn } from "node:child_process";
 import { once } from "node:events";
-import { type AddressInfo, createServer } from "node:net";
 import { fileURLToPath } from "node:url";
 
 export const BUILT_COMMAND = [
@@ -25,13 +24,8 @@ export type ServerProcess = {
   stop: (signal?: NodeJS.Signals) => Promise<number | null>;
 };
 
-export const freePort = async (): Promise<number> => {
-  const probe = createServer().listen(0, "127.0.0.1");
-  await once(probe, "listening");
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), "close");
-  return port;
-};
+/** A line of the log, at the "info" level. */
+const LISTENING = /listening at http:\/\/127\.0\.0\.1:(\d+)/;
 
 type Launched = { child: ChildProcess; output: () => string; exit: Promise<number | null> };
 
@@ -61,14 +55,15 @@ export const runCommand = async (
 
 /** Starts the server as an operator would, and waits until it says that it is ready. */
 export const spawnServer = async (options: CommandOptions): Promise<ServerProcess> => {
-  const port = Number(options.env?.PORT ?? (await freePort()));
-  const env = { RATE_LIMITS: "off", ...options.env, PORT: String(port) };
+  // The kernel picks the port, since one that is probed first can be taken before the server binds it.
+  const env = { RATE_LIMITS: "off", PORT: "0", ...options.env };
   const { child, output, exit } = launch({ ...options, env });
-  await new Promise<void>((resolve, reject) => {
+  const port = await new Promise<number>((resolve, reject) => {
     const check = (): void => {
-      if (!output().includes(" is ready")) return;
+      const listening = LISTENING.exec(output());
+      if (!listening || !output().includes(" is ready")) return;
       child.stdout?.off("data", check);
-      resolve();
+      resolve(Number(listening[1]));
     };
     child.stdout?.on("data", check);
     exit.then(() => reject(new Error(`The server did not start:\n${output()}`)), reject);
