@@ -65,8 +65,8 @@ const faultsOf = async (
 ): Promise<string[]> => {
   // The bytes decide the kind; "video" only picks the larger limit until they are read.
   const uploaded = await member.upload(await readFile(path), "video");
-  await member.call("POST", "/sandbox/clock", { advanceSeconds: 0 });
-  const finished = await member.call<MediaView>("GET", `/me/media/${uploaded.id}`);
+  await member.post("/sandbox/clock", { advanceSeconds: 0 });
+  const finished: MediaView = await member.get(`/me/media/${uploaded.id}`);
 
   const mediaDir = join(server.dataDir, "media");
   const stored = (await readdir(mediaDir, { recursive: true }))

@@ -4,10 +4,9 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import type { MediaView, UploadView } from "@dfc/server/domains/media/views";
+import { type createCaller, joinAt } from "@dfc/server/test/caller";
 
-export type Member = {
-  /** Resolves to the reply's JSON, and rejects with the server's message on a refusal. */
-  call: <Reply>(method: string, path: string, body?: object) => Promise<Reply>;
+export type Member = ReturnType<typeof createCaller> & {
   upload: (bytes: Buffer, kind: MediaView["kind"]) => Promise<MediaView>;
 };
 
@@ -20,19 +19,6 @@ export type ScratchServer = {
   stop: () => Promise<void>;
 };
 
-const callerOf =
-  (url: string, token?: string): Member["call"] =>
-  async <Reply>(method: string, path: string, body?: object): Promise<Reply> => {
-    const response = await fetch(url + path, {
-      method,
-      headers: { "content-type": "application/json", authorization: `Bearer ${token}` },
-      body: Buffer.isBuffer(body) ? new Uint8Array(body) : JSON.stringify(body),
-    });
-    const reply = await response.json();
-    if (!response.ok) throw new Error(`${method} ${path.split("?")[0]}: ${JSON.stringify(reply)}`);
-    return reply as Reply;
-  };
-
 /** A local-mode server in a process of its own, on a folder that is removed afterwards. */
 export const startScratchServer = async (): Promise<ScratchServer> => {
   const dataDir = await mkdtemp(join(tmpdir(), "dfc-scratch-"));
@@ -44,16 +30,12 @@ export const startScratchServer = async (): Promise<ScratchServer> => {
   return {
     dataDir,
     join: async (handle: string, profile: object = {}): Promise<Member> => {
-      const { token } = await callerOf(url)<{ token: string }>("POST", "/auth/signin", {
-        credential: `local:${handle}`,
-      });
-      const call = callerOf(url, token);
-      await call("PATCH", "/me", { handle, ...profile });
+      const caller = await joinAt(() => url, handle, profile);
       return {
-        call,
+        ...caller,
         upload: async (bytes: Buffer, kind: MediaView["kind"]): Promise<MediaView> => {
-          const item = await call<UploadView>("POST", "/media", { kind, byteSize: bytes.length });
-          return call("PUT", item.uploadUrl, bytes);
+          const item: UploadView = await caller.post("/media", { kind, byteSize: bytes.length });
+          return caller.put(item.uploadUrl, bytes);
         },
       };
     },
