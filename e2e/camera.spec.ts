@@ -1,4 +1,5 @@
-import { button, fillDetails, publishFromReview } from "./support/compose";
+import { fillDetails, publishFromReview } from "./support/compose";
+import { button } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
 test("check 9: a denied camera shows an explanation and a settings button", async ({

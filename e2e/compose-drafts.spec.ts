@@ -1,12 +1,6 @@
 import { clip, pngClaiming, quarters } from "@dfc/server/test/samples";
-import {
-  addFromLibrary,
-  button,
-  field,
-  fillDetails,
-  goToStep,
-  publishFromReview,
-} from "./support/compose";
+import { field, fillDetails, goToStep, publishFromReview } from "./support/compose";
+import { addFromLibrary, button } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { testPhotos } from "./support/photos";
 

@@ -1,12 +1,6 @@
 import { POLL, voteFor } from "@dfc/server/test/dilemmas";
-import {
-  addFromLibrary,
-  button,
-  field,
-  fillDetails,
-  goToStep,
-  publishFromReview,
-} from "./support/compose";
+import { field, fillDetails, goToStep, publishFromReview } from "./support/compose";
+import { addFromLibrary, button } from "./support/controls";
 import { publishWithPhotos } from "./support/dilemmas";
 import { expect, test } from "./support/fixtures";
 import { loseNextReply } from "./support/network";

@@ -6,6 +6,7 @@ import { OAuth2Server } from "oauth2-mock-server";
 import { expectAccessible } from "./support/accessibility";
 import { publishWithPhotos } from "./support/dilemmas";
 import { expect, startWorld, testAlone as test } from "./support/fixtures";
+import { untilLive } from "./support/network";
 
 const MARKUP = "<img src=x onerror=alert(1)> <b>Buy</b> now";
 
@@ -33,11 +34,12 @@ test("check 11: three reports hide a comment from everyone but moderators", asyn
   const app = await open(owner, `/dilemmas/${dilemma.id}`);
   const shown = app.getByRole("article", { name: `Comment by @${author.handle}` });
   await expect(shown).toContainText(MARKUP);
+  await untilLive(app, dilemma);
   await shown.getByRole("button", { name: /actions/i }).click();
   await app.getByRole("button", { name: "Report", exact: true }).click();
   await app.getByRole("button", { name: "Spam" }).click();
   await expect(shown).toBeHidden();
-  expect(await author.all(`/dilemmas/${dilemma.id}/comments`)).toEqual([]);
+  await expect.poll(() => author.all(`/dilemmas/${dilemma.id}/comments`)).toEqual([]);
 
   await signInToConsole(page, world.url);
   await expect(page.getByText("comment · 3 reports · spam")).toBeVisible();

@@ -1,5 +1,6 @@
 import { comment } from "@dfc/server/test/dilemmas";
 import { becomeDesigner, pay } from "@dfc/server/test/requests";
+import { addFromLibrary, button, spotOf } from "./support/controls";
 import { publishWithPhotos } from "./support/dilemmas";
 import { expect, test } from "./support/fixtures";
 import { testPhotos } from "./support/photos";
@@ -7,7 +8,6 @@ import { testPhotos } from "./support/photos";
 const ADVICE = "Paint the alcove, then lower the light.";
 const DESKTOP = { viewport: { width: 1280, height: 800 }, hasTouch: false };
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const choose = (page, name) => page.getByRole("radio", { name, exact: true }).click();
 const photoOf = (page) => page.getByTestId("zoom-picture");
 const near = (x, y) => ({ x: expect.closeTo(x, 1.7), y: expect.closeTo(y, 1.7) });
@@ -69,15 +69,6 @@ const deliver = async (page, { owner, request }) => {
   return (await owner.get(`/requests/${request.id}`)).feedback;
 };
 
-/** The centre of what is drawn, as a spot of the photo. */
-const spotOf = async (mark, photo) => {
-  const [inner, outer] = await Promise.all([mark.boundingBox(), photo.boundingBox()]);
-  return {
-    x: (inner.x + inner.width / 2 - outer.x) / outer.width,
-    y: (inner.y + inner.height / 2 - outer.y) / outer.height,
-  };
-};
-
 test("check 8: annotations drawn on a phone reach the requester's desktop, and 70% is pending", async ({
   world,
   open,
@@ -99,9 +90,7 @@ test("check 8: annotations drawn on a phone reach the requester's desktop, and 7
   await drag(page, [0.6, 0.2], [0.9, 0.4]);
 
   await button(page, "Add a photo").click();
-  const chooser = page.waitForEvent("filechooser");
-  await button(page, "Library").click();
-  await (await chooser).setFiles((await testPhotos(2))[1]);
+  await addFromLibrary(page, (await testPhotos(2))[1]);
   await choose(page, "Pin");
   await dropPin(page, [0.7, 0.5], "A lamp like this");
   await write(page);

@@ -1,11 +1,11 @@
 import { PAGE_SIZE } from "@dfc/rules/limits";
 import { comment, POLL, publish } from "@dfc/server/test/dilemmas";
 import { becomeDesigner, deliver, pay } from "@dfc/server/test/requests";
+import { button, spotOf } from "./support/controls";
 import { publishWithPhotos } from "./support/dilemmas";
 import { expect, test } from "./support/fixtures";
-import { loseNextReply } from "./support/network";
+import { loseNextReply, untilLive } from "./support/network";
 
-const button = (scope, name) => scope.getByRole("button", { name, exact: true });
 const composer = (page) => page.getByRole("textbox", { name: "Comment" });
 const commentBy = (page, { handle }) =>
   page.getByRole("article", { name: `Comment by @${handle}` });
@@ -19,15 +19,6 @@ const send = async (page, text) => {
 // A virtualised list keeps its rows in any order, so only their places tell.
 const isAbove = async (upper, lower) =>
   (await upper.boundingBox()).y < (await lower.boundingBox()).y;
-
-/** Where the middle of `inner` is within `outer`, from 0 to 1. */
-const spotOf = async (inner, outer) => {
-  const [mark, frame] = await Promise.all([inner.boundingBox(), outer.boundingBox()]);
-  return {
-    x: (mark.x + mark.width / 2 - frame.x) / frame.width,
-    y: (mark.y + mark.height / 2 - frame.y) / frame.height,
-  };
-};
 
 test("a pin stays on its spot under zoom and at another size, and leads to its comment", async ({
   world,
@@ -57,7 +48,7 @@ test("a pin stays on its spot under zoom and at another size, and leads to its c
   await pinIn(viewer).hover();
   await page.mouse.wheel(0, -300);
   await expect.poll(async () => (await picture.boundingBox()).width).toBeCloseTo(780, -1);
-  expect(await spotOf(pinIn(viewer), picture)).toEqual(spot);
+  await expect.poll(() => spotOf(pinIn(viewer), picture)).toEqual(spot);
   await expect.poll(async () => (await pinIn(viewer).boundingBox()).width).toBeCloseTo(44, 0);
 
   const wide = await open(owner, `/dilemmas/${dilemma.id}`, {
@@ -66,7 +57,7 @@ test("a pin stays on its spot under zoom and at another size, and leads to its c
   await button(wide, "Show picture 2").click();
   await pinIn(wide).click();
   await expect(commentBy(wide, adviser)).toHaveAttribute("aria-current", "true");
-  expect(await spotOf(pinIn(wide), button(wide, "Photo 2 of 2"))).toEqual(spot);
+  await expect.poll(() => spotOf(pinIn(wide), button(wide, "Photo 2 of 2"))).toEqual(spot);
 });
 
 test("a reply joins its thread, markup stays text, and a deletion reaches everyone", async ({
@@ -88,6 +79,7 @@ test("a reply joins its thread, markup stays text, and a deletion reaches everyo
   await expect.poll(() => isAbove(commentBy(page, owner), commentBy(page, second))).toBe(true);
   expect((await commentsOf(owner, dilemma))[1]).toMatchObject({ parentId: parent.id });
 
+  await untilLive(page, dilemma);
   const theirs = await open(second, `/dilemmas/${dilemma.id}`);
   await button(commentBy(theirs, second), "Comment actions").click();
   await button(theirs, "Delete").click();
@@ -173,6 +165,7 @@ test("designer feedback arrives above earlier comments, with its annotated photo
   const request = await pay(owner, await becomeDesigner(designer), dilemma);
   const page = await open(reader, `/dilemmas/${dilemma.id}`);
   await expect(commentBy(page, reader)).toBeAttached();
+  await untilLive(page, dilemma);
 
   const annotations = [{ type: "pin", x: 0.4, y: 0.4, note: "Sage, in a matt finish." }];
   await deliver(designer, request, { images: [{ mediaId: dilemma.media[0].id, annotations }] });

@@ -1,7 +1,8 @@
 import { DAY_MS } from "@dfc/rules/time";
 import { comment, POLL, publish, voteFor } from "@dfc/server/test/dilemmas";
-import { uploadFile } from "./support/dilemmas";
+import { upload } from "@dfc/server/test/media";
 import { expect, test, testAlone } from "./support/fixtures";
+import { untilLive } from "./support/network";
 import { testPhotos } from "./support/photos";
 
 const option = (page, name) => page.getByRole("radio", { name });
@@ -14,6 +15,7 @@ test("check 3: changing a vote moves it, and the owner sees the vote and a comme
   const dilemma = await publish(owner, { poll: POLL });
   const watching = await open(owner, `/dilemmas/${dilemma.id}`);
   await expect(watching.getByLabel("Stage 1 of 4: Open")).toBeVisible();
+  await untilLive(watching, dilemma);
   const page = await open(voter, `/dilemmas/${dilemma.id}`);
 
   await option(page, "Linen").click();
@@ -52,7 +54,7 @@ test("pictures are compared and voted on full screen, until the owner closes ear
   const [owner, voter] = await Promise.all([world.join(), world.join()]);
   const [photo] = await testPhotos(1);
   const options = [
-    { label: "Linen", mediaId: (await uploadFile(owner, photo.buffer)).id },
+    { label: "Linen", mediaId: (await upload(owner, photo.buffer)).id },
     { label: "Sage", swatch: "#8a9a7b" },
   ];
   const dilemma = await publish(owner, { poll: { durationDays: 3, options } });
@@ -65,6 +67,7 @@ test("pictures are compared and voted on full screen, until the owner closes ear
   await compare.getByRole("button", { name: "Close" }).click();
   await expect(option(page, "Sage, 1 vote, 100%")).toBeChecked();
 
+  await untilLive(page, dilemma);
   const owning = await open(owner, `/dilemmas/${dilemma.id}`);
   await owning.getByRole("button", { name: "Close early" }).click();
   await owning.getByRole("button", { name: "Close the poll" }).click();

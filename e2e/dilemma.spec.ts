@@ -1,6 +1,8 @@
 import { readFile } from "node:fs/promises";
 import { comment, publish } from "@dfc/server/test/dilemmas";
-import { publishWithPhotos, uploadFile } from "./support/dilemmas";
+import { upload } from "@dfc/server/test/media";
+import { addFromLibrary, button } from "./support/controls";
+import { publishWithPhotos } from "./support/dilemmas";
 import { expect, test } from "./support/fixtures";
 import { loseNextReply } from "./support/network";
 import { testPhotos } from "./support/photos";
@@ -9,8 +11,6 @@ const RECORDING = new URL(
   "../apps/server/test/media/files/browser-recording.webm",
   import.meta.url,
 );
-
-const button = (scope, name) => scope.getByRole("button", { name, exact: true });
 
 test("check 5: the badge follows each status, and done hides Ask a designer", async ({
   world,
@@ -48,9 +48,7 @@ test("finishing credits advice and adds one after photo, even when a reply is lo
   const sheet = page.getByRole("dialog", { name: "It’s done" });
   await sheet.getByRole("checkbox", { name: "Go darker." }).click();
   await button(sheet, "Add an after photo").click();
-  const choosing = page.waitForEvent("filechooser");
-  await button(page, "Library").click();
-  await (await choosing).setFiles((await testPhotos(2))[1]);
+  await addFromLibrary(page, (await testPhotos(2))[1]);
   await page.getByRole("textbox", { name: "How did it turn out?" }).fill("Darker was right.");
   await loseNextReply(page, "**/updates");
   await button(page, "Post").click();
@@ -72,7 +70,7 @@ test("a video plays from its poster, and stops when it leaves the screen", async
   open,
 }) => {
   const owner = await world.join();
-  const video = await uploadFile(owner, await readFile(RECORDING), "video");
+  const video = await upload(owner, await readFile(RECORDING), "video");
   const description = "A long story.\n".repeat(80);
   const dilemma = await publish(owner, { description, media: [{ id: video.id }] });
   const page = await open(owner, `/dilemmas/${dilemma.id}`);

@@ -1,6 +1,7 @@
 import { STYLE_IDS } from "@dfc/rules/catalog";
 import { HOUR_MS } from "@dfc/rules/time";
 import { publish } from "@dfc/server/test/dilemmas";
+import { addFromLibrary, button } from "./support/controls";
 import { publishWithPhotos } from "./support/dilemmas";
 import { expect, testAlone as test } from "./support/fixtures";
 import { testPhotos } from "./support/photos";
@@ -49,7 +50,8 @@ test("search finds dilemmas by word and room, and a person who can then be follo
   const owner = await world.join("studio_demo", { bio: "<b>Bold</b> rooms" });
   await publish(owner, { title: "Canapé or daybed?" });
   await publish(owner, { title: "Open shelves?", roomType: "kitchen" });
-  const page = await open(await world.join(), "/search");
+  const member = await world.join();
+  const page = await open(member, "/search");
   const field = page.getByRole("textbox", { name: "Search" });
   await field.fill("CANAPE!");
   await expect(card(page, "Open shelves?")).toBeHidden();
@@ -65,6 +67,7 @@ test("search finds dilemmas by word and room, and a person who can then be follo
   await expect(page.getByText("<b>Bold</b> rooms")).toBeVisible();
   await page.getByRole("button", { name: /^Follow/ }).click();
   await expect(card(page, "1 follower")).toBeVisible();
+  await expect.poll(() => member.all(`/users/${member.id}/following`)).toHaveLength(1);
   await page.goto("/app/");
   await expect(card(page, "Open shelves?")).toBeVisible();
 });
@@ -77,9 +80,7 @@ test("a person edits their profile, removes a follower and blocks them", async (
   await follower.put(`/users/${member.id}/follow`);
   const page = await open(member, "/profile");
   await page.getByRole("button", { name: "Edit", exact: true }).click();
-  const chooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: "Library" }).click();
-  await (await chooser).setFiles(await testPhotos(1));
+  await addFromLibrary(page, await testPhotos(1));
   await page.getByRole("textbox", { name: "Bio" }).fill("Fond of green.");
   await page.getByRole("textbox", { name: "Handle" }).fill(follower.handle);
   await page.getByRole("button", { name: "Save" }).click();
@@ -94,13 +95,13 @@ test("a person edits their profile, removes a follower and blocks them", async (
 
   await card(page, "1 follower").click();
   await page.getByRole("button", { name: "Remove" }).click();
-  await page.getByRole("button", { name: "Remove" }).last().click();
+  await button(page.getByRole("dialog", { name: "as a follower?" }), "Remove").click();
   await expect(page.getByText("No followers yet.")).toBeVisible();
 
   await page.goto(`/app/people/${follower.id}`);
   await page.getByRole("button", { name: "More actions" }).click();
   await page.getByRole("button", { name: "Block" }).click();
-  await page.getByRole("button", { name: "Block" }).last().click();
+  await button(page.getByRole("dialog", { name: `Block @${follower.handle}?` }), "Block").click();
   await expect(page.getByText(`@${follower.handle} is blocked.`)).toBeVisible();
   expect((await follower.try.get(`/users/${member.id}`)).status).toBe(404);
 });

@@ -2,6 +2,7 @@ import { comment, POLL, publish, voteFor } from "@dfc/server/test/dilemmas";
 import { becomeDesigner, pay } from "@dfc/server/test/requests";
 import { button, shown, tab } from "./support/controls";
 import { expect, test } from "./support/fixtures";
+import { untilLive } from "./support/network";
 
 const item = (page, text) => page.getByRole("link", { name: text });
 
@@ -14,6 +15,7 @@ test("notifications arrive live, count on the badge and open their targets", asy
   await fan.put(`/users/${owner.id}/follow`);
   const page = await open(owner, "/notifications");
   await expect(tab(page, "Notifications, 1 unread")).toBeVisible();
+  await untilLive(page);
 
   await voteFor(fan, dilemma.poll, 0);
   await voteFor(voter, dilemma.poll, 1);
@@ -49,11 +51,7 @@ test("news is announced on other screens, and says so if its dilemma has since g
   const dilemma = await publish(owner);
   await comment(adviser, dilemma);
   const page = await open(adviser, `/dilemmas/${dilemma.id}`);
-  // A live comment shows that the socket is open.
-  await expect(async () => {
-    await comment(await world.join(), dilemma, "Are you there?");
-    await expect(page.getByText("Are you there?").first()).toBeVisible({ timeout: 2000 });
-  }).toPass();
+  await untilLive(page, dilemma);
   await button(page, "Back").click();
   await tab(page, "Search").click();
 

@@ -3,6 +3,7 @@ import { button, shown, signInAs, tab } from "./support/controls";
 import { canStartOffline, storedText } from "./support/device";
 import { publishWithPhotos } from "./support/dilemmas";
 import { expect, test } from "./support/fixtures";
+import { untilLive } from "./support/network";
 
 const BANNER = "You’re offline. Showing what was saved.";
 const ADVICE = "Hang the curtains higher.";
@@ -31,6 +32,7 @@ const browse = async (world, open) => {
   await expect.poll(() => loadedPhotos(page)).toBe(1);
   await card(page, dilemma).click();
   await expect.poll(() => storedText(page)).toContain(ADVICE);
+  await untilLive(page);
   await button(page, "Back").click();
   return { owner, reader, dilemma, page };
 };
@@ -130,6 +132,7 @@ test("being blocked by someone else doesn't lose a half-written comment", async 
   const composer = page.getByRole("textbox", { name: "Comment" });
   await composer.fill("Half a thought");
 
+  await untilLive(page, dilemma);
   await other.put(`/users/${reader.id}/block`);
   await expect(page.getByText("Soon to be gone.")).toBeHidden();
   await expect.poll(() => storedText(page)).not.toContain(other.handle);

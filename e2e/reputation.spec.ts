@@ -1,6 +1,7 @@
-import { button, shown, tab } from "./support/controls";
+import { addFromLibrary, button, shown, tab } from "./support/controls";
 import { publishWithPhotos } from "./support/dilemmas";
 import { expect, testAlone as test } from "./support/fixtures";
+import { untilLive } from "./support/network";
 import { testPhotos } from "./support/photos";
 import { NOTE, noteField, payButton, status } from "./support/requests";
 
@@ -23,6 +24,7 @@ test("advice that is used builds a reputation, which leads to paid and rated wor
   const dilemma = await publishWithPhotos(owner);
   const commission = await publishWithPhotos(client, 1, { title: "What colour for the alcoves?" });
   const studio = await open(newcomer, "/");
+  await untilLive(studio);
 
   await test.step("a newcomer pins advice", async () => {
     await openTab(studio, "For you");
@@ -44,9 +46,7 @@ test("advice that is used builds a reputation, which leads to paid and rated wor
     const sheet = home.getByRole("dialog", { name: "It’s done" });
     await sheet.getByRole("checkbox", { name: ADVICE }).click();
     await button(sheet, "Add an after photo").click();
-    const choosing = home.waitForEvent("filechooser");
-    await button(home, "Library").click();
-    await (await choosing).setFiles((await testPhotos(2))[1]);
+    await addFromLibrary(home, (await testPhotos(2))[1]);
     await home.getByRole("textbox", { name: "How did it turn out?" }).fill("The lamp did it.");
     await button(home, "Post").click();
     await expect(home.getByRole("slider", { name: "Before and after" })).toBeVisible();
@@ -74,6 +74,7 @@ test("advice that is used builds a reputation, which leads to paid and rated wor
   });
 
   const buyer = await open(client, "/");
+  await untilLive(buyer);
   await test.step("a client finds them in the directory, and pays", async () => {
     await openTab(buyer, "Designers");
     await buyer

@@ -3,7 +3,7 @@ import { publish } from "@dfc/server/test/dilemmas";
 import { deliver, pay } from "@dfc/server/test/requests";
 import { button, shown, tab } from "./support/controls";
 import { expect, test, testAlone } from "./support/fixtures";
-import { loseNextReply } from "./support/network";
+import { loseNextReply, untilLive } from "./support/network";
 import { status, twoPeople } from "./support/requests";
 
 /** A paid request, open on both people's phones. */
@@ -12,7 +12,10 @@ const openPaidRequest = async (world, open) => {
   const request = await pay(people.owner, people.designer, people.dilemma);
   const home = await open(people.owner, `/requests/${request.id}`);
   const studio = await open(people.designer, `/requests/${request.id}`);
-  for (const page of [home, studio]) await expect(status(page, "Paid")).toBeVisible();
+  for (const page of [home, studio]) {
+    await expect(status(page, "Paid")).toBeVisible();
+    await untilLive(page);
+  }
   return { ...people, request, home, studio };
 };
 
@@ -28,6 +31,7 @@ testAlone(
     await world.advance(45 * HOUR_MS);
     await home.reload();
     await expect(shown(home, "3 h to accept")).toBeVisible();
+    await untilLive(home);
 
     await world.advance(3 * HOUR_MS);
     for (const page of [home, studio])
@@ -66,6 +70,7 @@ test("the requester can cancel until the designer accepts", async ({ world, open
 
   await home.goto(`/app/requests/${second.id}`);
   await expect(button(home, "Cancel request")).toBeVisible();
+  await untilLive(home);
   await button(studio, "Next request (1 open)").click();
   await button(studio, "Accept").click();
   await expect(button(studio, "Deliver")).toBeVisible();
@@ -111,6 +116,7 @@ test("the Requests view puts what is due next first, and follows changes", async
   const page = await open(designer, "/");
   await tab(page, "Requests").click();
   await expect(shown(page, "Requests for your feedback will show here")).toBeVisible();
+  await untilLive(page);
 
   const ask = async (title) => pay(owner, designer, await publish(owner, { title }));
   await deliver(designer, await ask("Delivered room"));
@@ -151,14 +157,17 @@ testAlone(
     await page.getByRole("textbox", { name: "Payout contact" }).fill("pay@example.com");
     await button(page, "Save").click();
     await expect(shown(page, "Payout contact saved.")).toBeVisible();
-    expect(await member.get("/me/designer")).toMatchObject({
-      isDesigner: true,
-      accepting: true,
-      priceTierId: "tier_3",
-      turnaroundDays: 5,
-      payoutContact: "pay@example.com",
-    });
+    await expect
+      .poll(() => member.get("/me/designer"))
+      .toMatchObject({
+        isDesigner: true,
+        accepting: true,
+        priceTierId: "tier_3",
+        turnaroundDays: 5,
+        payoutContact: "pay@example.com",
+      });
 
+    await untilLive(page);
     await deliver(member, await pay(owner, member, await publish(owner)));
     await expect(page.getByLabel("Pending: $13.99")).toBeVisible();
     await world.advance(14 * DAY_MS);

@@ -47,7 +47,7 @@ testAlone(
 
     await expect(shown(page, "Your account is deleted.")).toBeVisible();
     await expect(button(page, "Sign in")).toBeVisible();
-    expect(await storedText(page)).not.toContain(designer.id);
+    await expect.poll(() => storedText(page)).not.toContain(designer.id);
     expect(await client.get(`/requests/${waiting.id}`)).toMatchObject({ status: "refunded" });
     expect((await client.try.get(`/users/${designer.id}`)).status).toBe(404);
 

@@ -2,6 +2,7 @@ import { publish } from "@dfc/server/test/dilemmas";
 import { button, shown, signInAs, tab } from "./support/controls";
 import { storedText } from "./support/device";
 import { expect, test, testAlone } from "./support/fixtures";
+import { untilLive } from "./support/network";
 
 const handleField = (page) => page.getByRole("textbox", { name: "Handle" });
 const style = (page, name) => page.getByRole("checkbox", { name });
@@ -73,10 +74,11 @@ test("a 401 clears the token and the cache, and returns to Sign-in", async ({ wo
   const page = await open(person, "/profile");
   await expect.poll(() => storedText(page)).toContain(title);
 
+  await untilLive(page);
   await person.post("/auth/signout");
   await expect(button(page, "Sign in")).toBeVisible();
   await expect.poll(() => storedText(page)).not.toContain(person.handle);
-  expect(await storedText(page)).not.toContain(person.token);
+  await expect.poll(() => storedText(page)).not.toContain(person.token);
 });
 
 test("a server slower than ten seconds brings a retry message, and cached screens stay", async ({

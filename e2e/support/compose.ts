@@ -1,14 +1,8 @@
+import { button } from "./controls";
 import { expect } from "./fixtures";
 
-export const button = (page, name) => page.getByRole("button", { name, exact: true });
 export const field = (page, name) => page.getByRole("textbox", { name });
 export const goToStep = (page, name) => page.getByRole("tab", { name }).click();
-
-export const addFromLibrary = async (page, files) => {
-  const chooser = page.waitForEvent("filechooser");
-  await button(page, "Library").click();
-  await (await chooser).setFiles(files);
-};
 
 export const fillDetails = async (page, title = "Which sofa?") => {
   await goToStep(page, "Details");

@@ -1,10 +1,10 @@
 import { cp, mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { createCaller } from "@dfc/server/test/caller";
+import { createCaller, joinAt } from "@dfc/server/test/caller";
 import { spawnServer } from "@dfc/server/test/server-process";
 import { test as base, expect } from "@playwright/test";
-import { joinAs, openAs } from "./people";
+import { openAs } from "./people";
 
 export { expect };
 
@@ -17,7 +17,7 @@ export const startWorld = async (settings = {}, args = []) => {
   const { url, port } = server;
   return {
     url,
-    join: (name?, profile?) => joinAs(url, name, profile),
+    join: (name?, profile?) => joinAt(() => url, name, profile),
     advance: (ms) => createCaller(() => url).post("/sandbox/clock", { advanceSeconds: ms / 1000 }),
     pause: () => server.stop(),
     resume: async () => {

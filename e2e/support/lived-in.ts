@@ -1,6 +1,7 @@
 import { comment, publish, voteFor } from "@dfc/server/test/dilemmas";
+import { upload } from "@dfc/server/test/media";
 import { becomeDesigner, deliver, pay } from "@dfc/server/test/requests";
-import { publishWithPhotos, uploadFile } from "./dilemmas";
+import { publishWithPhotos } from "./dilemmas";
 import { testPhotos } from "./photos";
 
 const INTERESTS = { bio: "Doing up a flat.", styles: ["japandi"], stores: ["ikea"] };
@@ -19,7 +20,7 @@ export const liveIn = async (world) => {
   await owner.put(`/users/${designer.id}/follow`);
   await designer.put(`/users/${owner.id}/follow`);
   const [first, second, after] = await Promise.all(
-    (await testPhotos(3)).map(({ buffer }) => uploadFile(owner, buffer)),
+    (await testPhotos(3)).map(({ buffer }) => upload(owner, buffer)),
   );
 
   const options = [

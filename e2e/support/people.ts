@@ -1,7 +1,5 @@
-import { joinAt } from "@dfc/server/test/caller";
 import { PHONE } from "./browser";
-
-export const joinAs = (url: string, name?, profile?) => joinAt(() => url, name, profile);
+import { followSocket } from "./network";
 
 /** A browser of its own, signed in as `person` unless that is null. */
 export const openAs = async (
@@ -24,6 +22,7 @@ export const openAs = async (
   });
   const page = await context.newPage();
   page.setDefaultTimeout(20_000);
+  followSocket(page);
   await page.goto(`/app${path}`);
   return page;
 };

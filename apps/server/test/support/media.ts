@@ -4,12 +4,13 @@ import { clip, quarters } from "./samples";
 
 /** Sends bytes as a client does, and returns `{ status, body, code }` whatever happens. */
 export const putBytes = async (person, path, bytes, headers = {}) => {
-  const response = await fetch(person.baseUrl() + path, {
+  const init = {
     method: "PUT",
     headers: { ...(person.token && { authorization: `Bearer ${person.token}` }), ...headers },
     body: bytes,
     duplex: "half",
-  });
+  };
+  const response = await fetch(person.baseUrl() + path, init);
   const body = await response.json();
   return { status: response.status, body, code: body.error?.code };
 };
