@@ -3,6 +3,7 @@ import { join } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, gzip } from "node:zlib";
 import { run } from "../lib/run";
+import { addStartUpHints } from "./start-up-hints";
 import type { Target } from "./target";
 
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|ico)$/;
@@ -31,6 +32,7 @@ export const appTarget: Target = {
       return run([...command, "--no-minify"], { cwd: "apps/mobile", isQuiet: true });
     }
     await run(command, { cwd: "apps/mobile" });
+    await addStartUpHints(folder);
     await precompress(folder);
   },
 };

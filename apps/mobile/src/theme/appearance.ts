@@ -21,15 +21,17 @@ export const restoreAppearance = async (): Promise<void> => {
   useAppearance.setState(APPEARANCES.find((appearance) => appearance === stored) ?? "dark");
 };
 
-/** Holds a part of the app to one theme, whichever is chosen. */
-export const FixedScheme = createContext<Scheme | undefined>(undefined);
-
-export const useScheme = (): Scheme => {
-  const chosen = useAppearance();
-  const appearance = use(FixedScheme) ?? chosen;
+/** For the root. Everything below it reads the context, which costs far less than two subscriptions. */
+export const useChosenScheme = (): Scheme => {
+  const appearance = useAppearance();
   const system = useColorScheme();
   if (appearance !== "automatic") return appearance;
   return system === "light" ? "light" : "dark";
 };
+
+/** A second provider holds a part of the app to one theme, whichever is chosen. */
+export const SchemeContext = createContext<Scheme>("dark");
+
+export const useScheme = (): Scheme => use(SchemeContext);
 
 export const useColors = (): Colors => COLORS[useScheme()];

@@ -7,7 +7,7 @@ import { pickFromLibrary } from "@/lib/uploads/pick";
 import { Button } from "@/shared/ui/button/Button";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { StateView } from "@/shared/ui/state-view/StateView";
-import { FixedScheme } from "@/theme/appearance";
+import { SchemeContext } from "@/theme/appearance";
 import { LiveCamera } from "../components/live-camera/LiveCamera";
 import { openSettings } from "../device/access";
 import { useAccess } from "../hooks/useAccess";
@@ -22,13 +22,13 @@ export const CameraScreen = (): ReactElement => {
   if (access !== "denied" && !hasFailed) {
     return (
       // Dark in both themes, so that the screen casts no light on the room.
-      <FixedScheme value="dark">
+      <SchemeContext value="dark">
         <LiveCamera
           order={order}
           isAllowed={access === "granted"}
           onFail={() => setHasFailed(true)}
         />
-      </FixedScheme>
+      </SchemeContext>
     );
   }
 

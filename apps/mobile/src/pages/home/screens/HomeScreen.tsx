@@ -6,8 +6,9 @@ import { StyleSheet, View } from "react-native";
 import { FollowingFeed } from "@/pages/home/components/following-feed/FollowingFeed";
 import { ForYouFeed } from "@/pages/home/components/for-you-feed/ForYouFeed";
 import { PostButton } from "@/pages/home/components/post-button/PostButton";
+import { HOME_VIEWS } from "@/pages/home/data/last-view";
 
-import { HOME_VIEWS, useHomeView } from "@/pages/home/hooks/useHomeView";
+import { useHomeView } from "@/pages/home/hooks/useHomeView";
 import { paths } from "@/shared/navigation/paths";
 
 import { IconButton } from "@/shared/ui/icon-button/IconButton";

@@ -3,13 +3,14 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Appearance, Platform } from "react-native";
-import { useAppearance, useColors, useScheme } from "@/theme/appearance";
+import { useAppearance, useChosenScheme } from "@/theme/appearance";
+import { COLORS } from "@/theme/colors";
 
 /** Makes what the system draws (bars, pickers, scrollbars) match, and returns the router's theme. */
 export const useSystemChrome = (): Theme => {
   const appearance = useAppearance();
-  const scheme = useScheme();
-  const colors = useColors();
+  const scheme = useChosenScheme();
+  const colors = COLORS[scheme];
   const { language } = useTranslation().i18n;
 
   useEffect(() => {

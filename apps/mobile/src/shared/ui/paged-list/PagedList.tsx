@@ -97,7 +97,7 @@ export const PagedList = <Item,>({
         ListHeaderComponent={header}
         ListEmptyComponent={data ? emptyView : <QueryFallback query={query} />}
         ListFooterComponent={
-          <Column align="center" justify="center" style={{ paddingBottom: endSpace }}>
+          <Column align="center" justify="center">
             {query.isFetchingNextPage && (
               <Column padding="lg">
                 <Spinner />
@@ -108,6 +108,7 @@ export const PagedList = <Item,>({
             )}
           </Column>
         }
+        contentContainerStyle={{ paddingBottom: endSpace }}
         onEndReached={loadMore}
         onEndReachedThreshold={1}
         maintainVisibleContentPosition={FOLLOW_TOP}

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
+import { useDeferredValue } from "react";
 import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CONTENT_WIDTH, type ContentWidth, SPACE } from "@/theme/scales";
@@ -29,6 +30,8 @@ export const Screen = ({
 }: ScreenProps): ReactElement => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The header answers the tap that opened the screen, and the rest is drawn a frame later.
+  const isFilled = useDeferredValue(true, title === undefined);
   const measure = [styles.measure, { maxWidth: CONTENT_WIDTH[width] }];
   // Only iOS draws a tab's content under the tab bar, and counts the bar in the inset.
   const bottomInset = header.isTab && Platform.OS !== "ios" ? 0 : insets.bottom;
@@ -46,20 +49,22 @@ export const Screen = ({
           <ScreenHeader title={title} {...header} />
         </View>
       )}
-      <KeyboardFrame
-        isScroll={isScroll}
-        contentStyle={[measure, styles.grow, !isFlush && styles.padded]}
-        bottomInset={bottomInset}
-        footer={
-          footer ? (
-            <View style={styles.footer}>
-              <View style={[measure, styles.footerContent]}>{footer}</View>
-            </View>
-          ) : null
-        }
-      >
-        {isScroll ? children : <View style={[measure, styles.fill]}>{children}</View>}
-      </KeyboardFrame>
+      {isFilled && (
+        <KeyboardFrame
+          isScroll={isScroll}
+          contentStyle={[measure, styles.grow, !isFlush && styles.padded]}
+          bottomInset={bottomInset}
+          footer={
+            footer ? (
+              <View style={styles.footer}>
+                <View style={[measure, styles.footerContent]}>{footer}</View>
+              </View>
+            ) : null
+          }
+        >
+          {isScroll ? children : <View style={[measure, styles.fill]}>{children}</View>}
+        </KeyboardFrame>
+      )}
     </View>
   );
 };

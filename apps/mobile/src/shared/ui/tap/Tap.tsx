@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from "react-native";
 import { OPACITY, TOUCH_TARGET } from "@/theme/scales";
 
 export type TapProps = Omit<PressableProps, "style" | "children" | "disabled"> & {
@@ -24,10 +30,16 @@ export const Tap = ({
     disabled={isDisabled}
     {...rest}
     style={({ pressed }) => [
-      { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: "center" },
-      isDisabled && { opacity: OPACITY.disabled },
+      styles.target,
+      isDisabled && styles.disabled,
       style,
-      pressed && { opacity: OPACITY.pressed },
+      pressed && styles.pressed,
     ]}
   />
 );
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: "center" },
+  disabled: { opacity: OPACITY.disabled },
+  pressed: { opacity: OPACITY.pressed },
+});

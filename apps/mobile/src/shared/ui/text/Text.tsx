@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
-import { useColors } from "@/theme/appearance";
 import type { Tone } from "@/theme/colors";
 import { type TextVariant, TYPE } from "@/theme/fonts";
+import { namesIn, styleTable } from "@/theme/style-table";
+import { themed } from "@/theme/themed";
 
 export type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -13,6 +14,9 @@ export type TextProps = NativeTextProps & {
 /** Display type is large already; at 200% one word would be wider than a phone. */
 const SCALE_LIMITS: Partial<Record<TextVariant, number>> = { poster: 1.1, title: 1.4 };
 
+const VARIANTS = styleTable(namesIn(TYPE), (variant) => ({ ...TYPE[variant], flexShrink: 1 }));
+const ALIGNS = styleTable(["left", "center", "right"], (textAlign) => ({ textAlign }));
+
 export const Text = ({
   variant = "body",
   tone = "text",
@@ -20,12 +24,16 @@ export const Text = ({
   style,
   ...rest
 }: TextProps): ReactElement => {
-  const colors = useColors();
+  const tones = useTones();
   return (
     <NativeText
       maxFontSizeMultiplier={SCALE_LIMITS[variant]}
       {...rest}
-      style={[TYPE[variant], { color: colors[tone], textAlign: align, flexShrink: 1 }, style]}
+      style={[VARIANTS[variant], tones[tone], align && ALIGNS[align], style]}
     />
   );
 };
+
+const useTones = themed((colors) =>
+  styleTable(namesIn(colors), (tone) => ({ color: colors[tone] })),
+);

@@ -1,9 +1,10 @@
+import { create } from "zustand";
 import "@/lib/api/transport";
 import { focusManager } from "@tanstack/react-query";
 import { loadAsync } from "expo-font";
-import { hideAsync, preventAutoHideAsync } from "expo-splash-screen";
+import { preventAutoHideAsync } from "expo-splash-screen";
 import { maybeCompleteAuthSession } from "expo-web-browser";
-import { useEffect, useState } from "react";
+
 import { AppState } from "react-native";
 import { restoreSession } from "@/lib/auth/session";
 import { reportCrash } from "@/lib/crash/crash-reports";
@@ -14,7 +15,10 @@ import { watchIncomingLinks } from "@/shared/navigation/waiting-link";
 import { restoreAppearance } from "@/theme/appearance";
 import { FONT_FILES } from "@/theme/fonts";
 
-const startUp = async (): Promise<void> => {
+export const useHasStarted = create<boolean>(() => false);
+
+/** Holds the splash until fonts, choices and the session are read. It needs no network. */
+export const startUp = async (onSessionRead: () => void): Promise<void> => {
   preventAutoHideAsync();
   // On the web, the window that the sign-in service sends back hands over its result here.
   maybeCompleteAuthSession();
@@ -24,24 +28,10 @@ const startUp = async (): Promise<void> => {
     restoreAppearance(),
     restoreLanguage(),
     watchNetwork(),
-    watchIncomingLinks(restoreSession()),
+    watchIncomingLinks(restoreSession().then(onSessionRead)),
   ];
   // The app still opens if a step fails: in the system's font, say, or signed out.
   await Promise.all(steps.map((step) => step.catch(reportCrash)));
+  useHasStarted.setState(true);
   keepFilesForOffline().catch(reportCrash);
-};
-
-let started: Promise<void> | undefined;
-
-/** Holds the splash until fonts, choices and the session are read. It needs no network. */
-export const useStartUp = (): boolean => {
-  const [isReady, setIsReady] = useState(false);
-  useEffect(() => {
-    started = started ?? startUp();
-    started.then(() => setIsReady(true));
-  }, []);
-  useEffect(() => {
-    if (isReady) hideAsync();
-  }, [isReady]);
-  return isReady;
 };
