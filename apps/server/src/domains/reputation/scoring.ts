@@ -11,10 +11,10 @@ import {
   totalsAfter,
 } from "@dfc/rules/reputation";
 import { addMs } from "@dfc/rules/time";
-import { and, eq, gt, isNotNull, ne, not, type SQL, sql } from "drizzle-orm";
+import { and, eq, gt, isNotNull, ne, type SQL, sql } from "drizzle-orm";
 import { notify } from "#domains/notifications/notify";
 import { users } from "#domains/people/tables";
-import { isAnyOf, param, statement } from "#lib/database/statements";
+import { param, statement } from "#lib/database/statements";
 import type { Context } from "#shared/context";
 import { found } from "#shared/refusal";
 import { reputationEvents, reputations } from "./tables";
@@ -55,8 +55,8 @@ const selectOtherLines = statement((db) =>
     .where(
       and(
         eq(reputationEvents.userId, param("userId", "uuid")),
-        isAnyOf(reputationEvents.giverId, "giverIds", "uuid"),
-        not(isAnyOf(reputationEvents.id, "ids", "uuid")),
+        sql`${reputationEvents.giverId} = any(${param("giverIds", "uuid[]")})`,
+        sql`${reputationEvents.id} <> all(${param("ids", "uuid[]")})`,
       ),
     ),
 );
