@@ -2,7 +2,7 @@ import { drawPicture, type Picture } from "@dfc/server/app/demo/drawing/picture"
 import { COLOURS } from "@dfc/server/app/demo/drawing/svg";
 
 /** In the shape that Playwright's `setFiles` takes. */
-export type TestFile = { name: string; mimeType: string; buffer: Buffer };
+type TestFile = { name: string; mimeType: string; buffer: Buffer };
 
 const SCENES: Picture["scene"][] = ["livingRoom", "kitchen", "bedroom", "facade", "study"];
 const WALLS = [COLOURS.sage, COLOURS.blush, COLOURS.slate];

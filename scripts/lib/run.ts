@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { delimiter } from "node:path";
 import { fromRoot } from "./paths";
 
-export type RunOptions = {
+type RunOptions = {
   /** Relative to the repository's root. */
   cwd?: string;
   env?: Record<string, string>;

@@ -1,6 +1,6 @@
 import type { StyleId } from "./catalog";
 
-export type FitReason =
+type FitReason =
   | { type: "style_points"; style: StyleId; points: number }
   | { type: "listed_style"; style: StyleId }
   | { type: "well_rated"; rating: number; count: number }

@@ -18,7 +18,7 @@ export const FIELD_FAULTS = {
 } as const;
 
 export type FieldFaultKind = keyof typeof FIELD_FAULTS;
-export type FieldFault = { kind: FieldFaultKind; count?: number };
+type FieldFault = { kind: FieldFaultKind; count?: number };
 
 /** Options for `refine` that name the fault. */
 export const asFault = (kind: FieldFaultKind): { params: { kind: FieldFaultKind } } => ({

@@ -30,7 +30,7 @@ export const canCredit = (status: DilemmaStatus): boolean =>
 export const GIVER_CAP = { points: 75, windowMs: 30 * DAY_MS } as const;
 export const MEMBERS_CAP = { points: 40, windowMs: DAY_MS } as const;
 
-export type Standing = { points: number; peopleHelped: number };
+type Standing = { points: number; peopleHelped: number };
 
 export const LEVEL_NEEDS: Record<Level, Standing> = {
   newcomer: { points: 0, peopleHelped: 0 },
@@ -69,7 +69,7 @@ export const scoreOf = (
 };
 
 /** `stylePoints` is in the order of `STYLE_IDS`. */
-export type Totals = Standing & { stylePoints: number[] };
+type Totals = Standing & { stylePoints: number[] };
 
 export type Line = Omit<Cause, "createdAt"> & {
   points: number;
@@ -126,7 +126,7 @@ export const levelOf = (standing: Standing): Level =>
 
 const levelAfter = (level: Level): Level | undefined => LEVELS[LEVELS.indexOf(level) + 1];
 
-export type Progress = {
+type Progress = {
   next: Level;
   missingPoints: number;
   missingPeople: number;

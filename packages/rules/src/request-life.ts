@@ -55,7 +55,7 @@ export const EVENT_ACTORS = {
 } as const satisfies Partial<Record<RequestEvent, RequestRole>>;
 export type PersonalEvent = keyof typeof EVENT_ACTORS;
 
-export type RequestTiming = { status: RequestStatus; acceptBy: Date; dueAt: Date };
+type RequestTiming = { status: RequestStatus; acceptBy: Date; dueAt: Date };
 
 export const isRequestOpen = (status: RequestStatus): boolean =>
   OPEN_REQUEST_STATUSES.some((open) => open === status);

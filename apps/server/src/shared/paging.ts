@@ -51,8 +51,8 @@ export const mapPage = <Row, Item>(page: Page<Row>, present: (row: Row) => Item)
 });
 
 /** Year 0 is good ISO 8601, but PostgreSQL refuses it. */
-export const cursorTime = z.iso.datetime().refine((time) => !time.startsWith("0"));
-export const END_OF_TIME = "9999-01-01T00:00:00.000Z";
+const cursorTime = z.iso.datetime().refine((time) => !time.startsWith("0"));
+const END_OF_TIME = "9999-01-01T00:00:00.000Z";
 export const LAST_ID = "ffffffff-ffff-ffff-ffff-ffffffffffff";
 
 const timeAndId = z.tuple([cursorTime, z.guid()]);

@@ -3,7 +3,7 @@ import type { Settings } from "./settings";
 /** Who is asking. */
 export type Viewer = { id: string; isStaff: boolean };
 
-export const LOCAL_MODERATOR = "local:moderator";
+const LOCAL_MODERATOR = "local:moderator";
 
 export const staffSubjects = ({ MODE, MODERATOR_SUBJECTS }: Settings): string[] =>
   MODE === "local" ? [...MODERATOR_SUBJECTS, LOCAL_MODERATOR] : MODERATOR_SUBJECTS;

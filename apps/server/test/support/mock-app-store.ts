@@ -7,7 +7,7 @@ import { type CertificateTraits, type Certified, certify } from "./certificates"
 
 const BUNDLE_ID = "org.example.designfeedback";
 
-export type MockAppStore = {
+type MockAppStore = {
   root: Certified;
   settings: AppStoreSettings;
   /** A purchase as the app would send it. `fields` overrides what Apple signs. */

@@ -18,7 +18,7 @@ const TOKEN_FAULTS = {
 type GoogleMoney = { currencyCode: string; units?: string; nanos?: number };
 
 /** One sale: the fields of Google's ProductPurchase and Order together. */
-export type MockSale = {
+type MockSale = {
   orderId?: string;
   purchaseToken: string;
   productId: string;
@@ -35,7 +35,7 @@ export type MockSale = {
   tokenFault?: keyof typeof TOKEN_FAULTS;
 };
 
-export type MockGooglePlay = {
+type MockGooglePlay = {
   settings: GooglePlaySettings;
   /**
    * `reads` fails everything, `writes` only changes; `replies` makes a change and then fails.

@@ -7,7 +7,7 @@ export const BUILT_COMMAND = [
   fileURLToPath(new URL("../../../../dist/server/cli.js", import.meta.url)),
 ];
 
-export type CommandOptions = {
+type CommandOptions = {
   args?: string[];
   env?: Record<string, string>;
   /** Replaces the built server's command. */
@@ -15,7 +15,7 @@ export type CommandOptions = {
   cwd?: string;
 };
 
-export type ServerProcess = {
+type ServerProcess = {
   url: string;
   port: number;
   /** Everything that it has printed so far. */

@@ -35,7 +35,7 @@ export const briefInput = z.object({
 });
 export type Brief = z.output<typeof briefInput>;
 
-export const pollOptionInput = z.object({
+const pollOptionInput = z.object({
   label: text(TEXT_LIMITS.pollOption),
   mediaId: uuid.nullish(),
   swatch: colour.nullish(),
@@ -48,7 +48,7 @@ export const pollInput = z.object({
 });
 export type PollInput = z.output<typeof pollInput>;
 
-export const dilemmaFields = z.object({
+const dilemmaFields = z.object({
   title: text(TEXT_LIMITS.title),
   description: text(TEXT_LIMITS.description),
   space: z.enum(SPACES),

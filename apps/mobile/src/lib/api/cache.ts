@@ -4,7 +4,7 @@ import { queryClient } from "./query-client";
 
 /** An operation's id names all its cached queries; a generated key names just one. */
 type Target = keyof typeof sdk | QueryKey;
-export type Rollback = () => void;
+type Rollback = () => void;
 
 const filterOf = (target: Target): { queryKey: QueryKey } => ({
   queryKey: typeof target === "string" ? [{ _id: target }] : target,

@@ -33,7 +33,7 @@ export const useMe = (): Me => {
 };
 
 /** Keeps a copy on the device, so that the app starts signed in when it is offline. */
-export const rememberUser = async (user: Me): Promise<void> => {
+const rememberUser = async (user: Me): Promise<void> => {
   useSession.setState({ user });
   await AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
 };

@@ -5,7 +5,7 @@ import { onLiveEvent } from "@/lib/realtime/live";
 type Handler = (notification: Notification) => void;
 
 /** How notifications reach the device. Each call returns the way to undo it. */
-export type PushGateway = {
+type PushGateway = {
   register: (token: string) => () => void;
   onReceive: (handler: Handler) => () => void;
 };

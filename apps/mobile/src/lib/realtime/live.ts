@@ -6,7 +6,7 @@ import { queryClient } from "@/lib/api/query-client";
 import { type LiveSocket, openLiveSocket } from "./live-socket";
 
 type LiveType = LiveEvent["type"];
-export type LiveEventOf<Type extends LiveType> = Extract<LiveEvent, { type: Type }>;
+type LiveEventOf<Type extends LiveType> = Extract<LiveEvent, { type: Type }>;
 
 const listeners = new Set<(event: LiveEvent) => void>();
 const watchers = new Set<readonly string[]>();

@@ -1,7 +1,7 @@
 import type { PickRules, Source } from "./attachment";
 
 /** What a form asks of the camera screen, which hands each shot over as it is kept. */
-export type CameraOrder = PickRules & { onShot: (shot: Source) => void };
+type CameraOrder = PickRules & { onShot: (shot: Source) => void };
 
 let order: CameraOrder | undefined;
 const strayShots: Source[] = [];

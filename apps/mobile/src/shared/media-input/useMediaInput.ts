@@ -12,7 +12,7 @@ type MediaInputOptions = PickRules & {
   onUploaded?: (media: Media, item: Attachment) => void;
 };
 
-export type MediaInput = MediaList & {
+type MediaInput = MediaList & {
   /** The items that are on the server, in the order in which they were added. */
   uploaded: Media[];
   clear: () => void;

@@ -3,7 +3,7 @@ import type { Context } from "#shared/context";
 import { Refusal } from "#shared/refusal";
 import { type MediaRow, mediaItems, type ParentType } from "./tables";
 
-export type Parent = { type: ParentType; id: string; dilemmaId?: string };
+type Parent = { type: ParentType; id: string; dilemmaId?: string };
 
 /** `field` is where the item stood in the input, for naming it in a refusal. */
 export type Attachment = { id: string; caption?: string; field: string };

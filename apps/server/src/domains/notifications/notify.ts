@@ -4,7 +4,7 @@ import { param, rawStatement } from "#lib/database/statements";
 import type { Context } from "#shared/context";
 
 /** See the `notifications` table for what each optional field does. */
-export type Notice = {
+type Notice = {
   type: NotificationType;
   targetId: string;
   actorId?: string;
@@ -14,7 +14,7 @@ export type Notice = {
   groupKey?: string;
 };
 
-export type SentNotification = { id: string; userId: string };
+type SentNotification = { id: string; userId: string };
 
 const insertNotifications = rawStatement<SentNotification>(sql`
   insert into notifications

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { askForAccess, type Device, watchForAccess } from "../device/access";
 
-export type Access = "unknown" | "granted" | "denied";
+type Access = "unknown" | "granted" | "denied";
 
 /** Asks once the device `isWanted`, and notices a change of mind made in the settings. */
 export const useAccess = (device: Device, isWanted = true): Access => {

@@ -7,7 +7,7 @@ import { haptic } from "@/shared/hooks/haptics";
 import { useDismissKey } from "@/shared/ui/sheet/useDismissKey";
 import type { Lens } from "../components/viewfinder/lens";
 
-export type Shooting = {
+type Shooting = {
   /** What is being taken right now. */
   taking: Source["kind"] | undefined;
   /** Taken, and neither kept nor thrown away yet. */

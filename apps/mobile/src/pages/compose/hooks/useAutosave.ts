@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useMe } from "@/lib/auth/session";
 import { type Draft, discardDraft, forgetDraft, writeDraft } from "../data/drafts";
 
-export type Autosave = {
+type Autosave = {
   /** The device refused the last write. */
   hasFailed: boolean;
   /** Resolves to whether the draft is now safe. */

@@ -25,7 +25,7 @@ type PublishingOptions = {
   onFaultyStep: (step: Step) => void;
 };
 
-export type Publishing = { isBusy: boolean; send: (values: ComposeValues) => void };
+type Publishing = { isBusy: boolean; send: (values: ComposeValues) => void };
 
 /** Sends values that are known to be valid, and leaves for the dilemma. */
 export const usePublishing = ({

@@ -9,7 +9,7 @@ import type { QueryProgress } from "@/shared/ui/query-boundary/QueryFallback";
 
 export type DilemmaChoice = Pick<DilemmaSummary, "id" | "title" | "cover" | "roomType">;
 
-export type OwnDilemmas = {
+type OwnDilemmas = {
   /** Undefined until it is known whether there are any. */
   choices: DilemmaChoice[] | undefined;
   progress: QueryProgress;

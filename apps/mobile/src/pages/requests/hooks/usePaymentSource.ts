@@ -10,7 +10,7 @@ import { useTill } from "@/lib/billing/useTill";
 import { useOnlineAction } from "@/shared/hooks/useOnlineAction";
 import type { NoticeProps } from "@/shared/ui/notice/Notice";
 
-export type PaymentSource = {
+type PaymentSource = {
   /** Undefined while loading, and where there is no way to pay. */
   source?: Payment["source"];
   /** Why paying is not possible now. */

@@ -8,7 +8,6 @@ export const common = {
   edit: "Edit",
   more: "More actions",
   next: "Next",
-  refresh: "Refresh",
   remove: "Remove",
   retry: "Try again",
   save: "Save",

@@ -10,7 +10,6 @@ export const common: typeof english = {
   edit: "Modifier",
   more: "Plus d’actions",
   next: "Suivant",
-  refresh: "Actualiser",
   remove: "Retirer",
   retry: "Réessayer",
   save: "Enregistrer",
