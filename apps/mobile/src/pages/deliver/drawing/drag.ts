@@ -1,5 +1,6 @@
 import type { Annotation } from "@dfc/client/types";
-import type { Point, Size } from "@/shared/zoom/geometry";
+import type { Size } from "@dfc/rules/drawing/size";
+import type { Point } from "@/shared/zoom/geometry";
 import {
   annotationAt,
   gapBetween,

@@ -1,7 +1,8 @@
 import type { Annotation } from "@dfc/client/types";
+import { pointsOf, scaleTo } from "@dfc/rules/drawing/line-path";
+import type { Size } from "@dfc/rules/drawing/size";
 import { COUNT_LIMITS } from "@dfc/rules/limits";
-import { pointsOf, scaleTo } from "@/shared/annotations/line-path";
-import { clampBetween, type Point, type Size } from "@/shared/zoom/geometry";
+import { clampBetween, type Point } from "@/shared/zoom/geometry";
 
 /** In screen points, so that a finger has the same reach at any zoom. */
 export const REACH = 22;

@@ -1,4 +1,5 @@
 import type { AnnotatedImage } from "@dfc/client/types";
+import { numberPins } from "@dfc/rules/drawing/pins";
 import Maximize2 from "lucide-react-native/icons/maximize-2";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,7 +14,6 @@ import { AnnotatedPicture } from "../annotated-picture/AnnotatedPicture";
 import { AnnotatedViewer, type Place } from "../annotated-viewer/AnnotatedViewer";
 import { PhotoStrip } from "../photo-strip/PhotoStrip";
 import { PinNote } from "../pin-note/PinNote";
-import { numberPins } from "../pins";
 
 const NOTES_SHOWN = 6;
 

@@ -1,4 +1,5 @@
 import type { AnnotatedImage } from "@dfc/client/types";
+import { numberPins } from "@dfc/rules/drawing/pins";
 import { type ReactElement, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -6,7 +7,6 @@ import { Picture } from "@/shared/ui/picture/Picture";
 import { themed } from "@/theme/themed";
 import { LineLayer } from "../line-layer/LineLayer";
 import { PIN_SIZE, PinDisc } from "../pin-disc/PinDisc";
-import { numberPins } from "../pins";
 
 const MAX_HEIGHT = 520;
 

@@ -1,4 +1,5 @@
 import type { AnnotatedImage } from "@dfc/client/types";
+import { numberPins } from "@dfc/rules/drawing/pins";
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import { type ReactElement, useDeferredValue, useState } from "react";
@@ -16,7 +17,6 @@ import { LineLayer } from "../line-layer/LineLayer";
 import { PhotoStrip } from "../photo-strip/PhotoStrip";
 import { PinButton } from "../pin-button/PinButton";
 import { PinList } from "../pin-list/PinList";
-import { numberPins } from "../pins";
 
 /** A photo, and one of its annotations. */
 export type Place = { photo: number; annotation?: number };

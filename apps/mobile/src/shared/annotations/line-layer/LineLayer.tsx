@@ -1,12 +1,11 @@
 import type { Annotation } from "@dfc/client/types";
+import { inkAgainst, inkOf } from "@dfc/rules/drawing/inks";
+import { INK_WIDTH, linePath, sheetFor } from "@dfc/rules/drawing/line-path";
+import type { Size } from "@dfc/rules/drawing/size";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
-import type { Size } from "@/shared/zoom/geometry";
-import { inkAgainst, inkOf } from "../inks";
-import { linePath, sheetFor } from "../line-path";
 
-const INK_WIDTH = 45;
 /** A faint edge keeps any ink readable on any wall. A selected line has a broad one. */
 const EDGES = {
   rest: { strokeWidth: 72, strokeOpacity: 0.35 },

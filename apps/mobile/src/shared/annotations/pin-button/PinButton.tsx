@@ -1,10 +1,10 @@
+import type { NumberedPin } from "@dfc/rules/drawing/pins";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Tap } from "@/shared/ui/tap/Tap";
 import { ZoomAnchor } from "@/shared/zoom/zoom-anchor/ZoomAnchor";
 import { PinDisc } from "../pin-disc/PinDisc";
-import type { NumberedPin } from "../pins";
 
 type PinButtonProps = { pin: NumberedPin; isSelected: boolean; onPress: () => void };
 

@@ -1,10 +1,10 @@
+import { INKS, inkAgainst, inkOf } from "@dfc/rules/drawing/inks";
+import type { NumberedPin } from "@dfc/rules/drawing/pins";
 import type { ReactElement } from "react";
 // biome-ignore lint/style/noRestrictedImports: the number follows the ink, and not the theme.
 import { type StyleProp, StyleSheet, Text, View, type ViewStyle } from "react-native";
 import { FONT } from "@/theme/fonts";
 import { RADIUS } from "@/theme/scales";
-import { INKS, inkAgainst, inkOf } from "../inks";
-import type { NumberedPin } from "../pins";
 
 export const PIN_SIZE = 28;
 

@@ -1,9 +1,9 @@
+import type { NumberedPin } from "@dfc/rules/drawing/pins";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { SPACE } from "@/theme/scales";
 import { PinNote } from "../pin-note/PinNote";
-import type { NumberedPin } from "../pins";
 
 type PinListProps = {
   pins: NumberedPin[];

@@ -1,3 +1,4 @@
+import type { NumberedPin } from "@dfc/rules/drawing/pins";
 import Store from "lucide-react-native/icons/store";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,7 +12,6 @@ import { Text } from "@/shared/ui/text/Text";
 import { RADIUS, SPACE } from "@/theme/scales";
 import { themed } from "@/theme/themed";
 import { PinDisc } from "../pin-disc/PinDisc";
-import type { NumberedPin } from "../pins";
 
 type PinNoteProps = { pin: NumberedPin; isSelected?: boolean; onPress: () => void };
 

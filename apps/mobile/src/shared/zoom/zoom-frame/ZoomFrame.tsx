@@ -1,3 +1,4 @@
+import { fitInside, type Size } from "@dfc/rules/drawing/size";
 import { HOUR_MS } from "@dfc/rules/time";
 import { type ReactElement, type ReactNode, type RefObject, useRef, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
@@ -9,7 +10,7 @@ import {
   type ResumableZoomRefType,
   type SwipeDirection,
 } from "react-native-zoom-toolkit";
-import { clampBetween, fitInside, type Point, type Size } from "../geometry";
+import { clampBetween, type Point } from "../geometry";
 import { ZoomScaleContext } from "../zoom-scale";
 import { useWheelZoom } from "./useWheelZoom";
 

@@ -1,9 +1,9 @@
+import { INKS } from "@dfc/rules/drawing/inks";
+import type { Line } from "@dfc/rules/drawing/line-path";
+import type { Size } from "@dfc/rules/drawing/size";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { INKS } from "@/shared/annotations/inks";
 import { LineLayer } from "@/shared/annotations/line-layer/LineLayer";
-import type { Line } from "@/shared/annotations/line-path";
-import type { Size } from "@/shared/zoom/geometry";
 import { ZoomAnchor } from "@/shared/zoom/zoom-anchor/ZoomAnchor";
 import { RADIUS, SPACE } from "@/theme/scales";
 

@@ -1,11 +1,11 @@
 import type { Media } from "@dfc/client/types";
+import { numberPins } from "@dfc/rules/drawing/pins";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { LineLayer } from "@/shared/annotations/line-layer/LineLayer";
 import { PinButton } from "@/shared/annotations/pin-button/PinButton";
-import { numberPins } from "@/shared/annotations/pins";
 import { LayeredPicture } from "@/shared/zoom/layered-picture/LayeredPicture";
 import { ZoomFrame } from "@/shared/zoom/zoom-frame/ZoomFrame";
 import type { Scene } from "../../drawing/drag";

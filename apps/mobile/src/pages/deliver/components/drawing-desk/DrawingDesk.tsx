@@ -1,4 +1,5 @@
 import type { Annotation, Media } from "@dfc/client/types";
+import { INKS, inkOf } from "@dfc/rules/drawing/inks";
 import { COUNT_LIMITS } from "@dfc/rules/limits";
 import Redo2 from "lucide-react-native/icons/redo-2";
 import Undo2 from "lucide-react-native/icons/undo-2";
@@ -7,7 +8,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { showToast } from "@/lib/toast";
-import { INKS, inkOf } from "@/shared/annotations/inks";
 import { haptic } from "@/shared/hooks/haptics";
 import { Column } from "@/shared/ui/column/Column";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";

@@ -1,7 +1,7 @@
+import { INKS } from "@dfc/rules/drawing/inks";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { INKS } from "@/shared/annotations/inks";
 import { Row } from "@/shared/ui/row/Row";
 import { Tap } from "@/shared/ui/tap/Tap";
 import { RADIUS, SPACE } from "@/theme/scales";

@@ -1,9 +1,9 @@
+import type { Pin } from "@dfc/rules/drawing/pins";
 import { TEXT_LIMITS } from "@dfc/rules/limits";
 import PaintRoller from "lucide-react-native/icons/paint-roller";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet } from "react-native";
-import type { Pin } from "@/shared/annotations/pins";
 import { Button } from "@/shared/ui/button/Button";
 import { Column } from "@/shared/ui/column/Column";
 import { Icon } from "@/shared/ui/icon/Icon";

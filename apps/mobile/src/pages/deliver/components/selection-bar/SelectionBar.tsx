@@ -1,9 +1,9 @@
 import type { Annotation } from "@dfc/client/types";
+import { numberPins } from "@dfc/rules/drawing/pins";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import type { Dispatch, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { numberPins } from "@/shared/annotations/pins";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";

@@ -1,4 +1,5 @@
 import type { Dilemma, FeedbackRequest } from "@dfc/client/types";
+import { numberPins } from "@dfc/rules/drawing/pins";
 import { TEXT_LIMITS } from "@dfc/rules/limits";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import Send from "lucide-react-native/icons/send";
@@ -7,7 +8,6 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { AnnotatedGallery } from "@/shared/annotations/annotated-gallery/AnnotatedGallery";
 import { PinNote } from "@/shared/annotations/pin-note/PinNote";
-import { numberPins } from "@/shared/annotations/pins";
 import { haptic } from "@/shared/hooks/haptics";
 import { useOnlineAction } from "@/shared/hooks/useOnlineAction";
 import { Button } from "@/shared/ui/button/Button";

@@ -1,8 +1,8 @@
 import type { Media } from "@dfc/client/types";
+import { fitInside, type Size } from "@dfc/rules/drawing/size";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Tap } from "@/shared/ui/tap/Tap";
-import { fitInside, type Size } from "@/shared/zoom/geometry";
 import { LayeredPicture } from "@/shared/zoom/layered-picture/LayeredPicture";
 import { VideoClip } from "../video-clip/VideoClip";
 

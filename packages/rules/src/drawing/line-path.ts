@@ -1,11 +1,11 @@
-import type { Annotation } from "@dfc/client/types";
-import type { Point, Size } from "@/shared/zoom/geometry";
-import { fitInside } from "@/shared/zoom/geometry";
+import type { Annotation, Point } from "../inputs/annotation";
+import { fitInside, type Size } from "./size";
 
 export type Line = Exclude<Annotation, { type: "pin" }>;
 
 /** Fine enough for whole numbers, which are several times quicker to write out than decimals. */
 const SHEET = { width: 5000, height: 5000 } as const;
+export const INK_WIDTH = 45;
 const ARROW_HEAD = { length: 220, spread: 0.5, shareOfShaft: 0.5 } as const;
 
 /** Lines are drawn in these units and then scaled, so they look the same on every screen. */

@@ -1,4 +1,4 @@
-import type { Annotation } from "@dfc/client/types";
+import type { Annotation } from "../inputs/annotation";
 
 export type Pin = Extract<Annotation, { type: "pin" }>;
 
