@@ -1,5 +1,6 @@
 import { spawnSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
+import { rm, writeFile } from "node:fs/promises";
 import { expect, test, vi } from "vitest";
 import { comment, POLL, publish, voteFor } from "#test/dilemmas";
 import { listen } from "#test/live";
@@ -103,11 +104,12 @@ test.runIf(S3_SETTINGS)("a storage outage gives 503s for media alone, then recov
     expect((await download(server, url)).status).toBe(200);
 });
 
-/** Runs a command with a 4 MB disk at MEDIA_DIR, in a mount namespace that ends with it. */
-const ON_A_SMALL_DISK = [
+/** The server with a small disk at a setting's folder, in a mount namespace that ends with it. */
+const onSmallDisk = (setting, megabytes) => [
   ...["unshare", "--map-root-user", "--mount", "sh", "-c"],
-  'mkdir -p "$MEDIA_DIR" && mount -t tmpfs -o size=4m tmpfs "$MEDIA_DIR" && exec "$@"',
+  `mkdir -p "$${setting}" && mount -t tmpfs -o size=${megabytes}m tmpfs "$${setting}" && exec "$@"`,
   "sh",
+  ...BUILT_COMMAND,
 ];
 const canMount = spawnSync("unshare", ["--map-root-user", "--mount", "true"]).status === 0;
 
@@ -115,7 +117,7 @@ test.runIf(canMount)("a full disk fails the upload cleanly, and gives the space 
   const env = await scratchSettings();
   const server = await deploy(
     { ...env, MEDIA_DIR: `${env.DATA_DIR}/small`, FFMPEG_PATH: "none" },
-    { command: [...ON_A_SMALL_DISK, ...BUILT_COMMAND] },
+    { command: onSmallDisk("MEDIA_DIR", 4) },
   );
   const owner = await server.join();
   const photo = await upload(owner);
@@ -130,3 +132,23 @@ test.runIf(canMount)("a full disk fails the upload cleanly, and gives the space 
   expect(fitting.kind).toBe("video");
   expect((await download(server, photo.url)).status).toBe(200);
 });
+
+test.runIf(canMount && !POSTGRES_URL)(
+  "a full disk under the embedded database refuses writes, serves reads, and recovers",
+  async () => {
+    const env = await scratchSettings();
+    const server = await deploy(env, { command: onSmallDisk("DATA_DIR", 100) });
+    const owner = await server.join();
+    const dilemma = await publish(owner);
+    const filler = `/proc/${server.pid}/root${env.DATA_DIR}/filler`;
+    await expect(writeFile(filler, Buffer.alloc(100 * MEGABYTE))).rejects.toThrow("ENOSPC");
+
+    const path = `/dilemmas/${dilemma.id}`;
+    expect(await owner.try.post(`${path}/comments`, { body: "Lost" })).toMatchObject(UNAVAILABLE);
+    expect((await owner.get(path)).commentCount).toBe(0);
+
+    await rm(filler);
+    await comment(owner, dilemma);
+    expect((await owner.get(path)).commentCount).toBe(1);
+  },
+);

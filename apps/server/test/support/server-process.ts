@@ -18,6 +18,7 @@ type CommandOptions = {
 type ServerProcess = {
   url: string;
   port: number;
+  pid: number;
   /** Everything that it has printed so far. */
   output: () => string;
   /** Resolves with its exit status, which is null when the signal killed it. */
@@ -71,6 +72,7 @@ export const spawnServer = async (options: CommandOptions): Promise<ServerProces
   return {
     url: `http://127.0.0.1:${port}`,
     port,
+    pid: child.pid as number,
     output,
     stop: (signal = "SIGTERM") => {
       child.kill(signal);
