@@ -36,5 +36,10 @@ if (!existsSync(stamp) || readFileSync(stamp, "utf8") !== lockHash) {
 
 const [task] = process.argv.splice(2, 1);
 const { register } = await import("tsx/esm/api");
-register();
-await import(`./${task}.ts`);
+const unregister = register();
+await import(`./${task === "start" ? "build" : task}.ts`);
+if (task === "start") {
+  // The built server is plain JavaScript, which tsx would spend seconds compiling again.
+  await unregister();
+  await import("../dist/server/cli.js");
+}
