@@ -1,3 +1,3 @@
 import { buildAll } from "./build/all";
 
-await buildAll(process.argv.includes("--quick") ? "quick" : "release");
+await buildAll("release");
