@@ -100,8 +100,17 @@ test("quitting right after paying makes the one right request at the next launch
 }) => {
   const people = await twoPeople(world);
   const page = await openForm(open, people);
-  await page.route(CONFIRM, () => {});
-  await Promise.all([page.waitForRequest(CONFIRM), payButton(page).click()]);
+  // A call that is merely held would be let through when its page closes.
+  await page.evaluate(() => {
+    const send = fetch;
+    window.fetch = (call, options) => {
+      if (!call.url?.endsWith("/confirm")) return send(call, options);
+      window.isConfirming = true;
+      return new Promise(() => {});
+    };
+  });
+  await payButton(page).click();
+  await expect.poll(() => page.evaluate("window.isConfirming")).toBe(true);
   const restarted = await page.context().newPage();
   await page.close();
   expect(await requestsOf(people.owner)).toEqual([]);
