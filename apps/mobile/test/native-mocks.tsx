@@ -19,8 +19,16 @@ jest.mock("react-native-reanimated", () => ({
 jest.mock("@gorhom/bottom-sheet", () => require("./fake-sheet"));
 jest.mock("expo-router", () => require("./fake-router"));
 
-// FlashList draws nothing until it has measured itself.
-jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
+// FlashList draws nothing until it has measured itself. FlatList would add rows on a timer, so
+// it is told to draw them all at once.
+jest.mock("@shopify/flash-list", () => ({
+  FlashList: (props) =>
+    require("react").createElement(require("react-native").FlatList, {
+      ...props,
+      initialNumToRender: 1000,
+      updateCellsBatchingPeriod: 3_600_000,
+    }),
+}));
 
 jest.mock("expo-image", () => {
   const Image = (props) => require("react").createElement("ExpoImage", props);

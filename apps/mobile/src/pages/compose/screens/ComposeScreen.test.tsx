@@ -5,6 +5,7 @@ import { accept, chooseInLibrary, device, PHOTO, transfer, UPLOAD_ROUTES } from 
 import { router } from "@test/fake-router";
 import { callsTo, refusal, serve } from "@test/fake-server";
 import { ME } from "@test/people";
+import { press } from "@test/press";
 import { renderScreen, setOnline } from "@test/render-screen";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
@@ -14,15 +15,12 @@ import { listDrafts } from "../data/drafts";
 import { ComposeScreen } from "./ComposeScreen";
 import { DraftsScreen } from "./DraftsScreen";
 
-const press = async (name, role = "button") => {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent.press(control));
-};
 const type = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 const show = async (params = {}) => {
   renderScreen(<ComposeScreen />, { params });
-  await screen.findByRole("tab", { name: "Media" });
+  // The footer is drawn with the step, a frame after the header.
+  await screen.findByRole("button", { name: /^(Next|Skip)/ });
 };
 /** Waits for the uploads, apart from any that the test holds back. */
 const addFromLibrary = async (files, held = 0) => {
@@ -58,14 +56,17 @@ const leaveDraft = async () => {
   return draft;
 };
 
-beforeEach(() =>
+beforeEach(() => {
+  // As the real router does, or the screen would take up the uploads that it has just released.
+  for (const leave of [router.replace, router.back])
+    leave.mockImplementation(() => screen.unmount());
   serve({
     ...UPLOAD_ROUTES,
     "POST /dilemmas": ({ body }) => dilemma({ id: body.id, owner: ME }),
     "POST /dilemmas/:id/publish": ({ params }) => dilemma({ id: params.id, owner: ME }),
     "PATCH /dilemmas/:id": ({ params }) => dilemma({ id: params.id, owner: ME }),
-  }),
-);
+  });
+});
 
 test("media is published in the order it was added, though the first finishes last", async () => {
   let finishFirst = () => {};

@@ -12,6 +12,7 @@ import {
   storePurchase,
 } from "@test/fake-store";
 import { ME, person } from "@test/people";
+import { press as pressNow } from "@test/press";
 import { renderScreen, setOnline } from "@test/render-screen";
 import { request } from "@test/requests";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
@@ -55,8 +56,10 @@ const launch = (replies = {}) => {
   renderScreen(<App />, { params: { designerId: studio.id, dilemmaId: mine.id } });
 };
 
-const press = async (name) =>
-  fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
+const press = async (name) => {
+  await screen.findByRole("button", { name, disabled: false });
+  await pressNow(name);
+};
 
 const expectRequestOpened = async () => {
   const opened = () => [[`/requests/for-${callsTo("POST /orders").at(-1).body.id}`]];
