@@ -1,4 +1,10 @@
-import { useEffect } from "react";
+import { useEffect, useSyncExternalStore } from "react";
+
+const watchers = new Set();
+const watch = (watcher) => {
+  watchers.add(watcher);
+  return () => watchers.delete(watcher);
+};
 
 export const router = {
   push: jest.fn(),
@@ -6,7 +12,10 @@ export const router = {
   replace: jest.fn(),
   back: jest.fn(),
   dismissTo: jest.fn(),
-  setParams: jest.fn(),
+  setParams: jest.fn((params) => {
+    route.params = { ...route.params, ...params };
+    for (const watcher of watchers) watcher();
+  }),
   canGoBack: jest.fn(() => true),
 };
 const navigation = {
@@ -19,7 +28,7 @@ const navigation = {
 export const route = { params: {} };
 
 export const useNavigation = () => navigation;
-export const useLocalSearchParams = () => route.params;
+export const useLocalSearchParams = () => useSyncExternalStore(watch, () => route.params);
 export const useIsFocused = () => true;
 export const usePathname = () => "/";
 export const useFocusEffect = (effect) => useEffect(() => effect(), [effect]);

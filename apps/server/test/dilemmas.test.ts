@@ -106,6 +106,8 @@ test("status moves a step at a time, and those who took part hear of it once", a
   const after = await upload(owner);
   await owner.post(`${path}/updates`, { body: "Finished.", media: [after] });
   expect((await voter.get(path)).after.id).toBe(after.id);
+  const { items } = await voter.get(`/users/${owner.id}/dilemmas`);
+  expect(items[0].cover.id).toBe(after.id);
 });
 
 test("replies follow their thread across pages, one level deep", async () => {

@@ -2,6 +2,7 @@
 export const paths = {
   home: "/",
   search: "/search",
+  peopleSearch: "/search?kind=people",
   designers: "/designers",
   notifications: "/notifications",
   profile: "/profile",

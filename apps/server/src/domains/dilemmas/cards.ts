@@ -52,11 +52,14 @@ export type CardFacts = SummaryFacts & {
   closesAt: string | null;
 };
 
+/** A finished project shows its result. */
+const COVER_ID = sql`coalesce(case when dilemmas.status = 'done' then dilemmas.after_media_id end, dilemmas.cover_media_id)`;
+
 /** A statement for the cards that a `where` clause, and any `order by` after it, picks. */
 export const cardsWhere = (clause: SQL): BatchedStatement<CardFacts> =>
   batchedStatement(sql`
     select ${SUMMARY_COLUMNS}, dilemmas.seq, ${isoText(dilemmas.publishedAt)} as "publishedAt",
-      ${mediaFactsOf(sql`dilemmas.cover_media_id`)} as cover,
+      ${mediaFactsOf(COVER_ID)} as cover,
       polls.vote_count as "voteCount", polls.closes_at as "closesAt"
     from dilemmas join users on users.id = dilemmas.owner_id left join polls on polls.dilemma_id = dilemmas.id
     where ${clause}`);

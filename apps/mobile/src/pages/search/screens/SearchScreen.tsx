@@ -1,8 +1,9 @@
 import { TEXT_LIMITS } from "@dfc/rules/limits";
 import { cleanText } from "@dfc/rules/text";
+import { router, useLocalSearchParams } from "expo-router";
 import SearchIcon from "lucide-react-native/icons/search";
 import XIcon from "lucide-react-native/icons/x";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { DilemmaResults } from "@/pages/search/components/dilemma-results/DilemmaResults";
@@ -19,21 +20,18 @@ import { CONTENT_WIDTH, SPACE } from "@/theme/scales";
 
 const KINDS = ["dilemmas", "people"] as const;
 
+const setKind = (kind: (typeof KINDS)[number]): void => router.setParams({ kind });
+
 export const SearchScreen = (): ReactElement => {
   const { t } = useTranslation();
   const filters = useSearchFilters();
-  const [kind, setKind] = useState<(typeof KINDS)[number]>("dilemmas");
+  // In the address, like the filters, so that Home can open either kind.
+  const kind = useLocalSearchParams<{ kind?: string }>().kind === "people" ? "people" : "dilemmas";
   const [typed, setTyped] = useState("");
   const q = [...cleanText(useSettled(typed))].slice(0, TEXT_LIMITS.search.max).join("");
 
-  // A trend that is opened must show its dilemmas, whatever was being sought before.
-  const filter = filters.style ?? filters.store;
-  useEffect(() => {
-    if (filter) setKind("dilemmas");
-  }, [filter]);
-
   const type = (text: string): void => {
-    if (text.startsWith("@")) setKind("people");
+    if (text.startsWith("@") && kind !== "people") setKind("people");
     setTyped(text);
   };
 

@@ -43,7 +43,7 @@ export const DilemmaCard = ({ dilemma }: { dilemma: DilemmaSummary }): ReactElem
   const variant = cover ? "overlay" : "outlined";
   const badges = (
     <Row gap="xs" canWrap style={cover && styles.badges}>
-      {poll && !poll.isClosed && (
+      {poll && !poll.isClosed && status !== "done" && (
         <Badge variant="solid" icon={ChartBarIcon} label={t("home.card.pollOpen")} />
       )}
       {(status === "in_progress" || status === "done") && (

@@ -95,6 +95,7 @@ export const PagedList = <Item,>({
         }
         ItemSeparatorComponent={columns > 1 ? undefined : separator}
         ListHeaderComponent={header}
+        ListHeaderComponentStyle={columns > 1 && styles.overGrid}
         ListEmptyComponent={data ? emptyView : <QueryFallback query={query} />}
         ListFooterComponent={
           <Column align="center" justify="center">
@@ -108,7 +109,10 @@ export const PagedList = <Item,>({
             )}
           </Column>
         }
-        contentContainerStyle={{ paddingBottom: endSpace }}
+        contentContainerStyle={{
+          paddingBottom: endSpace,
+          paddingHorizontal: columns > 1 ? SPACE.sm : 0,
+        }}
         onEndReached={loadMore}
         onEndReachedThreshold={1}
         maintainVisibleContentPosition={FOLLOW_TOP}
@@ -129,4 +133,8 @@ export const PagedList = <Item,>({
   );
 };
 
-const styles = StyleSheet.create({ frame: { flex: 1 }, cell: { flex: 1, padding: SPACE.sm } });
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  cell: { flex: 1, padding: SPACE.sm },
+  overGrid: { marginHorizontal: -SPACE.sm },
+});

@@ -8,6 +8,7 @@ export const home = {
   },
   post: "Post",
   drafts: "Drafts",
+  postFirst: "Post a dilemma",
   forYouEmpty: "Nothing matches your styles and stores yet.",
   editInterests: "Edit interests",
   followingEmpty: "Follow people to see their dilemmas here.",

@@ -9,7 +9,7 @@ export const search: typeof english = {
   peopleHint: "@pseudo",
   clear: "Effacer la recherche",
   style: "Style",
-  store: "Magasin",
+  store: "Enseigne",
   room: "Pièce",
   noDilemmas: "Aucun dilemme ne correspond. Essayez avec moins de mots ou de filtres.",
   noneYet: "Personne n’a encore publié de dilemme public.",

@@ -11,7 +11,10 @@ import { paths } from "@/shared/navigation/paths";
 export const FollowingFeed = (): ReactElement => {
   const { t } = useTranslation();
   const query = useInfiniteQuery(FEED_QUERIES.following());
-  const action = { label: t("home.findPeople"), onPress: () => router.navigate(paths.designers) };
+  const action = {
+    label: t("home.findPeople"),
+    onPress: () => router.navigate(paths.peopleSearch),
+  };
   return (
     <DilemmaList
       query={query}

@@ -23,5 +23,6 @@ export const PostButton = (): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  floating: { position: "absolute", right: SPACE.lg, bottom: SPACE.lg },
+  // Clear of the buttons that rows keep at their right.
+  floating: { position: "absolute", alignSelf: "center", bottom: SPACE.lg },
 });

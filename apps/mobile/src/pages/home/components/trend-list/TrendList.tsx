@@ -37,7 +37,7 @@ export const TrendList = (): ReactElement => {
     queryFn: fetchTrends,
     ...BY_CURSOR,
   });
-  const action = { label: t("home.editInterests"), onPress: () => router.push(paths.interests) };
+  const action = { label: t("home.postFirst"), onPress: () => router.push(paths.compose) };
   return (
     <PagedList
       query={query}

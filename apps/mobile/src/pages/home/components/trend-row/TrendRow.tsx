@@ -32,6 +32,7 @@ export const TrendRow = ({ interest, rank, score }: TrendRowProps): ReactElement
     else follow();
   };
   const params = {
+    kind: "dilemmas",
     style: "",
     store: "",
     room: "",
@@ -39,7 +40,7 @@ export const TrendRow = ({ interest, rank, score }: TrendRowProps): ReactElement
   };
 
   return (
-    <Row gap="md" style={styles.row}>
+    <Row gap="md" canWrap style={styles.row}>
       <Tap
         role="link"
         style={styles.link}
@@ -75,8 +76,10 @@ export const TrendRow = ({ interest, rank, score }: TrendRowProps): ReactElement
   );
 };
 
+const LEAST_TEXT_WIDTH = 140;
+
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs, maxWidth: CONTENT_WIDTH.narrow },
-  link: { flex: 1 },
+  link: { flexGrow: 1, flexBasis: LEAST_TEXT_WIDTH },
   rank: { minWidth: SPACE.xl + SPACE.xs },
 });

@@ -1,11 +1,13 @@
 import { searchDilemmasInfiniteOptions } from "@dfc/client/queries";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
 import SearchIcon from "lucide-react-native/icons/search";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { BY_CURSOR } from "@/lib/api/paging";
 import type { SearchFilters } from "@/pages/search/hooks/useSearchFilters";
 import { DilemmaList } from "@/shared/cards/dilemma-list/DilemmaList";
+import { paths } from "@/shared/navigation/paths";
 
 export const DilemmaResults = ({
   q,
@@ -21,10 +23,15 @@ export const DilemmaResults = ({
     placeholderData: keepPreviousData,
   });
   const isNarrowed = [q, ...Object.values(filters)].some(Boolean);
+  const post = { label: t("home.postFirst"), onPress: () => router.push(paths.compose) };
   return (
     <DilemmaList
       query={query}
-      empty={{ icon: SearchIcon, message: t(isNarrowed ? "search.noDilemmas" : "search.noneYet") }}
+      empty={
+        isNarrowed
+          ? { icon: SearchIcon, message: t("search.noDilemmas") }
+          : { icon: SearchIcon, message: t("search.noneYet"), action: post }
+      }
     />
   );
 };

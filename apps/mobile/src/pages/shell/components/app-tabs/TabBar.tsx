@@ -79,7 +79,7 @@ const useStyles = themed((colors) => ({
     paddingLeft: SPACE.lg,
   },
   tab: { minHeight: BAR_HEIGHT, alignItems: "center" },
-  narrowTab: { flex: 1, gap: 2 },
+  narrowTab: { flex: 1, minWidth: 0, gap: 2 },
   wideTab: { flexDirection: "row", gap: SPACE.md, paddingHorizontal: SPACE.lg },
   smallLabel: { fontSize: 11, lineHeight: 14 },
   count: {
