@@ -81,7 +81,10 @@ test("check 8: annotations drawn on a phone reach the requester's desktop, and 7
   await button(page, "Paint colour and store").click();
   await choose(page, "Sage");
   await choose(page, "IKEA");
+  await page.getByRole("textbox", { name: "Hex code" }).fill("SW 7008");
+  await expect(page.getByRole("dialog").getByRole("alert")).toContainText("goes in the note");
   await button(page, "Done").click();
+  await expect(page.getByText("“SW 7008” isn’t a hex code").first()).toBeVisible();
   await choose(page, "Arrow");
   await choose(page, "Yellow");
   await drag(page, [0.2, 0.8], [0.6, 0.6]);
@@ -101,7 +104,7 @@ test("check 8: annotations drawn on a phone reach the requester's desktop, and 7
   await expect(pinned).toContainText(designer.handle);
   await expect(pinned).toContainText(/designer feedback/i);
   await expect(pinned).toContainText(ADVICE);
-  await button(pinned, "Pin 1: Sage on this wall, colour #9aa88b, IKEA").click();
+  await button(pinned, "Pin 1: Sage on this wall, colour Sage #9aa88b, IKEA").click();
 
   const viewer = desktop.getByRole("dialog");
   const photo = photoOf(viewer);

@@ -55,6 +55,7 @@ testAlone(
     await expect(sheet.getByText("Works in Japandi")).toBeVisible();
     await expect(sheet.getByText(paused.handle)).toBeHidden();
     await sheet.getByRole("link", { name: `@${designer.handle}` }).click();
+    await button(page, "Request feedback").click();
     await expect(page.getByRole("radio", { name: dilemma.title })).toBeChecked();
     await noteField(page).fill(NOTE);
     await page.getByRole("switch", { name: "Keep the feedback private" }).click();

@@ -56,7 +56,7 @@ test("advice that is used builds a reputation, which leads to paid and rated wor
     await button(studio, "Back").click();
     await openTab(studio, "Profile");
     await expect(shown(studio, "35 points")).toBeVisible();
-    await expect(shown(studio, "Japandi · 35")).toBeVisible();
+    await expect(shown(studio, "Japandi 35 pts")).toBeVisible();
     await expect(shown(studio, "1 more person helped to reach Contributor.")).toBeVisible();
     const piece = studio.getByRole("article").filter({ hasText: "The owner used this advice" });
     await expect(piece).toContainText(ADVICE);

@@ -104,6 +104,18 @@ test("private feedback counts in the rating, and shows nowhere", async () => {
   expect(await reputationOf(designer, viewer)).toMatchObject({ points: 30, ratingAvg: 5 });
 });
 
+test("a history line leads to its private request for the designer alone", async () => {
+  const { designer, owner, viewer, dilemma } = await setUp({ keepPrivate: true });
+  const [{ id }] = await designer.all("/requests");
+  const requestsFor = async (reader) =>
+    (await historyOf(designer, reader)).map(({ request }) => request);
+  expect(await requestsFor(designer)).toEqual(Array(2).fill({ id, title: dilemma.title }));
+  for (const reader of [viewer, owner, await staff()])
+    expect(await requestsFor(reader)).toEqual([null, null]);
+  await owner.put(`/users/${designer.id}/block`);
+  expect(await requestsFor(designer)).toEqual(Array(2).fill({ id, title: null }));
+});
+
 test("hidden comments leave the portfolio, reviews, stream and card, for staff too", async () => {
   const { owner, dilemma, showing } = await setUp();
   const moderator = await staff();

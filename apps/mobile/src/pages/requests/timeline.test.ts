@@ -18,6 +18,13 @@ test("an accepted request says when it was accepted", () => {
   ]);
 });
 
+test("a request that lapsed ended at the deadline that it missed", () => {
+  const endOf = (reason, changes) =>
+    timelineOf(request({ deadline: null, refund: { reason }, ...changes }, PAID)).at(-1).at;
+  expect(endOf("expired", { status: "expired" })).toBe("2027-01-03T09:00:00.000Z");
+  expect(endOf("overdue", { status: "refunded", ...ACCEPTED })).toBe(ACCEPTED.dueAt);
+});
+
 test("an ended request keeps the steps that it reached", () => {
   const ended = {
     status: "refunded",

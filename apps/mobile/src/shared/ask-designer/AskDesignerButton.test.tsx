@@ -24,7 +24,7 @@ const openSheet = async (shown) => {
 };
 
 test("the owner sees why each designer fits, and goes on with this dilemma", async () => {
-  const first = await openSheet(dilemma({ owner: ME }));
+  await openSheet(dilemma({ owner: ME }));
   expect(callsTo("GET /designers")[0].query).toEqual({ forStyles: "japandi", accepting: "true" });
   for (const reason of [
     "120 points for Japandi advice",
@@ -36,12 +36,18 @@ test("the owner sees why each designer fits, and goes on with this dilemma", asy
     expect(screen.getByText(reason)).toBeOnTheScreen();
   }
   expect(screen.queryByText(`@${ME.handle}`)).toBeNull();
-  fireEvent.press(first);
+  fireEvent.press(screen.getByRole("button", { name: "Ask @proven" }));
   expect(router.push).toHaveBeenCalledWith("/requests/new?designerId=id-of-proven&dilemmaId=sofa");
 });
 
+test("a card opens the profile, which keeps the owner's dilemma", async () => {
+  fireEvent.press(await openSheet(dilemma({ owner: ME })));
+  expect(router.push).toHaveBeenCalledWith("/people/id-of-proven?dilemmaId=sofa");
+});
+
 test("anyone else goes on to pick a dilemma of their own", async () => {
-  fireEvent.press(await openSheet(dilemma()));
+  await openSheet(dilemma());
+  fireEvent.press(screen.getByRole("button", { name: "Ask @proven" }));
   expect(router.push).toHaveBeenCalledWith("/requests/new?designerId=id-of-proven");
 });
 

@@ -30,6 +30,10 @@ export const AskDesignerButton = ({
     setIsOpen(false);
     router.push(paths.newRequest(designerId, isOwner ? dilemma.id : undefined));
   };
+  const view = (designerId: string): void => {
+    setIsOpen(false);
+    router.push(isOwner ? paths.personFor(designerId, dilemma.id) : paths.person(designerId));
+  };
   return (
     <>
       <Button
@@ -40,7 +44,12 @@ export const AskDesignerButton = ({
         onPress={() => setIsOpen(true)}
       />
       <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <FittingDesigners styles={dilemma.styles} isOwner={isOwner} onChoose={choose} />
+        <FittingDesigners
+          styles={dilemma.styles}
+          isOwner={isOwner}
+          onView={view}
+          onChoose={choose}
+        />
       </Sheet>
     </>
   );

@@ -15,6 +15,8 @@ export const paths = {
   newUpdate: (id: string) => `/dilemmas/${id}/update` as const,
   comment: (dilemmaId: string, id: string) => `/dilemmas/${dilemmaId}?comment=${id}` as const,
   person: (id: string) => `/people/${id}` as const,
+  /** A profile whose Request feedback goes on with this dilemma. */
+  personFor: (id: string, dilemmaId: string) => `/people/${id}?dilemmaId=${dilemmaId}` as const,
   followers: (id: string) => `/people/${id}/followers` as const,
   following: (id: string) => `/people/${id}/following` as const,
   reputation: (id: string) => `/people/${id}/reputation` as const,

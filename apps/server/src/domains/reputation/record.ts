@@ -9,7 +9,7 @@ import { users } from "#domains/people/tables";
 import { feedbackRequests } from "#domains/requests/tables";
 import { param, statement } from "#lib/database/statements";
 import { isBeforeCursor, PAGE_FETCH } from "#shared/paging";
-import { canListComment, canListDilemma } from "#shared/visibility";
+import { canListComment, canListDilemma, canSeeDilemma, VIEWER } from "#shared/visibility";
 import { reputationEvents } from "./tables";
 import type { HistoryLineView, PortfolioPieceView, ReviewView } from "./views";
 
@@ -29,6 +29,10 @@ export const listHistory: ListAbout<HistoryLineView> = listAbout(
           HistoryLineView["dilemma"]
         >`(select json_build_object('id', dilemmas.id, 'title', title) from dilemmas
         where dilemmas.id = reputation_events.dilemma_id and ${canListDilemma()})`,
+        request: sql<HistoryLineView["request"]>`(select json_build_object('id', own.id, 'title',
+          (select title from dilemmas where dilemmas.id = own.dilemma_id and ${canSeeDilemma()}))
+        from feedback_requests own
+        where own.id = reputation_events.source_id and own.designer_id = ${VIEWER.id})`,
       })
       .from(reputationEvents)
       .where(

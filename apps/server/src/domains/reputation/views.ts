@@ -42,6 +42,8 @@ export const historyLineView = z
     kind: z.enum(EVENT_KINDS),
     points: z.int(),
     dilemma: dilemmaLink.nullable(),
+    /** The paid request behind the line, for its designer alone. */
+    request: z.object({ id: z.string(), title: z.string().nullable() }).nullable(),
     createdAt: isoTime,
   })
   .meta({ id: "HistoryLine" });

@@ -1,4 +1,4 @@
-import type { Media } from "@dfc/client/types";
+import type { Annotation, Media } from "@dfc/client/types";
 import { annotation } from "@dfc/rules/inputs/annotation";
 import { type DeliveryInput, deliveryInput } from "@dfc/rules/inputs/delivery";
 import * as z from "zod";
@@ -64,13 +64,19 @@ export const toInput = ({ body, images }: DeliveryDraft): DeliveryInput => ({
   images: images.map(({ mediaId, annotations }) => ({ mediaId, annotations })),
 });
 
-/** The first pin whose note the server would refuse. */
+/** Most often a stray tap. It is not just dropped, since the text may cite pins by number. */
+const isBlankPin = (one: Annotation | undefined): boolean =>
+  one?.type === "pin" && one.note.trim() === "" && !one.swatch && !one.store;
+
+/** The first pin that says nothing, or whose note the server would refuse. */
 export const findFaultyPin = ({
   images,
-}: DeliveryDraft): { mediaId: string; index: number } | undefined =>
+}: DeliveryDraft): { mediaId: string; index: number; isBlank: boolean } | undefined =>
   images
-    .map(({ mediaId, annotations }) => ({
-      mediaId,
-      index: annotations.findIndex((one) => one.type === "pin" && noteFault(one.note)),
-    }))
+    .map(({ mediaId, annotations }) => {
+      const index = annotations.findIndex(
+        (one) => isBlankPin(one) || (one.type === "pin" && noteFault(one.note)),
+      );
+      return { mediaId, index, isBlank: isBlankPin(annotations[index]) };
+    })
     .find(({ index }) => index >= 0);

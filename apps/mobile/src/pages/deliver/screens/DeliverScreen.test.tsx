@@ -4,7 +4,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { dilemma, photo, poll } from "@test/dilemmas";
 import { cacheFile, PHOTO } from "@test/fake-device";
 import { router } from "@test/fake-router";
-import { callsTo, refusal, serve } from "@test/fake-server";
+import { callsTo, page, refusal, serve } from "@test/fake-server";
 import { ME } from "@test/people";
 import { press } from "@test/press";
 import { renderScreen, setOnline } from "@test/render-screen";
@@ -39,6 +39,9 @@ const show = (changes = {}, me = {}) => {
   serve({
     "GET /requests/:id": asked,
     "GET /dilemmas/:id": dilemma({ media: [ROOM], poll: poll() }),
+    "GET /requests/:id/messages": page([
+      { id: "message", authorId: "client", body: "It is 96 cm.", createdAt: asked.createdAt },
+    ]),
     [DELIVER]: { ...asked, status: "delivered" },
   });
   renderScreen(<DeliverScreen />, { me, params: { id: "request" } });
@@ -71,6 +74,7 @@ test("a pin and an arrow are delivered where the zoomed photo was touched", asyn
   ]);
   await press("Next");
   expect(screen.getByText("No grey.")).toBeOnTheScreen();
+  expect(await screen.findByText("It is 96 cm.")).toBeOnTheScreen();
   expect(screen.getByRole("progressbar", { name: "Velvet" })).toBeOnTheScreen();
   fireEvent.changeText(screen.getByLabelText("Your advice"), "Go green.");
   await deliver();
@@ -110,6 +114,19 @@ test("Deliver leads to a note that is too long, and then to the missing advice",
   await deliver();
   expect(screen.getByLabelText("Your advice")).toHaveProp("aria-invalid", true);
   expect(callsTo(DELIVER)).toEqual([]);
+});
+
+test("Deliver leads to a pin that says nothing, and takes one with only a colour", async () => {
+  await keep("Go green.", { ...pin(""), swatch: "#9aa88b" }, pin(" "));
+  show();
+  await deliver();
+  expect(await screen.findByText(/This pin is empty/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Note for pin 2")).toBeOnTheScreen();
+  expect(callsTo(DELIVER)).toEqual([]);
+  await press("Delete pin");
+  await deliver();
+  await screen.findByText("Feedback delivered.");
+  expect(callsTo(DELIVER)[0].body.images[0].annotations).toMatchObject([{ swatch: "#9aa88b" }]);
 });
 
 test("a full photo takes no more, and says so", async () => {

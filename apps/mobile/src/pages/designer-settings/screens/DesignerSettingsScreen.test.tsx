@@ -1,4 +1,4 @@
-import { page, refusal, serve } from "@test/fake-server";
+import { callsTo, page, refusal, serve } from "@test/fake-server";
 import { person } from "@test/people";
 import { renderScreen } from "@test/render-screen";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
@@ -36,6 +36,19 @@ test("a tier shows take-home pay after the store's fee, is chosen at once, and g
   await waitFor(() => expect(answer).toBeDefined());
   answer(refusal("internal"));
   expect(await screen.findByRole("radio", { name: /^\$9\.99/, checked: true })).toBeOnTheScreen();
+});
+
+test("terms are chosen before designer mode is on, and saved with the switch", async () => {
+  show({ "GET /me/designer": { ...SETTINGS, isDesigner: false }, "PUT /me/designer": SETTINGS });
+  fireEvent.press(await screen.findByRole("radio", { name: /^\$19\.99/ }));
+  fireEvent.press(screen.getByRole("button", { name: "Increase Turnaround" }));
+  expect(screen.getByText(/at \$19\.99, within 4 days/)).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole("switch", { name: "Designer mode" }));
+  await waitFor(() =>
+    expect(callsTo("PUT /me/designer").map(({ body }) => body)).toEqual([
+      { isDesigner: true, priceTierId: "tier_3", turnaroundDays: 4 },
+    ]),
+  );
 });
 
 const entry = {

@@ -1,13 +1,14 @@
 import { router } from "@test/fake-router";
-import { callsTo, page, serve } from "@test/fake-server";
+import { callsTo, page, refusal, serve } from "@test/fake-server";
 import { renderScreen } from "@test/render-screen";
 import { designer } from "@test/reputation";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { queryClient } from "@/lib/api/query-client";
 import { paths } from "@/shared/navigation/paths";
 import { DesignersScreen } from "./DesignersScreen";
 
-const openWith = (listDesigners) => {
-  serve({ "GET /designers": listDesigners, "GET /designers/rising": page([]) });
+const openWith = (listDesigners, listRising = page([])) => {
+  serve({ "GET /designers": listDesigners, "GET /designers/rising": listRising });
   renderScreen(<DesignersScreen />, { me: { styles: ["japandi"] } });
 };
 
@@ -25,6 +26,18 @@ test("a filter that matches nobody can be cleared", async () => {
   fireEvent.press(screen.getByRole("checkbox", { name: "Taking requests" }));
   fireEvent.press(await screen.findByRole("button", { name: "Clear filters" }));
   expect(await screen.findByRole("link", { name: "@away" })).toBeOnTheScreen();
+});
+
+test("the list waits for the rising row above it, and shows even if that fails", async () => {
+  let answer: (reply: Response) => void;
+  const rising = new Promise((resolve) => {
+    answer = resolve;
+  });
+  openWith(page([designer("colourist")]), () => rising);
+  await waitFor(() => expect(queryClient.isFetching()).toBe(1));
+  expect(screen.queryByText("@colourist")).toBeNull();
+  answer(refusal("internal"));
+  expect(await screen.findByText("@colourist")).toBeOnTheScreen();
 });
 
 test("an empty directory invites the viewer to be its first designer", async () => {

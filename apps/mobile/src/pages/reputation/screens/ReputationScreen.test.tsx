@@ -1,8 +1,9 @@
+import { router } from "@test/fake-router";
 import { page, serve } from "@test/fake-server";
 import { person } from "@test/people";
 import { renderScreen } from "@test/render-screen";
 import { reputation } from "@test/reputation";
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { ReputationScreen } from "./ReputationScreen";
 
 const adviser = person("adviser");
@@ -27,6 +28,18 @@ test("the history says what a level still needs, what was capped and what is pri
   expect(
     screen.getByText("10 more points and 1 more person helped to reach Contributor."),
   ).toBeOnTheScreen();
+});
+
+test("a designer's own line for private work opens its request", async () => {
+  const request = { id: "request", title: "Dark hall" };
+  open({
+    "GET /users/:id/reputation": reputation(),
+    "GET /users/:id/reputation/history": page([
+      { id: "missed", kind: "missed", points: -20, dilemma: null, request, createdAt },
+    ]),
+  });
+  fireEvent.press(await screen.findByRole("link", { name: /Dark hall/ }));
+  expect(router.push).toHaveBeenCalledWith("/requests/request");
 });
 
 test("a link can open the reviews", async () => {

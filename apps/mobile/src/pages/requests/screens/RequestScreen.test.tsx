@@ -35,13 +35,19 @@ test("a designer sees the pay, the deadline and the brief, accepts, and goes on 
 
 test("accepting a request that has just ended shows how it ended", async () => {
   show(request(AS_DESIGNER), { "POST /requests/:id/accept": refusal("request_ended") });
-  await screen.findByLabelText("Status: Paid");
+  await screen.findByLabelText("Status: New");
   const refund = { state: "refunded", reason: "cancelled" };
   serve({
     "GET /requests/:id": request({ ...AS_DESIGNER, status: "refunded", deadline: null, refund }),
   });
   await press("Accept");
   expect(await screen.findByLabelText("Status: Cancelled, Refunded")).toBeOnTheScreen();
+});
+
+test("a missed deadline tells the designer what it cost", async () => {
+  const refund = { state: "refunded", reason: "overdue" };
+  show(request({ ...AS_DESIGNER, status: "refunded", deadline: null, refund }));
+  expect(await screen.findByText(/cost you 20 reputation points/)).toBeOnTheScreen();
 });
 
 test("an App Store payment comes back as a credit, with Apple's own refund beside it", async () => {

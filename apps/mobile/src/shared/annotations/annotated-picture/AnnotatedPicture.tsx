@@ -9,6 +9,13 @@ import { LineLayer } from "../line-layer/LineLayer";
 import { PIN_SIZE, PinDisc } from "../pin-disc/PinDisc";
 
 const MAX_HEIGHT = 520;
+const EDGE = 0.08;
+
+/** Centres a disc on its spot. Near an edge it slides inwards to stay whole, still over the spot. */
+const offsetAt = (position: number): number => {
+  const inwards = Math.max(0, 1 - position / EDGE) - Math.max(0, 1 - (1 - position) / EDGE);
+  return (PIN_SIZE / 2) * (inwards - 1);
+};
 
 /** The whole photo at its parent's width. It is never cropped, since any corner may be marked. */
 export const AnnotatedPicture = ({ image }: { image: AnnotatedImage }): ReactElement => {
@@ -33,7 +40,13 @@ export const AnnotatedPicture = ({ image }: { image: AnnotatedImage }): ReactEle
           <PinDisc
             key={pin.number}
             pin={pin}
-            style={[styles.pin, { left: `${pin.x * 100}%`, top: `${pin.y * 100}%` }]}
+            style={{
+              position: "absolute",
+              left: `${pin.x * 100}%`,
+              top: `${pin.y * 100}%`,
+              marginLeft: offsetAt(pin.x),
+              marginTop: offsetAt(pin.y),
+            }}
           />
         ))}
       </View>
@@ -44,5 +57,4 @@ export const AnnotatedPicture = ({ image }: { image: AnnotatedImage }): ReactEle
 const useStyles = themed((colors) => ({
   mount: { alignItems: "center", overflow: "hidden", backgroundColor: colors.inset },
   photo: { width: "100%" },
-  pin: { position: "absolute", marginLeft: -PIN_SIZE / 2, marginTop: -PIN_SIZE / 2 },
 }));

@@ -1,4 +1,5 @@
 import type { AnnotatedImage, Media } from "@dfc/client/types";
+import { numberPins } from "@dfc/rules/drawing/pins";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -18,7 +19,7 @@ type PhotoStripProps = {
   onShow: (index: number) => void;
 };
 
-/** Switches between a delivery's photos. Each shows how many annotations it has. */
+/** Switches between a delivery's photos. Each shows how many pins it has. */
 export const PhotoStrip = ({ images, current, onShow }: PhotoStripProps): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -35,9 +36,9 @@ export const PhotoStrip = ({ images, current, onShow }: PhotoStripProps): ReactE
         >
           <View style={styles.fill}>
             {media && <Picture media={media} size="thumb" style={StyleSheet.absoluteFill} />}
-            {annotations.length > 0 && (
+            {annotations.some(({ type }) => type === "pin") && (
               <Text variant="label" tone="onScrim" allowFontScaling={false} style={styles.count}>
-                {annotations.length}
+                {numberPins(annotations).length}
               </Text>
             )}
           </View>

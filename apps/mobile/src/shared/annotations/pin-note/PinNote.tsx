@@ -7,6 +7,7 @@ import { Column } from "@/shared/ui/column/Column";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { Row } from "@/shared/ui/row/Row";
 import { Swatch } from "@/shared/ui/swatch/Swatch";
+import { paintOf } from "@/shared/ui/swatch-picker/paints";
 import { Tap } from "@/shared/ui/tap/Tap";
 import { Text } from "@/shared/ui/text/Text";
 import { RADIUS, SPACE } from "@/theme/scales";
@@ -22,7 +23,9 @@ export const PinNote = ({ pin, isSelected = false, onPress }: PinNoteProps): Rea
   const { storeName } = useCatalogNames();
   const { number, note, swatch } = pin;
   const store = pin.store && storeName(pin.store);
-  const facts = [note, swatch && t("annotate.paintCode", { code: swatch }), store].filter(Boolean);
+  const preset = paintOf(swatch);
+  const paint = preset ? `${t(`common.swatch.names.${preset}`)} ${swatch}` : swatch;
+  const facts = [note, paint && t("annotate.paintCode", { code: paint }), store].filter(Boolean);
   const summary = facts.join(", ") || t("annotate.noNote");
   return (
     <Tap
@@ -41,7 +44,7 @@ export const PinNote = ({ pin, isSelected = false, onPress }: PinNoteProps): Rea
               <Row gap="sm">
                 <Swatch color={swatch} />
                 <Text variant="label" tone="soft">
-                  {swatch}
+                  {paint}
                 </Text>
               </Row>
             )}

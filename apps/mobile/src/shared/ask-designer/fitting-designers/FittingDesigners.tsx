@@ -17,6 +17,7 @@ import { FitLine } from "../fit-line/FitLine";
 type FittingDesignersProps = {
   styles: StyleId[];
   isOwner: boolean;
+  onView: (designerId: string) => void;
   onChoose: (designerId: string) => void;
 };
 
@@ -24,6 +25,7 @@ type FittingDesignersProps = {
 export const FittingDesigners = ({
   styles,
   isOwner,
+  onView,
   onChoose,
 }: FittingDesignersProps): ReactElement => {
   const { t } = useTranslation();
@@ -50,7 +52,7 @@ export const FittingDesigners = ({
           key={designer.id}
           designer={designer}
           wantedStyles={styles}
-          onPress={() => onChoose(designer.id)}
+          onPress={() => onView(designer.id)}
           action={
             <Button
               variant="outlined"

@@ -6,7 +6,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useTierPrice } from "@/lib/billing/useTiers";
 import { useCatalogNames } from "@/lib/i18n/useCatalogNames";
-import { useFormat } from "@/lib/i18n/useFormat";
 import { paths } from "@/shared/navigation/paths";
 import { FollowButton } from "@/shared/people/follow-button/FollowButton";
 import { RatingLine } from "@/shared/reputation/rating-line/RatingLine";
@@ -17,9 +16,12 @@ import { Row } from "@/shared/ui/row/Row";
 import { Tag } from "@/shared/ui/tag/Tag";
 import { Tap } from "@/shared/ui/tap/Tap";
 import { Text } from "@/shared/ui/text/Text";
+import { textCell } from "@/theme/text-room";
 import { ResultStrip } from "./ResultStrip";
 
 const TAG_COUNT = 3;
+const NAME_WIDTH = 150;
+const RECORD_WIDTH = 116;
 
 type DesignerCardProps = {
   designer: Designer;
@@ -31,6 +33,8 @@ type DesignerCardProps = {
   children?: ReactNode;
   /** Shown in place of Follow. */
   action?: ReactNode;
+  /** Beside other cards, one without photos keeps their place, so that the rows line up. */
+  isInGrid?: boolean;
 };
 
 export const DesignerCard = ({
@@ -39,9 +43,9 @@ export const DesignerCard = ({
   wantedStyles = [],
   children,
   action,
+  isInGrid,
 }: DesignerCardProps): ReactElement => {
   const { t } = useTranslation();
-  const { number } = useFormat();
   const priceOf = useTierPrice();
   const { styleName } = useCatalogNames();
   const earned = new Map(designer.bestStyles.map(({ style, points }) => [style, points]));
@@ -50,17 +54,24 @@ export const DesignerCard = ({
     .slice(0, TAG_COUNT);
   const tagLabel = (style: StyleId): string => {
     const points = earned.get(style);
-    return points ? `${styleName(style)} · ${number(points)}` : styleName(style);
+    return points
+      ? t("reputation.stylePoints", { style: styleName(style), count: points })
+      : styleName(style);
   };
 
   // The whole card answers a finger. A screen reader or keyboard gets the name, and then Follow.
   return (
     <Tap role="article" accessible={false} tabIndex={-1} onPress={onPress} style={styles.fill}>
       <Panel padding="none" gap="none" style={[styles.fill, styles.clip]}>
-        {designer.results.length > 0 && <ResultStrip photos={designer.results} />}
+        {(isInGrid || designer.results.length > 0) && <ResultStrip photos={designer.results} />}
         <Column gap="md" padding="lg" style={styles.fill}>
-          <Row gap="sm">
-            <Tap role="link" label={`@${designer.handle}`} onPress={onPress} style={styles.name}>
+          <Row gap="sm" canWrap>
+            <Tap
+              role="link"
+              label={`@${designer.handle}`}
+              onPress={onPress}
+              style={textCell(NAME_WIDTH)}
+            >
               <Row gap="md">
                 <Avatar person={designer} />
                 <Column isFill>
@@ -99,8 +110,8 @@ export const DesignerCard = ({
               ))}
             </Row>
           )}
-          <Row gap="md" justify="space-between" align="flex-end" style={styles.footer}>
-            <Column isFill>
+          <Row gap="md" justify="space-between" align="flex-end" canWrap style={styles.footer}>
+            <Column style={textCell(RECORD_WIDTH)}>
               <RatingLine ratingAvg={designer.ratingAvg} ratingCount={designer.ratingCount} />
               <Text variant="mono" tone="muted">
                 {t("reputation.peopleHelped", { count: designer.peopleHelped })}
@@ -126,7 +137,6 @@ export const DesignerCard = ({
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   clip: { overflow: "hidden" },
-  name: { flex: 1 },
   footer: { marginTop: "auto" },
-  terms: { maxWidth: "55%" },
+  terms: { flexShrink: 1 },
 });

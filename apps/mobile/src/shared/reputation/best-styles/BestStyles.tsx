@@ -2,7 +2,6 @@ import type { Reputation } from "@dfc/client/types";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useCatalogNames } from "@/lib/i18n/useCatalogNames";
-import { useFormat } from "@/lib/i18n/useFormat";
 import { Group } from "@/shared/ui/group/Group";
 import { Row } from "@/shared/ui/row/Row";
 import { Tag } from "@/shared/ui/tag/Tag";
@@ -11,7 +10,6 @@ const STYLE_COUNT = 3;
 
 export const BestStyles = ({ reputation }: { reputation: Reputation }): ReactElement | null => {
   const { t } = useTranslation();
-  const { number } = useFormat();
   const { styleName } = useCatalogNames();
   if (reputation.styles.length === 0) return null;
   return (
@@ -20,7 +18,7 @@ export const BestStyles = ({ reputation }: { reputation: Reputation }): ReactEle
         {reputation.styles.slice(0, STYLE_COUNT).map(({ style, points }, index) => (
           <Tag
             key={style}
-            label={`${styleName(style)} · ${number(points)}`}
+            label={t("reputation.stylePoints", { style: styleName(style), count: points })}
             isSelected={index === 0}
           />
         ))}

@@ -6,10 +6,12 @@ import { Column } from "@/shared/ui/column/Column";
 import { ProgressBar } from "@/shared/ui/progress-bar/ProgressBar";
 import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
+import { useIsCramped } from "@/theme/text-room";
 
 /** The level, the total, and what is still missing for the next level. */
 export const LevelProgress = ({ reputation }: { reputation: Reputation }): ReactElement => {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const { level, points, peopleHelped } = reputation;
   const progress = progressOf(reputation);
   const missing = [
@@ -21,7 +23,7 @@ export const LevelProgress = ({ reputation }: { reputation: Reputation }): React
     <Column gap="sm">
       <Row gap="md" justify="space-between" align="flex-end" canWrap>
         <Column>
-          <Text variant="title">{t(`catalog.levels.${level}`)}</Text>
+          <Text variant={isCramped ? "strong" : "title"}>{t(`catalog.levels.${level}`)}</Text>
           <Text variant="mono" tone="muted">
             {t("reputation.peopleHelped", { count: peopleHelped })}
           </Text>

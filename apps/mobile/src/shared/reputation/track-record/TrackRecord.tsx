@@ -6,11 +6,13 @@ import { useFormat } from "@/lib/i18n/useFormat";
 import { Panel } from "@/shared/ui/panel/Panel";
 import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
+import { useIsCramped } from "@/theme/text-room";
 
 /** How paid work went. It shows nothing until a request was delivered or missed. */
 export const TrackRecord = ({ reputation }: { reputation: Reputation }): ReactElement | null => {
   const { t } = useTranslation();
   const { number, span } = useFormat();
+  const isCramped = useIsCramped();
   const { ratingAvg, ratingCount, onTimeRate, averageTurnaroundMs, deliveredCount } = reputation;
   if (onTimeRate === null) return null;
 
@@ -37,7 +39,14 @@ export const TrackRecord = ({ reputation }: { reputation: Reputation }): ReactEl
   return (
     <Row gap="sm" canWrap align="stretch">
       {figures.map(({ value, label }) => (
-        <Panel key={label} accessible variant="inset" gap="xs" padding="md" style={styles.figure}>
+        <Panel
+          key={label}
+          accessible
+          variant="inset"
+          gap="xs"
+          padding="md"
+          style={[styles.figure, isCramped && styles.alone]}
+        >
           <Text variant="heading">{value}</Text>
           <Text variant="label" tone="soft">
             {label}
@@ -48,4 +57,7 @@ export const TrackRecord = ({ reputation }: { reputation: Reputation }): ReactEl
   );
 };
 
-const styles = StyleSheet.create({ figure: { flexGrow: 1, flexBasis: "40%" } });
+const styles = StyleSheet.create({
+  figure: { flexGrow: 1, flexBasis: "40%" },
+  alone: { flexBasis: "100%" },
+});

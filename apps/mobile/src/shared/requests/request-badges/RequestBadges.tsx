@@ -11,17 +11,19 @@ const TONES: Partial<Record<RequestSummary["status"], Tone>> = {
   delivered: "success",
 };
 
-type RequestBadgesProps = { request: Pick<RequestSummary, "status" | "refund"> };
+type RequestBadgesProps = { request: Pick<RequestSummary, "status" | "refund" | "role"> };
 
 /** The status, and beside it the refund: a request can be both expired and refunded. */
 export const RequestBadges = ({
-  request: { status, refund },
+  request: { status, refund, role },
 }: RequestBadgesProps): ReactElement => {
   const { t } = useTranslation();
+  // To a designer, "Paid" beside their share would read as money received.
+  const shown = status === "paid" && role === "designer" ? "new" : status;
   const statusLabel =
     status === "refunded" && refund
       ? t(`requests.endings.${refund.reason}`)
-      : t(`requests.statuses.${status}`);
+      : t(`requests.statuses.${shown}`);
   const refundLabel = refund && t(`requests.refundStates.${refund.state}`);
   const statuses = [statusLabel, refundLabel].filter(Boolean).join(", ");
   return (

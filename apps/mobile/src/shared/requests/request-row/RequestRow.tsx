@@ -8,6 +8,7 @@ import { Column } from "@/shared/ui/column/Column";
 import { Row } from "@/shared/ui/row/Row";
 import { Tap } from "@/shared/ui/tap/Tap";
 import { Text } from "@/shared/ui/text/Text";
+import { useIsCramped } from "@/theme/text-room";
 import { Countdown } from "../countdown/Countdown";
 import { CoverSquare } from "../cover-square/CoverSquare";
 import { RequestBadges } from "../request-badges/RequestBadges";
@@ -15,12 +16,13 @@ import { RequestBadges } from "../request-badges/RequestBadges";
 export const RequestRow = ({ request }: { request: RequestSummary }): ReactElement => {
   const { t } = useTranslation();
   const { money } = useFormat();
+  const isCramped = useIsCramped();
   const { id, role, other, title, deadline, status, refund } = request;
   const name = other ? `@${other.handle}` : t("common.formerMember");
   return (
     <Tap role="link" onPress={() => router.push(paths.request(id))}>
       <Row gap="md" padding="lg" align="flex-start">
-        <CoverSquare cover={request.cover} size="lg" />
+        {!isCramped && <CoverSquare cover={request.cover} size="lg" />}
         <Column gap="xs" isFill>
           <Row gap="sm" justify="space-between">
             <Text variant="mono" tone="muted" numberOfLines={1}>

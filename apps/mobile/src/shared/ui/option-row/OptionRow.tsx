@@ -8,6 +8,9 @@ import { Tap, type TapProps } from "@/shared/ui/tap/Tap";
 import { Text } from "@/shared/ui/text/Text";
 import type { Tone } from "@/theme/colors";
 import { BAR_HEIGHT, SPACE } from "@/theme/scales";
+import { textCell } from "@/theme/text-room";
+
+const WORDS_WIDTH = 96;
 
 export type OptionRowProps = Omit<TapProps, "style"> & {
   label: string;
@@ -28,9 +31,9 @@ export const OptionRow = ({
 }: OptionRowProps): ReactElement => {
   const hasChevron = tap.onPress && children === undefined;
   const row = (
-    <Row gap="md" style={styles.row}>
+    <Row gap="md" canWrap={Boolean(children)} style={styles.row}>
       {icon && <Icon icon={icon} tone={tone} />}
-      <Column isFill>
+      <Column style={textCell(WORDS_WIDTH)}>
         <Text variant="strong" tone={tone}>
           {label}
         </Text>

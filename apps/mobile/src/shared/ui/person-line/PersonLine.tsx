@@ -10,6 +10,10 @@ import { Column } from "@/shared/ui/column/Column";
 import { Row } from "@/shared/ui/row/Row";
 import { Tap } from "@/shared/ui/tap/Tap";
 import { Text } from "@/shared/ui/text/Text";
+import { SPACE } from "@/theme/scales";
+import { textCell } from "@/theme/text-room";
+
+const NAME_WIDTH = 132;
 
 type PersonLineProps = {
   /** Null for someone whose account is gone. */
@@ -33,11 +37,13 @@ export const PersonLine = ({
   const { t } = useTranslation();
   const level = person && person.level !== "newcomer" && t(`catalog.levels.${person.level}`);
   const facts = [level, detail].filter(Boolean).join(" · ");
+  const cell = children ? textCell(NAME_WIDTH) : styles.shrink;
+  const canOpen = person && isLink;
   const identity = (
-    <Row gap="md" style={styles.shrink}>
+    <Row gap="md" style={!canOpen && cell}>
       <Avatar person={person} size={size} />
       <Column style={styles.shrink}>
-        <Row gap="sm">
+        <Row canWrap style={styles.name}>
           <Text variant="strong" tone={person ? "text" : "muted"} numberOfLines={1}>
             {person ? `@${person.handle}` : t("common.formerMember")}
           </Text>
@@ -52,9 +58,9 @@ export const PersonLine = ({
     </Row>
   );
   return (
-    <Row gap="sm" justify="space-between" style={styles.shrink}>
-      {person && isLink ? (
-        <Tap role="link" style={styles.shrink} onPress={() => router.push(paths.person(person.id))}>
+    <Row gap="sm" justify="space-between" canWrap={Boolean(children)} style={styles.shrink}>
+      {canOpen ? (
+        <Tap role="link" style={cell} onPress={() => router.push(paths.person(person.id))}>
           {identity}
         </Tap>
       ) : (
@@ -65,4 +71,4 @@ export const PersonLine = ({
   );
 };
 
-const styles = StyleSheet.create({ shrink: { flexShrink: 1 } });
+const styles = StyleSheet.create({ shrink: { flexShrink: 1 }, name: { columnGap: SPACE.sm } });

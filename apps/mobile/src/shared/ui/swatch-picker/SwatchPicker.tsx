@@ -1,7 +1,8 @@
 import { colour } from "@dfc/rules/inputs/fields";
 import Ban from "lucide-react-native/icons/ban";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { showToast } from "@/lib/toast";
 import { Column } from "@/shared/ui/column/Column";
 import { Field } from "@/shared/ui/field/Field";
 import { Icon } from "@/shared/ui/icon/Icon";
@@ -11,37 +12,34 @@ import { Tap } from "@/shared/ui/tap/Tap";
 import { TextField } from "@/shared/ui/text-field/TextField";
 import { BORDER, RADIUS, SPACE } from "@/theme/scales";
 import { themed } from "@/theme/themed";
+import { PAINTS, paintOf } from "./paints";
 
-const PAINTS = [
-  ["chalk", "#f4f1ea"],
-  ["linen", "#e3d9c6"],
-  ["sand", "#c9b18c"],
-  ["ochre", "#c8922e"],
-  ["terracotta", "#b9603e"],
-  ["blush", "#dfb3a8"],
-  ["burgundy", "#6d2633"],
-  ["sage", "#9aa88b"],
-  ["forest", "#2f4a3c"],
-  ["sky", "#a9c3d3"],
-  ["navy", "#23344f"],
-  ["walnut", "#5d4333"],
-  ["charcoal", "#35363a"],
-] as const;
 const CHIP_SIZE = 34;
+const START_OF_CODE = /^\s*#?[\da-f]{0,6}\s*$/i;
 
 type SwatchPickerProps = {
   label: string;
+  /** Under the code, and after its error: where a maker's own name for the colour belongs. */
+  hint?: string;
   value: string | null | undefined;
   onChange: (color: string | undefined) => void;
 };
 
-/** Common paint colours, and a field for the exact code from a maker's chart. */
-export const SwatchPicker = ({ label, value, onChange }: SwatchPickerProps): ReactElement => {
+/** Common paint colours, and a field for an exact hex code. */
+export const SwatchPicker = ({ label, hint, value, onChange }: SwatchPickerProps): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
   // Holds a code while it is incomplete; a whole one goes straight to `onChange`.
   const [partialCode, setPartialCode] = useState<string>();
   const [hasLeftField, setHasLeftField] = useState(false);
+  const isFaulty = partialCode !== undefined && (hasLeftField || !START_OF_CODE.test(partialCode));
+  const paint = paintOf(value);
+
+  // A sheet can be closed in several ways, and each takes the field with it.
+  const tellOfLoss = useEffectEvent((): void => {
+    if (partialCode) showToast(t("common.swatch.codeLost", { code: partialCode }), "error");
+  });
+  useEffect(() => () => tellOfLoss(), []);
 
   const choose = (color: string | undefined): void => {
     setPartialCode(undefined);
@@ -50,7 +48,7 @@ export const SwatchPicker = ({ label, value, onChange }: SwatchPickerProps): Rea
   };
   const type = (code: string): void => {
     const parsed = colour.safeParse(code.trim().replace(/^#?/, "#"));
-    if (parsed.success || code === "") choose(parsed.data);
+    if (parsed.success || code.trim() === "") choose(parsed.data);
     else setPartialCode(code);
   };
   const chip = (name: string, color?: string): ReactElement => {
@@ -71,7 +69,7 @@ export const SwatchPicker = ({ label, value, onChange }: SwatchPickerProps): Rea
 
   return (
     <Column gap="md">
-      <Field label={label}>
+      <Field label={paint ? `${label} · ${t(`common.swatch.names.${paint}`)}` : label}>
         <Row canWrap gap="xs" role="radiogroup" aria-label={label}>
           {chip(t("common.swatch.none"))}
           {PAINTS.map(([name, color]) => chip(t(`common.swatch.names.${name}`), color))}
@@ -85,7 +83,8 @@ export const SwatchPicker = ({ label, value, onChange }: SwatchPickerProps): Rea
         value={partialCode ?? value ?? ""}
         onChangeText={type}
         onBlur={() => setHasLeftField(true)}
-        error={partialCode && hasLeftField ? t("common.swatch.codeFault") : undefined}
+        hint={hint}
+        error={isFaulty ? [t("common.swatch.codeFault"), hint].join(" ").trim() : undefined}
         trailing={
           value && (
             <Row style={styles.preview}>

@@ -5,6 +5,7 @@ import type { Choice } from "@/shared/ui/choice-tags/ChoiceTags";
 import { Tap } from "@/shared/ui/tap/Tap";
 import { Text } from "@/shared/ui/text/Text";
 import { RADIUS, SPACE } from "@/theme/scales";
+import { useIsSnug } from "@/theme/text-room";
 import { themed } from "@/theme/themed";
 
 type SwitcherProps<Value extends string> = {
@@ -24,6 +25,8 @@ export const Switcher = <Value extends string>({
   role = "tab",
 }: SwitcherProps<Value>): ReactElement => {
   const styles = useStyles();
+  // Equal cells would break a long word, so there each takes what its label needs, and they wrap.
+  const fit = useIsSnug() ? styles.fitted : styles.equal;
   return (
     <View role={role === "tab" ? "tablist" : "radiogroup"} aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -34,7 +37,7 @@ export const Switcher = <Value extends string>({
             role={role}
             aria-selected={role === "tab" ? isActive : undefined}
             aria-checked={role === "radio" ? isActive : undefined}
-            style={[styles.cell, isActive && styles.active]}
+            style={[styles.cell, fit, isActive && styles.active]}
             onPress={() => {
               haptic("select");
               onChange(option.value);
@@ -56,8 +59,15 @@ export const Switcher = <Value extends string>({
 };
 
 const useStyles = themed((colors) => ({
-  track: { flexDirection: "row", backgroundColor: colors.inset, borderRadius: RADIUS.sm },
-  cell: { flex: 1, paddingHorizontal: SPACE.xs, borderRadius: RADIUS.sm },
+  track: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    backgroundColor: colors.inset,
+    borderRadius: RADIUS.sm,
+  },
+  equal: { flex: 1 },
+  fitted: { flexGrow: 1, flexShrink: 1 },
+  cell: { paddingHorizontal: SPACE.xs, borderRadius: RADIUS.sm },
   active: { backgroundColor: colors.accentFill },
   label: { fontSize: 14, lineHeight: 18 },
 }));

@@ -42,6 +42,7 @@ export const Tag = ({
 
 const useStyles = themed((colors) => ({
   tag: {
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",

@@ -58,7 +58,8 @@ export const billing = {
   settings: {
     title: "Designer settings",
     mode: "Designer mode",
-    modeOff: "Get a Designer badge, set your price and be paid for your feedback.",
+    modeOff:
+      "Choose your terms below, then turn this on to offer feedback at {{price}}, within {{days}}.",
     modeOn: "Your profile shows your badge and price.",
     accepting: "Accepting requests",
     acceptingHint: "Pausing leaves your open requests as they are.",
@@ -79,7 +80,7 @@ export const billing = {
     rule: "An earning becomes payable {{days}} days after you deliver.",
     needsContact: "Add a payout contact above, so that you can be paid.",
     states: { pending: "Pending", payable: "Payable", paid_out: "Paid out", reversed: "Reversed" },
-    afterDelivery: "Waiting for your delivery",
+    afterDelivery: "Yours once you deliver",
     payableOn: "Payable on {{date}}",
     share: "Your share of {{gross}}",
     refunded: "The request was refunded",

@@ -45,7 +45,8 @@ export const common = {
   },
   swatch: {
     none: "No colour",
-    code: "Colour code",
+    code: "Hex code",
+    codeLost: "“{{code}}” isn’t a hex code, so it wasn’t saved.",
     codeFault: "Use six digits or letters a–f, such as #8a9a7b.",
     names: {
       chalk: "Chalk",

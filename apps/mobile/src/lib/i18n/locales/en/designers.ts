@@ -5,6 +5,7 @@ export const designers = {
   within_other: "within {{count}} days",
   notAccepting: "Not taking requests",
   views: { label: "Designers or their feedback", directory: "Directory", stream: "Feedback" },
+  noResults: "No finished rooms to show yet",
   rising: "Rising",
   ranked: {
     forYou: "Best for your styles",

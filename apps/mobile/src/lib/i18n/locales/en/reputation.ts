@@ -16,6 +16,8 @@ export const reputation = {
     people_other: "{{count}} more people helped",
     and: " and ",
   },
+  stylePoints_one: "{{style}} {{count, number}} pt",
+  stylePoints_other: "{{style}} {{count, number}} pts",
   bestAt: "Best at",
   unrated: "No ratings yet",
   rated_one: "Rated {{rating}} out of 5, from {{count}} rating",
@@ -44,6 +46,7 @@ export const reputation = {
     empty: "No points yet.",
     find: "Find a dilemma",
     unseen: "Private or removed",
+    openRequest: "Open the request",
     capped: "limit reached",
   },
   events: {
@@ -66,7 +69,7 @@ export const reputation = {
   },
   reviews: {
     open: "See reviews",
-    empty: "No reviews to show. Those of private feedback count in the rating, and stay private.",
+    empty: "No public reviews yet. Private reviews aren’t shown, but their stars count.",
   },
   rules: {
     title: "How points are earned",

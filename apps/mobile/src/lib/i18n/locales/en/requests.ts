@@ -2,6 +2,7 @@ export const requests = {
   title: "Request",
   status: "Status: {{statuses}}",
   statuses: {
+    new: "New",
     paid: "Paid",
     accepted: "Accepted",
     declined: "Declined",
@@ -40,19 +41,25 @@ export const requests = {
     designer: {
       paid: "Earn {{amount}} by delivering within {{days}} of accepting. Declining costs you nothing.",
       accepted:
-        "Deliver in time to earn {{amount}}. A missed deadline is refunded, and costs reputation.",
+        "Deliver in time to earn {{amount}}. A missed deadline is refunded, and costs {{points}} reputation points.",
       delivered: "You earned {{amount}}.",
       declined: "You declined this request.",
       expired: "This request wasn’t accepted in time.",
       cancelled: "This request was cancelled before you accepted it.",
-      overdue: "The deadline passed without a delivery.",
+      overdue:
+        "The deadline passed without a delivery, which cost you {{points}} reputation points.",
       unavailable: "This request couldn’t go ahead.",
       duplicate: "This request repeated another one.",
       store_refund: "The store refunded this purchase, so the earning was taken back.",
     },
   },
   left: { accept: "{{span}} to accept", deliver: "{{span}} to deliver", none: "Time is up" },
-  timeline: { label: "Timeline", answerBy: "Answer by", dueBy: "Feedback due by" },
+  timeline: {
+    label: "Timeline",
+    received: "Received",
+    answerBy: "Answer by",
+    dueBy: "Feedback due by",
+  },
   private: "Private",
   quote: "“{{text}}”",
   note: { requester: "Your note", designer: "Their note" },

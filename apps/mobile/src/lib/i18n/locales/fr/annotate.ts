@@ -15,7 +15,7 @@ export const annotate: typeof english = {
   title: "Votre avis",
   steps: { draw: "Annoter", write: "Rédiger", preview: "Aperçu" },
   brief: "La demande",
-  theirNote: "Son message",
+  theirNote: "Ses précisions",
   choose: {
     title: "Dessinez sur la pièce",
     message:
@@ -36,7 +36,7 @@ export const annotate: typeof english = {
   uploading: "Vous pourrez dessiner sur cette photo une fois envoyée.",
   canvas: "Zone de dessin",
   tool: "Outil",
-  tools: { move: "Bouger", pin: "Repère", arrow: "Flèche", stroke: "Crayon" },
+  tools: { move: "Déplacer", pin: "Repère", arrow: "Flèche", stroke: "Crayon" },
   hints: {
     move: "Touchez une annotation pour la choisir, ou faites-la glisser.",
     pin: "Touchez la photo pour poser un repère. Pincez ou faites défiler pour zoomer.",
@@ -44,8 +44,8 @@ export const annotate: typeof english = {
     stroke: "Dessinez à main levée. Pincez ou faites défiler pour zoomer.",
   },
   chosen: {
-    arrow: "Avec Bouger, faites glisser cette flèche ou l’un de ses bouts.",
-    stroke: "Avec Bouger, faites glisser ce trait.",
+    arrow: "Avec Déplacer, faites glisser cette flèche ou l’un de ses bouts.",
+    stroke: "Avec Déplacer, faites glisser ce trait.",
   },
   delete: {
     pin: "Supprimer le repère",
@@ -65,10 +65,12 @@ export const annotate: typeof english = {
   redo: "Rétablir",
   full: "Une photo peut porter {{max}} annotations. Supprimez-en une, ou changez de photo.",
   pins: "Vos repères",
+  blankPin: "Ce repère est vide. Ajoutez une note, une teinte ou un magasin, ou supprimez-le.",
   note: "Note",
   noteFor: "Note du repère {{number}}",
   details: "Teinte et magasin",
   swatch: "Teinte",
+  swatchHint: "Une référence de fabricant, comme RAL 9010, va dans la note.",
   store: "Où l’acheter",
   body: "Vos conseils",
   bodyPrompt: "Que feriez-vous en premier, et pourquoi ?",

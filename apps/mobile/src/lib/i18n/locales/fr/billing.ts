@@ -6,7 +6,7 @@ export const billing: typeof english = {
   useCredit: "Payer avec mon avoir",
   sent: "Votre demande est envoyée.",
   returned: "La demande n’a pas pu aboutir. Ouvrez-la pour voir votre remboursement.",
-  offline: "Vous êtes hors ligne. Reconnectez-vous pour payer ; votre note est conservée.",
+  offline: "Vous êtes hors ligne. Reconnectez-vous pour payer ; votre texte est conservé.",
   noStore:
     "Aucune boutique d’applications n’est disponible ici. Payez depuis l’app iPhone ou Android.",
   storeNotOffered:
@@ -16,7 +16,7 @@ export const billing: typeof english = {
   appleRefund: "Demander un remboursement à Apple",
   results: {
     cancelled: "Achat annulé. Rien n’a été débité.",
-    failed: "L’achat n’a pas abouti. Votre note est conservée : vous pouvez réessayer.",
+    failed: "L’achat n’a pas abouti. Votre texte est conservé : vous pouvez réessayer.",
     price_changed: "Le prix de ce designer vient de changer. Rien n’a été débité.",
   },
   terms: {
@@ -62,7 +62,8 @@ export const billing: typeof english = {
   settings: {
     title: "Réglages designer",
     mode: "Mode designer",
-    modeOff: "Obtenez le badge Designer, fixez votre prix et faites rémunérer vos conseils.",
+    modeOff:
+      "Choisissez vos conditions ci-dessous, puis activez-le pour proposer vos avis à {{price}}, sous {{days}}.",
     modeOn: "Votre profil affiche votre badge et votre prix.",
     accepting: "Accepter les demandes",
     acceptingHint: "Une pause ne change rien aux demandes en cours.",
@@ -83,7 +84,7 @@ export const billing: typeof english = {
     rule: "Un gain devient versable {{days}} jours après la livraison.",
     needsContact: "Ajoutez un contact ci-dessus pour recevoir vos versements.",
     states: { pending: "En attente", payable: "À verser", paid_out: "Versé", reversed: "Annulé" },
-    afterDelivery: "En attente de votre livraison",
+    afterDelivery: "Acquis à la livraison",
     payableOn: "Versable le {{date}}",
     share: "Votre part de {{gross}}",
     refunded: "La demande a été remboursée",

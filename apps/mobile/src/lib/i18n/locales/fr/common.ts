@@ -47,7 +47,8 @@ export const common: typeof english = {
   },
   swatch: {
     none: "Aucune couleur",
-    code: "Code couleur",
+    code: "Code hexadécimal",
+    codeLost: "« {{code}} » n’est pas un code hexadécimal et n’a pas été enregistré.",
     codeFault: "Utilisez six chiffres ou lettres de a à f, comme #8a9a7b.",
     names: {
       chalk: "Craie",

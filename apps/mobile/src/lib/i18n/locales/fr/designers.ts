@@ -7,6 +7,7 @@ export const designers: typeof english = {
   within_other: "sous {{count}} jours",
   notAccepting: "Indisponible",
   views: { label: "Les designers ou leurs avis", directory: "Annuaire", stream: "Avis" },
+  noResults: "Pas encore de réalisation",
   rising: "Nouveaux talents",
   ranked: {
     forYou: "Les meilleurs pour vos styles",

@@ -18,6 +18,8 @@ export const reputation: typeof english = {
     people_other: "{{count}} personnes à aider",
     and: " et ",
   },
+  stylePoints_one: "{{style}} {{count, number}} pt",
+  stylePoints_other: "{{style}} {{count, number}} pts",
   bestAt: "Styles de prédilection",
   unrated: "Pas encore de note",
   rated_one: "Note de {{rating}} sur 5, d’après {{count}} évaluation",
@@ -46,6 +48,7 @@ export const reputation: typeof english = {
     empty: "Pas encore de points.",
     find: "Trouver un dilemme",
     unseen: "Privé ou supprimé",
+    openRequest: "Ouvrir la demande",
     capped: "plafond atteint",
   },
   events: {
@@ -69,7 +72,7 @@ export const reputation: typeof english = {
   reviews: {
     open: "Voir les évaluations",
     empty:
-      "Aucune évaluation à afficher. Celles des avis privés comptent dans la note et restent privées.",
+      "Pas encore d’évaluation publique. Les évaluations privées sont masquées, mais leurs étoiles comptent.",
   },
   rules: {
     title: "Comment gagner des points",

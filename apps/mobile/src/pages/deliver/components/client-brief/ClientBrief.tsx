@@ -3,6 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DilemmaBrief } from "@/shared/dilemma-brief/DilemmaBrief";
 import { Countdown } from "@/shared/requests/countdown/Countdown";
+import { MessageThread } from "@/shared/requests/message-thread/MessageThread";
+import { useMessages } from "@/shared/requests/useMessages";
 import { Column } from "@/shared/ui/column/Column";
 import { Group } from "@/shared/ui/group/Group";
 import { Panel } from "@/shared/ui/panel/Panel";
@@ -15,6 +17,7 @@ type ClientBriefProps = { request: FeedbackRequest; dilemma: Dilemma | undefined
 export const ClientBrief = ({ request, dilemma }: ClientBriefProps): ReactElement => {
   const { t } = useTranslation();
   const { title, note, deadline, status } = request;
+  const thread = useMessages(request.id);
   return (
     <Column gap="lg">
       <Column gap="xs">
@@ -28,6 +31,7 @@ export const ClientBrief = ({ request, dilemma }: ClientBriefProps): ReactElemen
           </Group>
         </Panel>
       )}
+      <MessageThread request={request} {...thread} />
       {dilemma && dilemma.description !== "" && (
         <Text selectable tone="soft">
           {dilemma.description}

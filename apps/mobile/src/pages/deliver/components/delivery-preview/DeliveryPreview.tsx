@@ -4,7 +4,7 @@ import Pin from "lucide-react-native/icons/pin";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useMe } from "@/lib/auth/session";
-import { AnnotatedGallery } from "@/shared/annotations/annotated-gallery/AnnotatedGallery";
+import { AnnotatedStack } from "@/shared/annotations/annotated-stack/AnnotatedStack";
 import { Column } from "@/shared/ui/column/Column";
 import { Notice } from "@/shared/ui/notice/Notice";
 import { Panel } from "@/shared/ui/panel/Panel";
@@ -33,7 +33,7 @@ export const DeliveryPreview = ({
         <Text selectable tone={text ? "text" : "muted"}>
           {text || t("annotate.nothingWritten")}
         </Text>
-        <AnnotatedGallery images={images} />
+        <AnnotatedStack images={images} />
       </Panel>
     </Column>
   );

@@ -5,7 +5,7 @@ import Redo2 from "lucide-react-native/icons/redo-2";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { type Dispatch, type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { showToast } from "@/lib/toast";
 import { haptic } from "@/shared/hooks/haptics";
@@ -13,6 +13,7 @@ import { Column } from "@/shared/ui/column/Column";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { Row } from "@/shared/ui/row/Row";
 import { CONTENT_WIDTH, SPACE } from "@/theme/scales";
+import { useIsCramped } from "@/theme/text-room";
 import { themed } from "@/theme/themed";
 import type { Tool } from "../../drawing/drag";
 import { annotationsOf, type Edit, type Editing, historyOf } from "../../form/editing";
@@ -26,7 +27,7 @@ type DrawingDeskProps = {
   media: Media;
   editing: Editing;
   edit: Dispatch<Edit>;
-  /** The way on, beside the tools. */
+  /** The way on, beside the tools. With very large text it gives them its room: the tabs lead on too. */
   action: ReactNode;
 };
 
@@ -34,6 +35,7 @@ type DrawingDeskProps = {
 export const DrawingDesk = ({ media, editing, edit, action }: DrawingDeskProps): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const isKeyboardOpen = useKeyboardState(({ isVisible }) => isVisible);
   const [tool, setTool] = useState<Tool>("pin");
   const [ink, setInk] = useState<string>(INKS.orange);
@@ -89,8 +91,10 @@ export const DrawingDesk = ({ media, editing, edit, action }: DrawingDeskProps):
         <SelectionBar annotations={annotations} selected={selected} tool={tool} edit={edit} />
         {!isKeyboardOpen && (
           <>
-            <Row canWrap justify="space-between" style={styles.inks}>
-              <InkPicker value={chosen ? inkOf(chosen) : ink} onChange={takeInk} />
+            <Row canWrap={!isCramped} justify="space-between" style={styles.bleed}>
+              <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+                <InkPicker value={chosen ? inkOf(chosen) : ink} onChange={takeInk} />
+              </ScrollView>
               <Row>
                 <IconButton
                   icon={Undo2}
@@ -106,9 +110,9 @@ export const DrawingDesk = ({ media, editing, edit, action }: DrawingDeskProps):
                 />
               </Row>
             </Row>
-            <Row gap="sm" align="stretch">
+            <Row gap="sm" align="stretch" style={isCramped && styles.bleed}>
               <ToolPicker value={tool} onChange={takeTool} />
-              {action}
+              {!isCramped && action}
             </Row>
           </>
         )}
@@ -126,5 +130,5 @@ const useStyles = themed((colors) => ({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
   },
-  inks: { marginHorizontal: -SPACE.sm },
+  bleed: { marginHorizontal: -SPACE.sm },
 }));

@@ -13,10 +13,14 @@ import { StoreChoices } from "@/shared/ui/store-choices/StoreChoices";
 import { Swatch } from "@/shared/ui/swatch/Swatch";
 import { SwatchPicker } from "@/shared/ui/swatch-picker/SwatchPicker";
 import { Tap } from "@/shared/ui/tap/Tap";
+import { GROWING } from "@/shared/ui/text-field/growing";
 import { TextField } from "@/shared/ui/text-field/TextField";
+import { TYPE } from "@/theme/fonts";
+import { BORDER, CONTROL_HEIGHT, SPACE } from "@/theme/scales";
 import { noteFault } from "../../form/delivery-draft";
 
 const STORES_SHOWN = 6;
+const NOTE_LINES = 3;
 
 type PinBarProps = {
   pin: Pin;
@@ -43,6 +47,10 @@ export const PinBar = ({ pin, number, isNew, onChange, children }: PinBarProps):
           placeholder={t("annotate.noteFor", { number })}
           autoFocus={isNew}
           enterKeyHint="done"
+          multiline
+          blurOnSubmit
+          onSubmitEditing={Keyboard.dismiss}
+          style={[styles.note, GROWING]}
           value={pin.note}
           error={error}
           onChangeText={type}
@@ -66,6 +74,7 @@ export const PinBar = ({ pin, number, isNew, onChange, children }: PinBarProps):
       <Sheet title={t("annotate.pin", { number })} isOpen={isOpen} onClose={close}>
         <SwatchPicker
           label={t("annotate.swatch")}
+          hint={t("annotate.swatchHint")}
           value={pin.swatch}
           onChange={(swatch) => onChange({ ...pin, swatch })}
         />
@@ -90,4 +99,10 @@ export const PinBar = ({ pin, number, isNew, onChange, children }: PinBarProps):
   );
 };
 
-const styles = StyleSheet.create({ details: { alignItems: "center" } });
+const styles = StyleSheet.create({
+  details: { alignItems: "center" },
+  note: {
+    minHeight: CONTROL_HEIGHT - 2 * BORDER,
+    maxHeight: NOTE_LINES * TYPE.body.lineHeight + 2 * SPACE.md,
+  },
+});

@@ -33,7 +33,13 @@ export const ToolPicker = ({ value, onChange }: ToolPickerProps): ReactElement =
             onPress={() => onChange(tool)}
           >
             <Icon icon={ICONS[tool]} size="sm" tone={tone} />
-            <Text variant="label" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <Text
+              variant="label"
+              tone={tone}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+              style={styles.name}
+            >
               {t(`annotate.tools.${tool}`)}
             </Text>
           </Tap>
@@ -45,6 +51,14 @@ export const ToolPicker = ({ value, onChange }: ToolPickerProps): ReactElement =
 
 const useStyles = themed((colors) => ({
   track: { backgroundColor: colors.inset, borderRadius: RADIUS.sm },
-  cell: { flex: 1, minHeight: BAR_HEIGHT, alignItems: "center", gap: 2, borderRadius: RADIUS.sm },
+  cell: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: BAR_HEIGHT,
+    alignItems: "center",
+    gap: 2,
+    borderRadius: RADIUS.sm,
+  },
+  name: { letterSpacing: 0 },
   active: { backgroundColor: colors.text },
 }));

@@ -6,6 +6,7 @@ import Send from "lucide-react-native/icons/send";
 import { type ReactElement, useReducer, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { showToast } from "@/lib/toast";
 import { AnnotatedGallery } from "@/shared/annotations/annotated-gallery/AnnotatedGallery";
 import { PinNote } from "@/shared/annotations/pin-note/PinNote";
 import { haptic } from "@/shared/hooks/haptics";
@@ -20,6 +21,7 @@ import { Sheet } from "@/shared/ui/sheet/Sheet";
 import { Switcher } from "@/shared/ui/switcher/Switcher";
 import { TextField } from "@/shared/ui/text-field/TextField";
 import { COLUMN_WIDTH, SPACE } from "@/theme/scales";
+import { useIsCramped } from "@/theme/text-room";
 import { useIsWide } from "@/theme/useIsWide";
 import { bodyFault, type DeliveryDraft, findFaultyPin } from "../../form/delivery-draft";
 import { annotationsOf, applyEdit, startEditing } from "../../form/editing";
@@ -45,6 +47,7 @@ type WorkspaceProps = {
 export const Workspace = ({ request, dilemma, kept }: WorkspaceProps): ReactElement => {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const isCramped = useIsCramped();
   const { offlineMessage } = useOnlineAction();
   const isOpen = request.status === "accepted";
   const [step, setStep] = useState<Step>(isOpen ? "draw" : "preview");
@@ -62,7 +65,7 @@ export const Workspace = ({ request, dilemma, kept }: WorkspaceProps): ReactElem
   const blocker = offlineMessage ?? photos.uploads.blocker;
   const isLeaving = sending.isSending || sending.isSent;
 
-  /** Leads to the first thing that the server would refuse, or else delivers. */
+  /** Leads to the first thing to put right, or else delivers. */
   const deliver = (): void => {
     const fault = findFaultyPin(draft);
     if (!fault && !bodyFault(draft.body)) {
@@ -72,7 +75,8 @@ export const Workspace = ({ request, dilemma, kept }: WorkspaceProps): ReactElem
     haptic("error");
     setHasTried(true);
     setStep(fault ? "draw" : "write");
-    if (fault) edit({ kind: "show", ...fault });
+    if (fault) edit({ kind: "show", mediaId: fault.mediaId, index: fault.index });
+    if (fault?.isBlank) showToast(t("annotate.blankPin"), "error");
   };
 
   const footers = {
@@ -97,20 +101,21 @@ export const Workspace = ({ request, dilemma, kept }: WorkspaceProps): ReactElem
   const warning =
     (isUnsaved && t("annotate.unsaved")) || (!isOpen && !isLeaving && t("annotate.ended"));
   const isDrawing = step === "draw";
+  const steps = (
+    <View style={[styles.steps, !isWide && styles.stepsOnPhone]}>
+      <Switcher
+        label={t("annotate.title")}
+        options={STEPS.map((value) => ({ value, label: t(`annotate.steps.${value}`) }))}
+        value={step}
+        onChange={(next) => !isLeaving && setStep(next)}
+      />
+    </View>
+  );
 
   return (
     <Screen
       title={t("annotate.title")}
-      titleSlot={
-        <View style={[styles.steps, !isWide && styles.stepsOnPhone]}>
-          <Switcher
-            label={t("annotate.title")}
-            options={STEPS.map((value) => ({ value, label: t(`annotate.steps.${value}`) }))}
-            value={step}
-            onChange={(next) => !isLeaving && setStep(next)}
-          />
-        </View>
-      }
+      titleSlot={isCramped ? undefined : steps}
       actions={
         !isWide && (
           <IconButton
@@ -130,6 +135,7 @@ export const Workspace = ({ request, dilemma, kept }: WorkspaceProps): ReactElem
         )
       }
     >
+      {isCramped && steps}
       {warning && <Notice tone="warning" message={warning} />}
       <View style={[isDrawing && styles.fill, isWide && styles.sideBySide]}>
         <Column isFill={isDrawing || isWide} gap="xl">

@@ -1,7 +1,9 @@
 import type { DesignerSettings } from "@dfc/client/types";
+import { TIER_CURRENCY, TIER_PRICES } from "@dfc/rules/catalog";
 import { COUNT_LIMITS } from "@dfc/rules/limits";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useFormat } from "@/lib/i18n/useFormat";
 import { Column } from "@/shared/ui/column/Column";
 import { Divider } from "@/shared/ui/divider/Divider";
 import { OptionRow } from "@/shared/ui/option-row/OptionRow";
@@ -11,21 +13,37 @@ import { useSettingsChange } from "../../hooks/useSettingsChange";
 import { PayoutContact } from "../payout-contact/PayoutContact";
 import { TierPicker } from "../tier-picker/TierPicker";
 
+type Terms = Partial<Pick<DesignerSettings, "priceTierId" | "turnaroundDays">>;
+
 type DesignerTermsProps = { settings: DesignerSettings; hasEarnings: boolean };
 
 export const DesignerTerms = ({ settings, hasEarnings }: DesignerTermsProps): ReactElement => {
   const { t } = useTranslation();
+  const { money } = useFormat();
   const change = useSettingsChange();
-  const { isDesigner, accepting, turnaroundDays } = settings;
+  // Saved with the switch, since a first save also starts the days that a designer counts as rising.
+  const [proposed, setProposed] = useState<Terms>({});
+  const { isDesigner, accepting } = settings;
+  const { priceTierId, turnaroundDays } = isDesigner ? settings : { ...settings, ...proposed };
   const turnaround = t("billing.settings.turnaround");
+  const days = t("common.time.days", { count: turnaroundDays });
+  const price = money(TIER_PRICES[priceTierId], TIER_CURRENCY);
+
+  const setTerms = (terms: Terms): void => {
+    setProposed({ ...proposed, ...terms });
+    if (isDesigner) change(terms);
+  };
   return (
     <>
       <Column>
         <ToggleRow
           label={t("billing.settings.mode")}
-          hint={t(isDesigner ? "billing.settings.modeOn" : "billing.settings.modeOff")}
+          hint={t(isDesigner ? "billing.settings.modeOn" : "billing.settings.modeOff", {
+            price,
+            days,
+          })}
           value={isDesigner}
-          onChange={(value) => change({ isDesigner: value })}
+          onChange={(value) => change({ isDesigner: value, priceTierId, turnaroundDays })}
         />
         {isDesigner && (
           <>
@@ -36,26 +54,24 @@ export const DesignerTerms = ({ settings, hasEarnings }: DesignerTermsProps): Re
               value={accepting}
               onChange={(value) => change({ accepting: value })}
             />
-            <Divider />
-            <OptionRow label={turnaround} hint={t("billing.settings.turnaroundHint")}>
-              <Stepper
-                label={turnaround}
-                value={turnaroundDays}
-                valueText={t("common.time.days", { count: turnaroundDays })}
-                range={COUNT_LIMITS.turnaroundDays}
-                onChange={(value) => change({ turnaroundDays: value })}
-              />
-            </OptionRow>
           </>
         )}
+        <Divider />
+        <OptionRow label={turnaround} hint={t("billing.settings.turnaroundHint")}>
+          <Stepper
+            label={turnaround}
+            value={turnaroundDays}
+            valueText={days}
+            range={COUNT_LIMITS.turnaroundDays}
+            onChange={(value) => setTerms({ turnaroundDays: value })}
+          />
+        </OptionRow>
       </Column>
-      {isDesigner && (
-        <TierPicker
-          value={settings.priceTierId}
-          feePercent={settings.storeFeePercent}
-          onChange={(priceTierId) => change({ priceTierId })}
-        />
-      )}
+      <TierPicker
+        value={priceTierId}
+        feePercent={settings.storeFeePercent}
+        onChange={(value) => setTerms({ priceTierId: value })}
+      />
       {(isDesigner || hasEarnings) && (
         <PayoutContact saved={settings.payoutContact} change={change} />
       )}

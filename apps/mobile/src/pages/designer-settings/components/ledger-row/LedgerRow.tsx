@@ -44,7 +44,7 @@ export const LedgerRow = ({ entry }: { entry: LedgerEntry }): ReactElement => {
       hint={`${name} · ${date(entry.createdAt)}\n${explain()}`}
       onPress={() => router.push(paths.request(entry.requestId))}
     >
-      <Column gap="xs" align="flex-end">
+      <Column gap="xs" align="flex-end" style={{ marginLeft: "auto" }}>
         <Text
           variant="strong"
           tone={state === "reversed" ? "muted" : "text"}

@@ -9,6 +9,10 @@ import { Field } from "@/shared/ui/field/Field";
 import { RadioCard } from "@/shared/ui/radio-card/RadioCard";
 import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
+import { textCell } from "@/theme/text-room";
+
+/** Room for the longest price, "99,99 $US". */
+const CELL_WIDTH = 160;
 
 type TierPickerProps = { value: TierId; feePercent: number; onChange: (id: TierId) => void };
 
@@ -28,14 +32,16 @@ export const TierPicker = ({ value, feePercent, onChange }: TierPickerProps): Re
           const amount = money(takeHomeOf(TIER_PRICES[id], feePercent), TIER_CURRENCY);
           const takeHome = t("billing.settings.takeHome", { amount });
           return (
-            <View key={id} style={styles.cell}>
+            <View key={id} style={textCell(CELL_WIDTH)}>
               <RadioCard
                 label={`${price}, ${takeHome}`}
                 isChecked={id === value}
                 onPress={() => onChange(id)}
               >
                 <Column isFill>
-                  <Text variant="heading">{price}</Text>
+                  <Text variant="heading" style={styles.price}>
+                    {price}
+                  </Text>
                   <Text variant="small" tone="soft">
                     {takeHome}
                   </Text>
@@ -49,4 +55,4 @@ export const TierPicker = ({ value, feePercent, onChange }: TierPickerProps): Re
   );
 };
 
-const styles = StyleSheet.create({ cell: { flexGrow: 1, flexBasis: "40%" } });
+const styles = StyleSheet.create({ price: { fontSize: 16 } });

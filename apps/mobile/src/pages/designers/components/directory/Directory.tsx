@@ -16,6 +16,7 @@ import { Group } from "@/shared/ui/group/Group";
 import { PagedList } from "@/shared/ui/paged-list/PagedList";
 import { SPACE } from "@/theme/scales";
 import { type FiltersProps, hasFilters } from "../../filters";
+import { useHasColumns } from "../../hooks/useHasColumns";
 import { FilterBar } from "../filter-bar/FilterBar";
 import { GridCell } from "../grid-cell/GridCell";
 import { RisingDesigners } from "../rising-designers/RisingDesigners";
@@ -24,6 +25,7 @@ export const Directory = ({ filters, onChange }: FiltersProps): ReactElement => 
   const { t } = useTranslation();
   const { styleName } = useCatalogNames();
   const me = useMe();
+  const hasColumns = useHasColumns();
   const wantedStyles = filters.style ? [filters.style] : me.styles;
   const isFiltered = hasFilters(filters);
   const query = useInfiniteQuery({
@@ -32,7 +34,10 @@ export const Directory = ({ filters, onChange }: FiltersProps): ReactElement => 
     ...BY_CURSOR,
   });
   const rising = useQuery(listRisingOptions());
-  const newcomers = isFiltered ? [] : (rising.data?.items ?? []);
+  // The rising row sits above the list, and would push it down if it came second.
+  const isWaiting = !isFiltered && rising.isLoading && rising.failureCount === 0;
+  const designers = isWaiting ? [] : itemsOf(query.data);
+  const newcomers = isFiltered || query.isLoading ? [] : (rising.data?.items ?? []);
   const ranking = filters.style
     ? t("designers.ranked.forStyle", { style: styleName(filters.style) })
     : t(me.styles.length > 0 ? "designers.ranked.forYou" : "designers.ranked.overall");
@@ -50,23 +55,25 @@ export const Directory = ({ filters, onChange }: FiltersProps): ReactElement => 
       onPress: () => router.push(paths.designerSettings),
     },
   };
+  const empty = isFiltered ? noMatch : nobody;
 
   return (
     <PagedList
       isGrid
       query={query}
+      items={designers}
       onRefresh={rising.refetch}
-      empty={isFiltered ? noMatch : nobody}
+      empty={isWaiting ? { message: t("common.loading") } : empty}
       header={
         <Column gap="md">
           <FilterBar filters={filters} onChange={onChange} />
           {newcomers.length > 0 && <RisingDesigners designers={newcomers} />}
-          {itemsOf(query.data).length > 0 && <Group title={ranking} style={styles.ranking} />}
+          {designers.length > 0 && <Group title={ranking} style={styles.ranking} />}
         </Column>
       }
       renderItem={(designer) => (
         <GridCell>
-          <DesignerCard designer={designer} wantedStyles={wantedStyles} />
+          <DesignerCard designer={designer} wantedStyles={wantedStyles} isInGrid={hasColumns} />
         </GridCell>
       )}
     />

@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { COLUMN_WIDTH, SPACE } from "@/theme/scales";
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "@/theme/scales";
+import { useHasColumns } from "../../hooks/useHasColumns";
 
 /** Margins for a card on a phone. With several columns, the list spaces its own cells. */
 export const GridCell = ({ children }: { children: ReactNode }): ReactElement => (
-  <View style={useWindowDimensions().width < 2 * COLUMN_WIDTH ? styles.alone : styles.fill}>
-    {children}
-  </View>
+  <View style={useHasColumns() ? styles.fill : styles.alone}>{children}</View>
 );
 
 const styles = StyleSheet.create({

@@ -9,13 +9,14 @@ import Reply from "lucide-react-native/icons/reply";
 import { type ReactElement, type Ref, useImperativeHandle, useState } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Platform, type TextStyle } from "react-native";
+import { Keyboard } from "react-native";
 import { useMe } from "@/lib/auth/session";
 import { useIsOnline } from "@/lib/network/connection";
 import { Column } from "@/shared/ui/column/Column";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
+import { GROWING } from "@/shared/ui/text-field/growing";
 import { TextField } from "@/shared/ui/text-field/TextField";
 import { CONTROL_HEIGHT, SPACE, TOUCH_TARGET } from "@/theme/scales";
 import { themed } from "@/theme/themed";
@@ -25,8 +26,6 @@ import { ComposerNote } from "./ComposerNote";
 
 const { max } = TEXT_LIMITS.comment;
 const COUNTER_FROM = max * 0.8;
-// A phone's input grows with its text by itself.
-const GROWING = Platform.OS === "web" && ({ fieldSizing: "content" } as TextStyle);
 
 export type ComposerHandle = { replyTo: (comment: Comment) => void };
 

@@ -18,7 +18,11 @@ import { Tag } from "@/shared/ui/tag/Tag";
 import { Tap } from "@/shared/ui/tap/Tap";
 import { Text } from "@/shared/ui/text/Text";
 import { SPACE } from "@/theme/scales";
+import { textCell } from "@/theme/text-room";
 import { useIsWide } from "@/theme/useIsWide";
+
+/** Of a capital in the handle. One that is too long to sit beside the avatar goes under it. */
+const LETTER_WIDTH = 13;
 
 export const ProfileHeader = ({
   profile,
@@ -44,11 +48,11 @@ export const ProfileHeader = ({
     <Column gap="lg" style={styles.header}>
       <View style={isWide ? styles.sideBySide : styles.stacked}>
         <Column gap="lg" isFill={isWide}>
-          <Row gap="lg" align="flex-start">
+          <Row gap="lg" align="flex-start" canWrap>
             <Avatar person={profile} size="lg" />
-            <Column isFill>
+            <Column style={textCell(`@${profile.handle}`.length * LETTER_WIDTH)}>
               <Row gap="sm" canWrap>
-                <Text variant="heading" role="heading" aria-level={2}>
+                <Text variant="heading" role="heading" aria-level={2} style={styles.handle}>
                   @{profile.handle}
                 </Text>
                 {profile.isDesigner && <Badge label={t("common.designer")} tone="accent" />}
@@ -88,7 +92,11 @@ export const ProfileHeader = ({
               />
             </Row>
           ) : (
-            <FollowButton personId={profile.id} isFollowing={profile.isFollowing} />
+            <FollowButton
+              personId={profile.id}
+              isFollowing={profile.isFollowing}
+              variant={profile.designer?.accepting ? "inset" : "primary"}
+            />
           )}
           {profile.designer && (
             <DesignerOffer designerId={profile.id} terms={profile.designer} isMine={isMine} />
@@ -110,6 +118,7 @@ const styles = StyleSheet.create({
   },
   stacked: { gap: SPACE.lg },
   sideBySide: { flexDirection: "row", gap: SPACE.xxl },
+  handle: { maxWidth: "100%" },
   counts: { columnGap: SPACE.lg },
   action: { flexGrow: 1 },
 });

@@ -38,18 +38,20 @@ const ICONS: Record<EventKind, Glyph> = {
 export const HistoryRow = ({ line }: { line: HistoryLine }): ReactElement => {
   const { t } = useTranslation();
   const { ago } = useFormat();
-  const { kind, points, dilemma } = line;
+  const { kind, points, dilemma, request } = line;
+  const path = dilemma ? paths.dilemma(dilemma.id) : request && paths.request(request.id);
+  const untitled = t(request ? "reputation.history.openRequest" : "reputation.history.unseen");
   const facts = [
     ago(line.createdAt),
     points < EVENT_POINTS[kind] && t("reputation.history.capped"),
   ];
   const row = (
-    <Row gap="md" align="flex-start" accessible={!dilemma} style={styles.row}>
+    <Row gap="md" align="flex-start" accessible={!path} style={styles.row}>
       <Icon icon={ICONS[kind]} tone="muted" />
       <Column isFill>
         <Text variant="strong">{t(`reputation.events.${kind}`)}</Text>
-        <Text variant="small" tone={dilemma ? "soft" : "muted"} numberOfLines={1}>
-          {dilemma?.title ?? t("reputation.history.unseen")}
+        <Text variant="small" tone={path ? "soft" : "muted"} numberOfLines={1}>
+          {dilemma?.title ?? request?.title ?? untitled}
         </Text>
         <Text variant="mono" tone="muted">
           {facts.filter(Boolean).join(" · ")}
@@ -58,9 +60,9 @@ export const HistoryRow = ({ line }: { line: HistoryLine }): ReactElement => {
       <PointsChange points={points} />
     </Row>
   );
-  if (!dilemma) return row;
+  if (!path) return row;
   return (
-    <Tap role="link" onPress={() => router.push(paths.dilemma(dilemma.id))}>
+    <Tap role="link" onPress={() => router.push(path)}>
       {row}
     </Tap>
   );

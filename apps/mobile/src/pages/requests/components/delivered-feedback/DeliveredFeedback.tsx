@@ -1,7 +1,7 @@
 import type { FeedbackRequest } from "@dfc/client/types";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AnnotatedGallery } from "@/shared/annotations/annotated-gallery/AnnotatedGallery";
+import { AnnotatedStack } from "@/shared/annotations/annotated-stack/AnnotatedStack";
 import { Group } from "@/shared/ui/group/Group";
 import { Text } from "@/shared/ui/text/Text";
 import { RatingForm } from "../rating-form/RatingForm";
@@ -18,9 +18,9 @@ export const DeliveredFeedback = ({ request, feedback }: DeliveredFeedbackProps)
   const canRate = request.role === "requester" && request.status === "delivered" && rating === null;
   return (
     <>
-      <Group title={t("requests.feedback")} gap="md">
+      <Group title={t("requests.feedback")} gap="lg">
         <Text selectable>{body}</Text>
-        {images.length > 0 && <AnnotatedGallery images={images} />}
+        <AnnotatedStack images={images} />
       </Group>
       {canRate && <RatingForm requestId={request.id} />}
       {rating !== null && (

@@ -9,6 +9,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { DilemmaBrief } from "@/shared/dilemma-brief/DilemmaBrief";
 import { paths } from "@/shared/navigation/paths";
 import { CoverSquare } from "@/shared/requests/cover-square/CoverSquare";
+import { RequestBadges } from "@/shared/requests/request-badges/RequestBadges";
 import { Column } from "@/shared/ui/column/Column";
 import { Group } from "@/shared/ui/group/Group";
 import { Icon } from "@/shared/ui/icon/Icon";
@@ -20,7 +21,10 @@ import { RADIUS, SPACE } from "@/theme/scales";
 
 const PHOTO_HEIGHT = 200;
 
-/** A link to the dilemma. A designer with work to do gets its photos and brief here as well. */
+/**
+ * A link to the dilemma. A designer with work to do gets its photos and brief here as well.
+ * Above delivered feedback it also gives the status.
+ */
 export const DilemmaAtHand = ({ request }: { request: FeedbackRequest }): ReactElement => {
   const { t } = useTranslation();
   const { dilemmaId, title, cover } = request;
@@ -30,7 +34,10 @@ export const DilemmaAtHand = ({ request }: { request: FeedbackRequest }): ReactE
   const open = (): void => router.push(paths.dilemma(dilemmaId));
 
   return (
-    <Group title={t("requests.ask.dilemma")}>
+    <Group
+      title={t("requests.ask.dilemma")}
+      action={request.feedback && <RequestBadges request={request} />}
+    >
       <Tap role="link" isDisabled={title === null} onPress={open}>
         <Row gap="md">
           {!isToDo && <CoverSquare cover={cover} />}

@@ -7,6 +7,7 @@ import { Column } from "@/shared/ui/column/Column";
 import { Field } from "@/shared/ui/field/Field";
 import { RadioCard } from "@/shared/ui/radio-card/RadioCard";
 import { Text } from "@/shared/ui/text/Text";
+import { useIsCramped } from "@/theme/text-room";
 import type { DilemmaChoice } from "../../hooks/useOwnDilemmas";
 
 type DilemmaPickerProps = {
@@ -27,6 +28,7 @@ export const DilemmaPicker = ({
 }: DilemmaPickerProps): ReactElement => {
   const { t } = useTranslation();
   const { roomName } = useCatalogNames();
+  const isCramped = useIsCramped();
   const [isChanging, setIsChanging] = useState(false);
   const isFolded = chosen && !isChanging;
   const hasOthers = choices.length > 1 || showMore;
@@ -46,7 +48,7 @@ export const DilemmaPicker = ({
               setIsChanging(Boolean(isFolded));
             }}
           >
-            <CoverSquare cover={cover} />
+            {!isCramped && <CoverSquare cover={cover} />}
             <Column isFill>
               <Text variant="strong" numberOfLines={2}>
                 {title}

@@ -2,6 +2,8 @@ import type { FeedbackRequest } from "@dfc/client/types";
 import Lock from "lucide-react-native/icons/lock";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { MessageThread } from "@/shared/requests/message-thread/MessageThread";
+import { useMessages } from "@/shared/requests/useMessages";
 import { Badge } from "@/shared/ui/badge/Badge";
 import { Column } from "@/shared/ui/column/Column";
 import { Group } from "@/shared/ui/group/Group";
@@ -9,14 +11,13 @@ import { PersonLine } from "@/shared/ui/person-line/PersonLine";
 import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
 import { useIsWide } from "@/theme/useIsWide";
-import { useMessages } from "../../hooks/useMessages";
 import { CancelButton } from "../cancel-button/CancelButton";
-import { Conversation } from "../conversation/Conversation";
 import { DeliveredFeedback } from "../delivered-feedback/DeliveredFeedback";
 import { DilemmaAtHand } from "../dilemma-at-hand/DilemmaAtHand";
+import { MessageComposer } from "../message-composer/MessageComposer";
 import { RequestStanding } from "../request-standing/RequestStanding";
 
-/** Once there is feedback it comes first. Until then, where the request stands does. */
+/** Once there is feedback it comes first, under the room that it is for. Until then, where the request stands does. */
 export const RequestBody = ({ request }: { request: FeedbackRequest }): ReactElement => {
   const { t } = useTranslation();
   const isWide = useIsWide();
@@ -36,7 +37,12 @@ export const RequestBody = ({ request }: { request: FeedbackRequest }): ReactEle
     </Group>
   );
   const dilemma = <DilemmaAtHand key="dilemma" request={request} />;
-  const conversation = <Conversation key="conversation" request={request} {...thread} />;
+  const brief = !delivery && dilemma;
+  const conversation = (
+    <MessageThread key="conversation" request={request} {...thread}>
+      {request.deadline && <MessageComposer requestId={id} />}
+    </MessageThread>
+  );
   const cancel = role === "requester" && status === "paid" && <CancelButton requestId={id} />;
 
   if (isWide) {
@@ -44,9 +50,10 @@ export const RequestBody = ({ request }: { request: FeedbackRequest }): ReactEle
       <Row gap="xxl" align="flex-start">
         <Column gap="xl" isFill>
           {person}
+          {delivery && dilemma}
           {delivery}
           {ask}
-          {dilemma}
+          {brief}
         </Column>
         <Column gap="xl" isFill>
           {standing}
@@ -60,13 +67,13 @@ export const RequestBody = ({ request }: { request: FeedbackRequest }): ReactEle
     <Column gap="xl">
       <Column gap="md">
         {person}
-        {!delivery && standing}
+        {delivery ? dilemma : standing}
       </Column>
       {delivery}
       {delivery && standing}
       {ask}
       {/* A message must not hide below the photos. */}
-      {thread.messages.length > 0 ? [conversation, dilemma] : [dilemma, conversation]}
+      {thread.messages.length > 0 ? [conversation, brief] : [brief, conversation]}
       {cancel}
     </Column>
   );

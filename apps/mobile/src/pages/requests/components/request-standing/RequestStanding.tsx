@@ -1,4 +1,5 @@
 import type { FeedbackRequest } from "@dfc/client/types";
+import { EVENT_POINTS } from "@dfc/rules/reputation";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "@/lib/i18n/useFormat";
@@ -22,6 +23,7 @@ export const RequestStanding = ({ request }: { request: FeedbackRequest }): Reac
   const sentences = [
     t(`requests.says.${role}.${refund?.reason ?? going}`, {
       amount,
+      points: Math.abs(EVENT_POINTS.missed),
       days: t("common.time.days", { count }),
     }),
     isRefundMine && t(`requests.refunds.${refund.state}`, { amount }),
@@ -29,10 +31,12 @@ export const RequestStanding = ({ request }: { request: FeedbackRequest }): Reac
 
   return (
     <Panel>
-      <Row gap="sm" justify="space-between" canWrap>
-        <RequestBadges request={request} />
-        {deadline && <Countdown deadline={deadline} status={status} />}
-      </Row>
+      {!request.feedback && (
+        <Row gap="sm" justify="space-between" canWrap>
+          <RequestBadges request={request} />
+          {deadline && <Countdown deadline={deadline} status={status} />}
+        </Row>
+      )}
       <Text aria-live="polite">{sentences.filter(Boolean).join(" ")}</Text>
       {declineReason !== "" && (
         <Text tone="soft" selectable>

@@ -31,6 +31,7 @@ export const RequestTimeline = ({ request }: { request: FeedbackRequest }): Reac
     if (name !== "paid" && name !== "accepted" && name !== "delivered") {
       return t(`requests.endings.${name}`);
     }
+    if (name === "paid" && request.role === "designer") return t("requests.timeline.received");
     if (state === "done") return t(`requests.statuses.${name}`);
     return t(name === "accepted" ? "requests.timeline.answerBy" : "requests.timeline.dueBy");
   };

@@ -1,5 +1,5 @@
 import type { FeedbackRequest } from "@dfc/client/types";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { describeFailure } from "@/lib/api/failure";
 import { useMe } from "@/lib/auth/session";
@@ -7,22 +7,26 @@ import { Button } from "@/shared/ui/button/Button";
 import { Column } from "@/shared/ui/column/Column";
 import { Group } from "@/shared/ui/group/Group";
 import { Notice } from "@/shared/ui/notice/Notice";
-import type { Messages } from "../../hooks/useMessages";
 import { MessageBubble } from "../message-bubble/MessageBubble";
-import { MessageComposer } from "../message-composer/MessageComposer";
+import type { Messages } from "../useMessages";
 
-type ConversationProps = Messages & { request: FeedbackRequest };
+type MessageThreadProps = Messages & {
+  request: FeedbackRequest;
+  /** The field to answer in. */
+  children?: ReactNode;
+};
 
 /** The two people's private messages, oldest first. They stay readable once the request ends. */
-export const Conversation = ({
+export const MessageThread = ({
   request,
   query,
   messages,
-}: ConversationProps): ReactElement | null => {
+  children,
+}: MessageThreadProps): ReactElement | null => {
   const { t } = useTranslation();
   const me = useMe();
-  const { id, other, deadline } = request;
-  if (!deadline && messages.length === 0) return null;
+  const { other } = request;
+  if (!children && messages.length === 0) return null;
 
   const otherName = other ? `@${other.handle}` : t("common.formerMember");
   return (
@@ -52,7 +56,7 @@ export const Conversation = ({
           action={{ label: t("common.retry"), onPress: () => query.refetch() }}
         />
       )}
-      {deadline && <MessageComposer requestId={id} />}
+      {children}
     </Group>
   );
 };
