@@ -3,6 +3,7 @@ import "@/lib/i18n/field-messages";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { notifyManager, onlineManager } from "@tanstack/react-query";
 import { act, cleanup, configure } from "@testing-library/react-native";
+import { Animated } from "react-native";
 import { queryClient } from "@/lib/api/query-client";
 import { useConnection } from "@/lib/network/connection";
 import { resetDevice } from "./fake-device";
@@ -11,6 +12,9 @@ import { FakeSocket } from "./fake-socket";
 
 configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setNotifyFunction((notify) => void act(notify));
+
+// On Android a toast slides in frame by frame, on timers that no test waits for.
+Animated.spring = (value, { toValue }) => ({ start: () => value.setValue(toValue) });
 
 // Garbage-collection timers would keep Jest running.
 const { queries, mutations } = queryClient.getDefaultOptions();
