@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { useShallow } from "zustand/react/shallow";
 import type { Attachment } from "@/lib/uploads/attachment";
@@ -19,7 +19,12 @@ export const useUploadStatus = (items: readonly Attachment[]): UploadStatus => {
   const phases = useUploads(
     useShallow((all) => items.map(({ id }) => (all[id] ?? STARTING).phase)),
   );
-  useEffect(() => resumeUploads(items), [items]);
+  // Not on each render, which would restart the uploads that a sent form has just released.
+  const ids = items.map(({ id }) => id).join();
+  const resume = useEffectEvent(() => resumeUploads(items));
+  useEffect(() => {
+    if (ids) resume();
+  }, [ids]);
 
   const itemsIn = (...wanted: Upload["phase"][]): Attachment[] =>
     items.filter((_, index) => wanted.some((phase) => phase === phases[index]));

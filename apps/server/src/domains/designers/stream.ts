@@ -8,11 +8,10 @@ import { statement } from "#lib/database/statements";
 import type { Context } from "#shared/context";
 import {
   isBeforeCursor,
-  mapPage,
   PAGE_FETCH,
   type Page,
   readNewestFirstCursor,
-  toPage,
+  toNewestFirstPage,
 } from "#shared/paging";
 import type { Viewer } from "#shared/viewer";
 import { asViewer, canDiscoverDilemma, canListComment, VIEWER } from "#shared/visibility";
@@ -51,13 +50,10 @@ export const listDesignerFeedback = async (
   cursor?: string,
 ): Promise<Page<FeedbackCardView>> => {
   const rows = await selectFeedback(ctx, { ...readNewestFirstCursor(cursor), ...asViewer(viewer) });
-  return mapPage(
-    toPage(rows, (row) => [row.createdAt, row.id]),
-    ({ images, ...row }) => ({
-      ...row,
-      author: presentPerson(row.author),
-      image: presentImages(ctx, viewer, images)[0] ?? null,
-      createdAt: row.createdAt.toISOString(),
-    }),
-  );
+  return toNewestFirstPage(rows, ({ images, ...row }) => ({
+    ...row,
+    author: presentPerson(row.author),
+    image: presentImages(ctx, viewer, images)[0] ?? null,
+    createdAt: row.createdAt.toISOString(),
+  }));
 };

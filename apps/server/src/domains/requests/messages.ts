@@ -6,11 +6,10 @@ import { and, desc, eq } from "drizzle-orm";
 import type { Context } from "#shared/context";
 import {
   isBeforeCursor,
-  mapPage,
   PAGE_FETCH,
   type Page,
   readNewestFirstCursor,
-  toPage,
+  toNewestFirstPage,
 } from "#shared/paging";
 import { found, Refusal } from "#shared/refusal";
 import type { Viewer } from "#shared/viewer";
@@ -53,10 +52,7 @@ export const listMessages = async (
     .orderBy(desc(requestMessages.createdAt), desc(requestMessages.id))
     .limit(PAGE_FETCH)
     .execute({ ...readNewestFirstCursor(cursor), ...asViewer(viewer) });
-  return mapPage(
-    toPage(rows, (row) => [row.createdAt, row.id]),
-    presentMessage,
-  );
+  return toNewestFirstPage(rows, presentMessage);
 };
 
 export const sendMessage = async (

@@ -12,6 +12,8 @@ import { targetPathOf } from "../target";
 import { sentenceOf } from "../wording";
 import { useMarkRead } from "./useMarkRead";
 
+const refresh = (): Promise<void> => invalidate("countUnread", "listNotifications");
+
 /** Keeps the list and the badge fresh, and announces news that isn't already on screen. */
 export const useIncomingNotifications = (): void => {
   const { t } = useTranslation();
@@ -27,7 +29,9 @@ export const useIncomingNotifications = (): void => {
     });
   });
 
-  useLiveEvent("notification", () => invalidate("countUnread", "listNotifications"));
+  useLiveEvent("notification", refresh);
+  // What arrived between the first fetch and the socket's opening was never sent.
+  useLiveEvent("ready", refresh);
   useEffect(() => (token ? pushGateway.register(token) : undefined), [token]);
   useEffect(() => pushGateway.onReceive((notification) => announce(notification)), []);
 };

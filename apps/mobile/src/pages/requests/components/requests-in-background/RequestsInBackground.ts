@@ -20,6 +20,9 @@ export const RequestsInBackground = (): null => {
     invalidate("listRequests", "listLedger", "getBilling");
   });
 
+  // What changed between a first fetch and the socket's opening was never sent.
+  useLiveEvent("ready", () => invalidate("getRequest", "listMessages", "listRequests"));
+
   useEffect(
     () =>
       onRequestMade(({ refund, requesterId, dilemmaId }) => {
