@@ -104,7 +104,8 @@ test("status moves a step at a time, and those who took part hear of it once", a
   ]);
 
   const after = await upload(owner);
-  await owner.post(`${path}/updates`, { body: "Finished.", media: [after] });
+  await expect(owner.post(`${path}/updates`, { body: " " })).rejects.toThrow("Write a few words");
+  await owner.post(`${path}/updates`, { media: [after] });
   expect((await voter.get(path)).after.id).toBe(after.id);
   const { items } = await voter.get(`/users/${owner.id}/dilemmas`);
   expect(items[0].cover.id).toBe(after.id);

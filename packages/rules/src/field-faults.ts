@@ -15,6 +15,7 @@ export const FIELD_FAULTS = {
   unstorable: "This holds a character that can’t be stored, such as NUL.",
   handleCharacters: "Use only the letters a–z, digits and _.",
   roomSpace: "This room doesn’t belong to the chosen space.",
+  textOrMedia: "Write a few words, or add a photo or video.",
 } as const;
 
 export type FieldFaultKind = keyof typeof FIELD_FAULTS;

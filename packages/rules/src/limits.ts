@@ -11,7 +11,7 @@ export const TEXT_LIMITS = {
   pollQuestion: { min: 0, max: 100 },
   pollOption: { min: 1, max: 60 },
   comment: { min: 1, max: 1000 },
-  update: { min: 1, max: 1000 },
+  update: { min: 0, max: 1000 },
   requestNote: { min: 0, max: 500 },
   declineReason: { min: 0, max: 500 },
   message: { min: 1, max: 1000 },

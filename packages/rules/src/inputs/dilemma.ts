@@ -83,11 +83,16 @@ export type DilemmaInput = z.output<typeof dilemmaInput>;
 export const dilemmaChanges = dilemmaFields.partial();
 export type DilemmaChanges = z.output<typeof dilemmaChanges>;
 
-export const progressUpdateInput = z.object({
-  id: uuid.optional(),
-  body: text(TEXT_LIMITS.update),
-  media: attachments(COUNT_LIMITS.updateMedia).default([]),
-  /** Makes its first photo the "after" photo. Any update on a done dilemma does the same. */
-  isResult: z.boolean().default(false),
-});
+export const progressUpdateInput = z
+  .object({
+    id: uuid.optional(),
+    body: text(TEXT_LIMITS.update).default(""),
+    media: attachments(COUNT_LIMITS.updateMedia).default([]),
+    /** Makes its first photo the "after" photo. Any update on a done dilemma does the same. */
+    isResult: z.boolean().default(false),
+  })
+  .refine(({ body, media }) => body !== "" || media.length > 0, {
+    ...asFault("textOrMedia"),
+    path: ["body"],
+  });
 export type ProgressUpdateInput = z.output<typeof progressUpdateInput>;

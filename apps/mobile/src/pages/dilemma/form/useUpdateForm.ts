@@ -1,5 +1,5 @@
 import { addUpdateMutation } from "@dfc/client/queries";
-import { progressUpdateInput } from "@dfc/rules/inputs/dilemma";
+import { type ProgressUpdateInput, progressUpdateInput } from "@dfc/rules/inputs/dilemma";
 import { COUNT_LIMITS } from "@dfc/rules/limits";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useMutation } from "@tanstack/react-query";
@@ -26,12 +26,18 @@ const draftSchema = z.object({
 });
 type UpdateDraft = z.output<typeof draftSchema>;
 
-const resolver = zodResolver(draftSchema.extend({ body: progressUpdateInput.shape.body }));
+const inputOf = (draft: UpdateDraft): unknown => ({
+  ...draft,
+  media: draft.media.map(({ id }) => ({ id })),
+});
+const resolver = zodResolver(
+  z.transform(inputOf).pipe(progressUpdateInput as z.ZodType<ProgressUpdateInput>),
+);
 const blankDraft = (): UpdateDraft => ({ id: newId(), body: "", media: [] });
 const isBlank = ({ body, media }: UpdateDraft): boolean => body === "" && media.length === 0;
 
 type UpdateForm = {
-  form: UseFormReturn<UpdateDraft>;
+  form: UseFormReturn<UpdateDraft, unknown, ProgressUpdateInput>;
   media: MediaList;
   isSending: boolean;
   /** Why the last try failed. */
@@ -41,11 +47,15 @@ type UpdateForm = {
 
 export const useUpdateForm = (dilemmaId: string): UpdateForm => {
   const { t } = useTranslation();
-  const form = useForm<UpdateDraft>({ resolver, defaultValues: blankDraft() });
+  const form = useForm({ resolver, defaultValues: blankDraft() });
   useKeptForm(form, { name: `update:${dilemmaId}`, schema: draftSchema, isBlank });
   const media = useMediaList({
     items: useWatch({ control: form.control, name: "media" }),
-    update: (change) => form.setValue("media", change(form.getValues("media"))),
+    update: (change) => {
+      form.setValue("media", change(form.getValues("media")));
+      // A picture makes the words optional.
+      if (form.getFieldState("body").invalid) form.trigger("body");
+    },
     folder: `update-${dilemmaId}`,
     limit: COUNT_LIMITS.updateMedia.max,
   });
@@ -67,9 +77,9 @@ export const useUpdateForm = (dilemmaId: string): UpdateForm => {
     },
   });
 
-  const send = form.handleSubmit((draft) =>
+  const send = form.handleSubmit((body) =>
     sending.mutate(
-      { path: { id: dilemmaId }, body: { ...draft, media: draft.media.map(({ id }) => ({ id })) } },
+      { path: { id: dilemmaId }, body },
       { onSuccess: () => router.dismissTo(paths.dilemma(dilemmaId)) },
     ),
   );

@@ -40,6 +40,24 @@ test("an update that failed is there on return, and goes again with its id and p
   expect(second.body).toEqual(first.body);
 });
 
+test("an update needs words or a picture, and a picture alone will do", async () => {
+  serve({
+    ...UPLOAD_ROUTES,
+    "GET /dilemmas/:id": dilemma({ owner: ME }),
+    [UPDATES]: ({ body }) => body,
+  });
+  render();
+  await post();
+  await screen.findByText(/Write a few words/);
+
+  chooseInLibrary(PHOTO);
+  fireEvent.press(screen.getByRole("button", { name: "Library" }));
+  await waitFor(() => expect(screen.queryByText(/Write a few words/)).toBeNull());
+  await post();
+  await waitFor(() => expect(router.dismissTo).toHaveBeenCalled());
+  expect(callsTo(UPDATES)).toMatchObject([{ body: { body: "", media: [{}] } }]);
+});
+
 test("anyone but the owner is sent to the dilemma", async () => {
   serve({ "GET /dilemmas/:id": dilemma() });
   render();

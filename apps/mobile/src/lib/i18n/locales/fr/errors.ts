@@ -17,6 +17,7 @@ export const errors: typeof english = {
     repeated: "Chaque choix ne peut figurer qu’une fois.",
     unstorable: "Ce texte contient un caractère impossible à enregistrer, comme NUL.",
     handleCharacters: "Utilisez seulement les lettres a–z, les chiffres et _.",
+    textOrMedia: "Écrivez quelques mots, ou ajoutez une photo ou une vidéo.",
     roomSpace: "Cette pièce ne correspond pas à l’espace choisi.",
   },
   refusals: {
