@@ -100,14 +100,14 @@ test("a title of four letters is refused beside its field, and nothing is lost",
 
   await goToStep(page, "Review");
   await expect(button(page, "Publish")).toBeDisabled();
-  await expect(page.getByText("Still to check: Title.")).toBeVisible();
+  await expect(page.getByText("Still needed: Title.")).toBeVisible();
   await button(page, "Fix").click();
   await expect(field(page, "Title")).toHaveAttribute("aria-invalid", "true");
   await expect(field(page, "Description")).toHaveValue("The light is cold.");
   await expect(page.getByRole("checkbox", { name: "Japandi" })).toBeChecked();
 
   await field(page, "Title").fill("Sofas");
-  await expect(page.getByText(/Use at least 5|Still to check/)).toHaveCount(0);
+  await expect(page.getByText(/Use at least 5|Still needed/)).toHaveCount(0);
   await button(page, "Back to review").click();
   await expect(button(page, "Publish")).toBeEnabled();
 });
@@ -161,15 +161,18 @@ test("editing keeps the votes, the closing time and the order, and shows the pol
   const before = await publishWithPhotos(owner, 2, { poll: POLL });
   await voteFor(await world.join(), before.poll, 1);
   const page = await open(owner, `/compose?edit=${before.id}`);
+  await expect(page.getByRole("heading", { name: "Edit dilemma" })).toBeVisible();
+  await button(page, "Edit media").click();
   await addFromLibrary(page, await testPhotos(1));
-  await goToStep(page, "Details");
+  await button(page, "Back to review").click();
+  await button(page, "Edit details").click();
   await field(page, "Title").fill("Linen or velvet?");
   await page.reload();
   await expect(page.getByText("Your unpublished changes are restored.")).toBeVisible();
-  await button(page, "Next").click();
+  await button(page, "Edit poll").click();
   await expect(page.getByText("This poll has votes or has closed")).toBeVisible();
   await expect(page.getByRole("textbox")).toHaveCount(0);
-  await button(page, "Next").click();
+  await button(page, "Back to review").click();
   await button(page, "Save changes").click();
 
   await expect(page.getByRole("heading", { name: "Linen or velvet?" })).toBeVisible();

@@ -32,7 +32,8 @@ export const useOpening = (draftId?: string, dilemma?: Dilemma): Opening | undef
       const optionMedia = dilemma.poll?.options.flatMap(({ media }) => media ?? []) ?? [];
       for (const media of [...dilemma.media, ...optionMedia]) noteUploaded(media);
     }
-    const { step, values } = saved ?? { step: "media", values: base };
+    const step = dilemma ? "review" : (saved?.step ?? "media");
+    const values = saved?.values ?? base;
     setOpening({ id, step, values, base, isRestored: saved !== undefined });
   });
   useEffect(() => void open(), []);

@@ -20,11 +20,13 @@ export type Steps = {
   back: (() => void) | undefined;
 };
 
-export const useSteps = (form: ComposeForm, first: Step): Steps => {
+export const useSteps = (form: ComposeForm, first: Step, isEdit: boolean): Steps => {
   const { t } = useTranslation();
   const [{ step, isRevising }, setPlace] = useState({ step: first, isRevising: false });
   const index = STEPS.indexOf(step);
-  const previous = isRevising ? "review" : STEPS[index - 1];
+  // An edit starts at Review, so no step comes before it.
+  const earlier = isEdit ? undefined : STEPS[index - 1];
+  const previous = isRevising ? "review" : earlier;
   const following = (!isRevising && STEPS[index + 1]) || "review";
 
   const open = useCallback(

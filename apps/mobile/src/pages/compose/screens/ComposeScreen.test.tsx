@@ -20,7 +20,7 @@ const type = (label, text) =>
 const show = async (params = {}) => {
   renderScreen(<ComposeScreen />, { params });
   // The footer is drawn with the step, a frame after the header.
-  await screen.findByRole("button", { name: /^(Next|Skip)/ });
+  await screen.findByRole("button", { name: /^(Next|Skip|Save changes)/ });
 };
 /** Waits for the uploads, apart from any that the test holds back. */
 const addFromLibrary = async (files, held = 0) => {
@@ -36,7 +36,8 @@ const fillDetails = async () => {
   await press("Living room", "radio");
   await press("Japandi", "checkbox");
 };
-const send = async (name = "Publish") => {
+const send = async () => {
+  const name = "Publish";
   await press("Review", "tab");
   await waitFor(() => expect(screen.getByRole("button", { name })).toBeEnabled());
   await press(name);
@@ -197,9 +198,12 @@ test("a vote that arrives during an edit locks the poll, and the other changes s
   });
   serve({ "GET /dilemmas/:id": published });
   await show({ edit: "sofa" });
+  await press("Edit media");
   await type("Caption", "At noon");
-  await press("Poll", "tab");
+  await press("Back to review");
+  await press("Edit poll");
   await type("Option 1", "Leather");
+  await press("Back to review");
   serve({
     "GET /dilemmas/:id": { ...published, poll: poll({ voteCount: 1 }) },
     "PATCH /dilemmas/:id": ({ body }) =>
@@ -207,10 +211,11 @@ test("a vote that arrives during an edit locks the poll, and the other changes s
         ? published
         : refusal("poll_locked", { poll: "Locked." }),
   });
-  await send("Save changes");
+  await press("Save changes");
   expect(await screen.findByText(/This poll has votes or has closed/)).toBeOnTheScreen();
 
-  await press("Save");
+  await press("Back to review");
+  await press("Save changes");
   await waitFor(() => expect(router.back).toHaveBeenCalled());
   expect(callsTo("PATCH /dilemmas/:id").at(-1).body.media).toMatchObject([{ caption: "At noon" }]);
 });
@@ -226,12 +231,21 @@ test("an edit begun offline stays open while the network comes back", async () =
   });
   setOnline(false);
   await show({ edit: "sofa" });
-  await press("Details", "tab");
+  await press("Edit details");
   setOnline(true);
   await waitFor(() => expect(callsTo("GET /dilemmas/:id")).toHaveLength(1));
   await type("Title", "Which rug?");
   await act(async () => answer(dilemma({ owner: ME })));
   expect(screen.getByLabelText("Title")).toHaveDisplayValue("Which rug?");
+});
+
+test("an edit opens on Review with one way to save, and Back leaves it", async () => {
+  serve({ "GET /dilemmas/:id": dilemma({ owner: ME }) });
+  await show({ edit: "sofa" });
+  expect(screen.getByRole("heading", { name: "Edit dilemma" })).toBeOnTheScreen();
+  expect(screen.getAllByRole("button", { name: /^Save/ })).toHaveLength(1);
+  await press("Back");
+  await waitFor(() => expect(router.back).toHaveBeenCalled());
 });
 
 test("someone else's dilemma can't be edited", async () => {

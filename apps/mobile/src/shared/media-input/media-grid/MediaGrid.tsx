@@ -12,6 +12,7 @@ import { Column } from "@/shared/ui/column/Column";
 import { Field } from "@/shared/ui/field/Field";
 import { Row } from "@/shared/ui/row/Row";
 import { SPACE } from "@/theme/scales";
+import { useIsCramped } from "@/theme/text-room";
 
 type MediaGridProps = {
   list: MediaList;
@@ -25,6 +26,7 @@ type MediaGridProps = {
 export const MediaGrid = ({ list, label, hint, selection }: MediaGridProps): ReactElement => {
   const { t } = useTranslation();
   const nameOf = useItemName();
+  const cell = [styles.cell, useIsCramped() && styles.half];
   const { items, limit } = list;
   const heading = label ?? t(list.isPhotosOnly ? "uploads.photos" : "uploads.media");
 
@@ -45,7 +47,7 @@ export const MediaGrid = ({ list, label, hint, selection }: MediaGridProps): Rea
       >
         <Row canWrap role="group" aria-label={heading} style={styles.grid}>
           {items.map((item, index) => (
-            <View key={item.id} style={styles.cell}>
+            <View key={item.id} style={cell}>
               <MediaTile
                 item={item}
                 name={nameOf(item, index)}
@@ -57,10 +59,10 @@ export const MediaGrid = ({ list, label, hint, selection }: MediaGridProps): Rea
           ))}
           {items.length < limit && (
             <>
-              <View style={styles.cell}>
+              <View style={cell}>
                 <AddTile icon={Camera} label={t("uploads.camera")} onPress={list.openCamera} />
               </View>
-              <View style={styles.cell}>
+              <View style={cell}>
                 <AddTile icon={Images} label={t("uploads.library")} onPress={list.openLibrary} />
               </View>
             </>
@@ -74,4 +76,5 @@ export const MediaGrid = ({ list, label, hint, selection }: MediaGridProps): Rea
 const styles = StyleSheet.create({
   grid: { marginHorizontal: -SPACE.xs },
   cell: { width: "25%", padding: SPACE.xs },
+  half: { width: "50%" },
 });

@@ -1,5 +1,6 @@
 export const compose = {
   editTitle: "Edit dilemma",
+  editLead: "People see your changes once you save them.",
   stepList: "Steps",
   steps: { media: "Media", details: "Details", poll: "Poll", review: "Review" },
   fields: {
@@ -21,7 +22,7 @@ export const compose = {
   backToReview: "Back to review",
   publish: "Publish",
   saveChanges: "Save changes",
-  check: "Still to check: {{fields}}.",
+  check: "Still needed: {{fields}}.",
   fix: "Fix",
   offline: "You’re offline. This is kept in your drafts until you reconnect.",
   sendingAgain: "An upload had expired, so it’s being sent again. Try once more when it’s done.",
@@ -62,6 +63,7 @@ export const compose = {
   details: {
     heading: "What’s the dilemma?",
     lead: "A title, a room and a style are all it needs.",
+    chooseRoom: "Choose a room.",
     titleExample: "Which sofa for this corner?",
     descriptionExample: "What isn’t working, and what have you tried?",
     visibilityHints: {

@@ -9,11 +9,14 @@ export const poll = {
   hint: "Tap an option to vote.",
   changeHint: "You can change your vote until the poll closes.",
   offline: "You’re offline. Reconnect to vote.",
+  noPicture: "No picture",
   compare: "Compare",
   close: {
     action: "Close early",
     title: "Close this poll now?",
     message: "Voting ends and the results become final.",
+    stillOpen: "The poll is still taking votes. Closing it makes the results final.",
+    done: "The poll is closed.",
     confirm: "Close the poll",
   },
 };

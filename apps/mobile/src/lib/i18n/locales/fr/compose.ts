@@ -2,6 +2,7 @@ import type { compose as english } from "../en/compose";
 
 export const compose: typeof english = {
   editTitle: "Modifier le dilemme",
+  editLead: "Vos modifications seront visibles une fois enregistrées.",
   stepList: "Étapes",
   steps: { media: "Médias", details: "Détails", poll: "Sondage", review: "Aperçu" },
   fields: {
@@ -16,14 +17,14 @@ export const compose: typeof english = {
     visibility: "Qui peut le voir",
     poll: "Sondage",
   },
-  visibility: { public: "Public", followers: "Abonnés seulement" },
+  visibility: { public: "Public", followers: "Abonnés uniquement" },
   optional: "{{label}} (facultatif)",
   untitled: "Sans titre",
   skip: "Passer",
   backToReview: "Revenir à l’aperçu",
   publish: "Publier",
   saveChanges: "Enregistrer les modifications",
-  check: "À vérifier : {{fields}}.",
+  check: "À compléter : {{fields}}.",
   fix: "Corriger",
   offline: "Vous êtes hors ligne. Tout reste dans vos brouillons en attendant le réseau.",
   sendingAgain: "Un envoi avait expiré et reprend. Réessayez quand il sera terminé.",
@@ -47,9 +48,9 @@ export const compose: typeof english = {
     lead: "La première image sert de couverture.",
     limits: "Jusqu’à 10 photos ou vidéos. Une vidéo peut durer 60 secondes.",
     cover: "Couverture",
-    makeCover: "En couverture",
-    moveEarlier: "Avancer",
-    moveLater: "Reculer",
+    makeCover: "Mettre en couverture",
+    moveEarlier: "Placer avant",
+    moveLater: "Placer après",
     moved: "Maintenant en position {{place}} sur {{total}}",
     play: "Lire {{name}}",
     caption: "Légende",
@@ -64,6 +65,7 @@ export const compose: typeof english = {
   details: {
     heading: "Votre dilemme ?",
     lead: "Un titre, une pièce et un style suffisent.",
+    chooseRoom: "Choisissez une pièce.",
     titleExample: "Quel canapé pour ce coin ?",
     descriptionExample: "Qu’est-ce qui ne va pas, et qu’avez-vous essayé ?",
     visibilityHints: {

@@ -7,6 +7,7 @@ import { Row } from "@/shared/ui/row/Row";
 import { Tap } from "@/shared/ui/tap/Tap";
 import { Text } from "@/shared/ui/text/Text";
 import { BORDER, RADIUS, SPACE, TOUCH_TARGET } from "@/theme/scales";
+import { useIsCramped } from "@/theme/text-room";
 import { themed } from "@/theme/themed";
 import { STEPS, type Step } from "../../form/steps";
 
@@ -16,7 +17,8 @@ const LINE = TOUCH_TARGET - CIRCLE;
 const MAX_TEXT_SCALE = 1.3;
 
 type ComposeStepsProps = {
-  step: Step /** These get no tick when they are passed. */;
+  step: Step;
+  /** These get no tick when they are passed. */
   unfinished: Step[];
   isDisabled: boolean;
   onChoose: (step: Step) => void;
@@ -30,8 +32,12 @@ export const ComposeSteps = ({
 }: ComposeStepsProps): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const current = STEPS.indexOf(step);
   const done = STEPS.slice(0, current).filter((name) => !unfinished.includes(name));
+  const place = `${current + 1}/${STEPS.length}`;
+  // The circles would run under Save. Next and Back still reach every step.
+  if (isCramped) return <Text variant="mono">{place}</Text>;
 
   return (
     <Row gap="xs">
@@ -70,7 +76,7 @@ export const ComposeSteps = ({
         ))}
       </Row>
       <Text variant="mono" tone="muted" numberOfLines={1} aria-hidden>
-        {current + 1}/{STEPS.length}
+        {place}
       </Text>
     </Row>
   );

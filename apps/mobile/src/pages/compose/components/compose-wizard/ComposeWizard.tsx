@@ -35,7 +35,7 @@ export const ComposeWizard = ({ opening, dilemma }: ComposeWizardProps): ReactEl
   const { id } = opening;
   const isEdit = dilemma !== undefined;
   const [form, written] = useComposeForm(opening.values);
-  const steps = useSteps(form, opening.step);
+  const steps = useSteps(form, opening.step, isEdit);
   const { step } = steps;
 
   const livePoll = dilemma?.poll;
@@ -62,13 +62,6 @@ export const ComposeWizard = ({ opening, dilemma }: ComposeWizardProps): ReactEl
     goBack();
   };
 
-  const submit = (): void => {
-    if (isEdit && !isChanged) keepAndLeave();
-    else if (!blocker) send(values);
-    else if (blocker.action) blocker.action.onPress();
-    else showToast(blocker.message);
-  };
-
   const startOver = async (): Promise<void> => {
     if (!(await confirmDiscard(isEdit ? "changes" : "draft"))) return;
     await autosave.discard();
@@ -92,7 +85,7 @@ export const ComposeWizard = ({ opening, dilemma }: ComposeWizardProps): ReactEl
           label={t(isEdit ? "compose.saveChanges" : "compose.publish")}
           isBusy={isBusy}
           isDisabled={blocker !== undefined}
-          onPress={submit}
+          onPress={() => (isEdit && !isChanged ? keepAndLeave() : send(values))}
         />
       </>
     ) : (
@@ -103,23 +96,27 @@ export const ComposeWizard = ({ opening, dilemma }: ComposeWizardProps): ReactEl
     <Screen
       // Each step starts at its top.
       key={step}
-      title={t(`compose.steps.${step}`)}
+      title={t(isEdit ? "compose.editTitle" : `compose.steps.${step}`)}
       titleSlot={
-        <ComposeSteps
-          step={step}
-          unfinished={faultyFields(values).map(stepOf)}
-          isDisabled={isBusy}
-          onChoose={steps.goTo}
-        />
+        isEdit ? undefined : (
+          <ComposeSteps
+            step={step}
+            unfinished={faultyFields(values).map(stepOf)}
+            isDisabled={isBusy}
+            onChoose={steps.goTo}
+          />
+        )
       }
       actions={
-        <Button
-          variant="bare"
-          isCompact
-          label={t("common.save")}
-          isDisabled={isBusy}
-          onPress={isEdit ? submit : keepAndLeave}
-        />
+        !isEdit && (
+          <Button
+            variant="bare"
+            isCompact
+            label={t("common.save")}
+            isDisabled={isBusy}
+            onPress={keepAndLeave}
+          />
+        )
       }
       onBack={steps.back ?? (autosave.hasFailed ? goBack : keepAndLeave)}
       isScroll
@@ -127,14 +124,18 @@ export const ComposeWizard = ({ opening, dilemma }: ComposeWizardProps): ReactEl
     >
       {autosave.hasFailed && <Notice tone="danger" message={t("compose.notSaved")} />}
       {!hasLeftOpening && banner}
-      <Column gap="xs">
-        <Text variant="title" role="heading">
-          {t(`compose.${step}.heading`)}
-        </Text>
-        <Text tone="soft">
-          {step === "poll" && lockedPoll ? t("compose.poll.locked") : t(`compose.${step}.lead`)}
-        </Text>
-      </Column>
+      {isEdit && step === "review" ? (
+        <Text tone="soft">{t("compose.editLead")}</Text>
+      ) : (
+        <Column gap="xs">
+          <Text variant="title" role="heading">
+            {t(`compose.${step}.heading`)}
+          </Text>
+          <Text tone="soft">
+            {step === "poll" && lockedPoll ? t("compose.poll.locked") : t(`compose.${step}.lead`)}
+          </Text>
+        </Column>
+      )}
       {step === "media" && <MediaFields form={form} items={values.media} />}
       {step === "details" && <DetailsFields form={form} />}
       {step === "poll" &&

@@ -69,7 +69,7 @@ export const DetailsFields = ({ form }: { form: ComposeForm }): ReactElement => 
       <RoomChoices
         space={space.field.value}
         value={room.field.value ? [room.field.value] : []}
-        error={room.fieldState.error?.message}
+        error={room.fieldState.error && t("compose.details.chooseRoom")}
         onChange={([chosen]) => room.field.onChange(chosen ?? null)}
       />
       <ChoiceTags

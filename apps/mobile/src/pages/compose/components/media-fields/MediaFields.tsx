@@ -11,6 +11,7 @@ import { useMediaList } from "@/shared/media-input/useMediaList";
 import { Column } from "@/shared/ui/column/Column";
 import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
+import { useIsCramped } from "@/theme/text-room";
 import { DRAFT_FOLDER } from "../../data/drafts";
 import type { ComposeForm } from "../../form/useComposeForm";
 import { useFaultAt } from "../../form/useFaultAt";
@@ -22,6 +23,7 @@ type MediaFieldsProps = { form: ComposeForm; items: Attachment[] };
 
 export const MediaFields = ({ form, items }: MediaFieldsProps): ReactElement => {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const faultAt = useFaultAt(form);
   const [chosenId, setChosenId] = useState<string>();
   const update = (change: (present: Attachment[]) => Attachment[]): void =>
@@ -47,7 +49,7 @@ export const MediaFields = ({ form, items }: MediaFieldsProps): ReactElement => 
           <Row gap="md">
             <Column isFill>
               <AddTile
-                isLarge
+                isLarge={!isCramped}
                 icon={Camera}
                 label={t("uploads.camera")}
                 onPress={list.openCamera}
@@ -55,7 +57,7 @@ export const MediaFields = ({ form, items }: MediaFieldsProps): ReactElement => 
             </Column>
             <Column isFill>
               <AddTile
-                isLarge
+                isLarge={!isCramped}
                 icon={Images}
                 label={t("uploads.library")}
                 onPress={list.openLibrary}

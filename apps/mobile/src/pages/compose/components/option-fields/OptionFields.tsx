@@ -13,6 +13,7 @@ import { Column } from "@/shared/ui/column/Column";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { Row } from "@/shared/ui/row/Row";
 import { TextField } from "@/shared/ui/text-field/TextField";
+import { useIsSnug } from "@/theme/text-room";
 import { DRAFT_FOLDER } from "../../data/drafts";
 import type { OptionValues } from "../../form/values";
 import { OptionColour } from "./OptionColour";
@@ -37,6 +38,7 @@ export const OptionFields = ({
   onRemove,
 }: OptionFieldsProps): ReactElement => {
   const { t } = useTranslation();
+  const isSnug = useIsSnug();
   const [isPicking, setIsPicking] = useState(false);
   const { media } = option;
   const items = media ? [media] : [];
@@ -50,24 +52,45 @@ export const OptionFields = ({
   const name = t("compose.poll.option", { number });
   const pictureName = t("compose.poll.pictureOf", { number });
 
+  const picture = (
+    <View style={styles.picture}>
+      {media ? (
+        <MediaTile item={media} name={pictureName} onRemove={() => list.remove(media)} />
+      ) : (
+        <AddTile
+          icon={ImagePlus}
+          label={t("compose.poll.addPicture", { number })}
+          isLabelHidden
+          onPress={() => {
+            Keyboard.dismiss();
+            setIsPicking(true);
+          }}
+        />
+      )}
+    </View>
+  );
+  const tools = (
+    <>
+      <OptionColour
+        label={t("compose.poll.colourOf", { number })}
+        value={option.swatch}
+        onChange={(swatch) => onChange({ swatch })}
+      />
+      {onRemove && (
+        <IconButton
+          icon={X}
+          tone="muted"
+          label={t("uploads.remove", { name })}
+          onPress={() => onRemove()}
+        />
+      )}
+    </>
+  );
+
   return (
     <Column gap="sm">
       <Row gap="md" align="flex-start">
-        <View style={styles.picture}>
-          {media ? (
-            <MediaTile item={media} name={pictureName} onRemove={() => list.remove(media)} />
-          ) : (
-            <AddTile
-              icon={ImagePlus}
-              label={t("compose.poll.addPicture", { number })}
-              isLabelHidden
-              onPress={() => {
-                Keyboard.dismiss();
-                setIsPicking(true);
-              }}
-            />
-          )}
-        </View>
+        {!isSnug && picture}
         <Column isFill>
           <TextField
             label={name}
@@ -77,26 +100,17 @@ export const OptionFields = ({
             error={fault}
             returnKeyType="done"
             onChangeText={(label) => onChange({ label })}
-            trailing={
-              <>
-                <OptionColour
-                  label={t("compose.poll.colourOf", { number })}
-                  value={option.swatch}
-                  onChange={(swatch) => onChange({ swatch })}
-                />
-                {onRemove && (
-                  <IconButton
-                    icon={X}
-                    tone="muted"
-                    label={t("uploads.remove", { name })}
-                    onPress={() => onRemove()}
-                  />
-                )}
-              </>
-            }
+            trailing={!isSnug && tools}
           />
         </Column>
       </Row>
+      {/* Where room is short, the name has its line to itself. */}
+      {isSnug && (
+        <Row gap="xs" justify="space-between">
+          {picture}
+          <Row>{tools}</Row>
+        </Row>
+      )}
       {media && <UploadFault item={media} name={pictureName} onRemove={() => list.remove(media)} />}
       <OptionPictureSheet
         title={pictureName}

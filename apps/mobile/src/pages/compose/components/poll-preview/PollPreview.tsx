@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormat } from "@/lib/i18n/useFormat";
+import { BlankFace } from "@/shared/blank-face/BlankFace";
 import { MediaPreview } from "@/shared/media-input/media-tile/MediaPreview";
 import { UploadMark } from "@/shared/media-input/media-tile/UploadMark";
 import { Column } from "@/shared/ui/column/Column";
@@ -43,6 +44,7 @@ export const PollPreview = ({ poll, running }: PollPreviewProps): ReactElement =
           <View key={key} style={[styles.option, shape]}>
             {isVisual && (
               <View style={[styles.face, swatch !== null && { backgroundColor: swatch }]}>
+                {!media && swatch === null && <BlankFace />}
                 {media && (
                   <>
                     <MediaPreview
