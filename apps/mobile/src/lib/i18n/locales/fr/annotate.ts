@@ -68,7 +68,7 @@ export const annotate: typeof english = {
   blankPin: "Ce repère est vide. Ajoutez une note, une teinte ou un magasin, ou supprimez-le.",
   note: "Note",
   noteFor: "Note du repère {{number}}",
-  details: "Teinte et magasin",
+  details: "Teinte et enseigne",
   swatch: "Teinte",
   swatchHint: "Une référence de fabricant, comme RAL 9010, va dans la note.",
   store: "Où l’acheter",

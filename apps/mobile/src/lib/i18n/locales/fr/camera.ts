@@ -9,7 +9,7 @@ export const camera: typeof english = {
   startRecording: "Commencer à filmer",
   stopRecording: "Arrêter de filmer",
   timeLeft: "Encore {{count}} s",
-  flip: "Changer de caméra",
+  flip: "Changer d’objectif",
   flash: { off: "Flash : désactivé", auto: "Flash : automatique", on: "Flash : activé" },
   retake: "Refaire",
   takeAnother: "Une autre",
@@ -24,6 +24,6 @@ export const camera: typeof english = {
   unavailable: "L’appareil photo ne démarre pas. Une autre app l’utilise peut-être.",
   openSettings: "Ouvrir les réglages",
   browserSettings:
-    "Touchez l’icône à côté de l’adresse de la page, puis autorisez la caméra et le micro.",
+    "Touchez l’icône à côté de l’adresse de la page, puis autorisez l’appareil photo et le micro.",
   useLibrary: "Choisir dans la galerie",
 };

@@ -42,7 +42,7 @@ export const catalog: typeof english = {
   },
   secondHand: "Seconde main",
   spaces: { interior: "Intérieur", exterior: "Extérieur" },
-  stages: { open: "Ouvert", feedback: "Avis", in_progress: "En cours", done: "Terminé" },
+  stages: { open: "Ouvert", feedback: "Conseils", in_progress: "En cours", done: "Terminé" },
   levels: {
     newcomer: "Nouveau",
     contributor: "Contributeur",

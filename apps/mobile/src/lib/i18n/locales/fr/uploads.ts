@@ -3,7 +3,7 @@ import type { uploads as english } from "../en/uploads";
 export const uploads: typeof english = {
   media: "Photos et vidéos",
   photos: "Photos",
-  camera: "Caméra",
+  camera: "Appareil photo",
   library: "Galerie",
   names: { photo: "Photo {{number}}", video: "Vidéo {{number}}" },
   sending: "Envoi de {{name}}",
