@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises";
-import { comment, publish } from "@dfc/server/test/dilemmas";
+import { comment, POLL, publish } from "@dfc/server/test/dilemmas";
 import { upload } from "@dfc/server/test/media";
 import { addFromLibrary, button } from "./support/controls";
 import { publishWithPhotos } from "./support/dilemmas";
@@ -34,12 +34,12 @@ test("check 5: the badge follows each status, and done hides Ask a designer", as
   await expect(button(page, "Ask a designer")).toBeVisible();
 });
 
-test("finishing credits advice and adds one after photo, even when a reply is lost", async ({
+test("finishing credits advice, closes the poll and adds one after photo, even when a reply is lost", async ({
   world,
   open,
 }) => {
   const [owner, adviser] = await Promise.all([world.join(), world.join()]);
-  const dilemma = await publishWithPhotos(owner);
+  const dilemma = await publishWithPhotos(owner, 1, { poll: POLL });
   await comment(adviser, dilemma, "Go darker.");
   await owner.put(`/dilemmas/${dilemma.id}/status`, { status: "in_progress" });
   const page = await open(owner, `/dilemmas/${dilemma.id}`);
@@ -47,6 +47,8 @@ test("finishing credits advice and adds one after photo, even when a reply is lo
   await button(page, "Mark as done").click();
   const sheet = page.getByRole("dialog", { name: "It’s done" });
   await sheet.getByRole("checkbox", { name: "Go darker." }).click();
+  await button(sheet, "Close the poll").click();
+  await expect(sheet.getByText("The poll is closed.")).toBeVisible();
   await button(sheet, "Add an after photo").click();
   await addFromLibrary(page, (await testPhotos(2))[1]);
   await page.getByRole("textbox", { name: "How did it turn out?" }).fill("Darker was right.");
@@ -56,9 +58,14 @@ test("finishing credits advice and adds one after photo, even when a reply is lo
   await button(page, "Post").click();
 
   const slider = page.getByRole("slider", { name: "Before and after" });
+  await expect(slider).toBeInViewport({ ratio: 1 });
+  await expect(
+    page.getByRole("list", { name: "Latest update" }).getByText("Darker was right."),
+  ).toBeInViewport();
+  await expect(page.getByText("Final results")).toBeVisible();
   await slider.press("ArrowRight");
   await expect(slider).toHaveAttribute("aria-valuenow", "60");
-  await slider.dragTo(slider, { targetPosition: { x: 358 / 4, y: 100 }, steps: 5 });
+  await slider.dragTo(slider, { targetPosition: { x: 390 / 4, y: 100 }, steps: 5 });
   await expect(slider).toHaveAttribute("aria-valuenow", "25");
   await expect(page.getByRole("listitem").filter({ hasText: "Darker was right." })).toHaveCount(1);
   await expect(page.getByRole("checkbox", { name: "I used this" })).toBeChecked();

@@ -41,7 +41,7 @@ test("advice that is used builds a reputation, which leads to paid and rated wor
     const home = await open(owner, `/dilemmas/${dilemma.id}`);
     await home.getByRole("checkbox", { name: "Helpful" }).click();
     await button(home, "Start the work").click();
-    await button(home.getByRole("dialog"), "Close").click();
+    await button(home.getByRole("dialog"), "Close").last().click();
     await button(home, "Mark as done").click();
     const sheet = home.getByRole("dialog", { name: "It’s done" });
     await sheet.getByRole("checkbox", { name: ADVICE }).click();

@@ -5,6 +5,7 @@ import { callsTo, page, refusal, serve } from "@test/fake-server";
 import { emitLive } from "@test/fake-socket";
 import { ME } from "@test/people";
 import { renderScreen, setOnline } from "@test/render-screen";
+import { request } from "@test/requests";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Modal, Platform, Share } from "react-native";
 import { queryClient } from "@/lib/api/query-client";
@@ -140,6 +141,8 @@ test("a pinned comment opens its photo, which the system's Back closes", async (
   await show({ media: [photo("one"), photo("two")] }, [comment("a", { pin })]);
   press("Show on photo 2");
   expect(screen.getByRole("button", { name: "Go to the comment" })).toBeOnTheScreen();
+  press("Show pins", "switch");
+  expect(screen.getByRole("switch", { name: "Show pins" })).not.toBeChecked();
   act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
   expect(screen.queryByRole("button", { name: "Go to the comment" })).toBeNull();
 });
@@ -183,6 +186,37 @@ test("the owner shares and edits, and is told why a deletion is refused", async 
   press("Delete");
   expect(await screen.findByText(/paid request on this dilemma is still open/)).toBeOnTheScreen();
   expect(router.back).not.toHaveBeenCalled();
+});
+
+test("an open request is shown to the owner, and Delete leads to it", async () => {
+  const others = [
+    request({ id: "ended", status: "delivered" }),
+    request({ id: "rug", dilemmaId: "rug" }),
+  ];
+  serve({ "GET /requests": page([...others, request()]) });
+  await show({ owner: ME });
+  fireEvent.press(await screen.findByRole("link", { name: "Paid request to @studio" }));
+
+  press("More actions");
+  press("Delete");
+  fireEvent.press(await screen.findByRole("button", { name: "Open the request" }));
+  await waitFor(() =>
+    expect(router.push.mock.calls).toEqual([["/requests/request"], ["/requests/request"]]),
+  );
+  expect(callsTo("DELETE /dilemmas/:id")).toEqual([]);
+});
+
+test("until there is feedback the owner is asked to share, and can still start the work", async () => {
+  await show({ owner: ME, stage: "open" });
+  expect(screen.getAllByRole("button", { name: "Share the link" })).toHaveLength(2);
+  expect(screen.getByRole("button", { name: "Start the work" })).toBeEnabled();
+});
+
+test("a poll option with no picture says so beside one that has a colour", async () => {
+  const [linen, velvet] = poll().options;
+  await show({ poll: poll({ options: [{ ...linen, swatch: "#9caf88" }, velvet] }) });
+  expect(screen.getByRole("radio", { name: /Velvet/ })).toHaveTextContent(/No picture/);
+  expect(screen.getByRole("radio", { name: /Linen/ })).not.toHaveTextContent(/No picture/);
 });
 
 test("anyone else can report the dilemma or a comment, and can delete neither", async () => {

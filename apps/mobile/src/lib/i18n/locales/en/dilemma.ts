@@ -6,6 +6,13 @@ export const dilemma = {
   draftNotice: "Only you can see this, because it hasn’t been published.",
   status: "Status: {{status}}",
   stage: "Stage {{number}} of {{total}}: {{stage}}",
+  posted: "Posted",
+  share: "Share the link",
+  request: {
+    title: "Paid request to {{name}}",
+    paid: "Waiting to be accepted",
+    accepted: "Accepted. The feedback is on its way",
+  },
   gallery: {
     photo: "Photo {{number}} of {{total}}",
     video: "Video {{number}} of {{total}}",
@@ -21,6 +28,7 @@ export const dilemma = {
     value: "{{before}}% before, {{after}}% after",
     before: "Before",
     after: "After",
+    start: "How it started",
     result: "The result",
   },
   brief: { title: "Brief", budget: "Budget", measurements: "Measurements", mustKeep: "Must keep" },
@@ -39,7 +47,8 @@ export const dilemma = {
     more: "Show more comments",
   },
   updates: {
-    title: "Progress",
+    latest: "Latest update",
+    earlier: "Earlier updates",
     add: "Post an update",
     body: "What has changed?",
     resultBody: "How did it turn out?",
@@ -52,5 +61,11 @@ export const dilemma = {
     title: "Delete this dilemma?",
     message: "Its photos, poll and comments go with it. This can’t be undone.",
     done: "Dilemma deleted.",
+    blocked: {
+      title: "This can’t be deleted yet",
+      message:
+        "A paid request on it is still open. You can delete it once the request is delivered or has ended.",
+      action: "Open the request",
+    },
   },
 };

@@ -8,6 +8,13 @@ export const dilemma: typeof english = {
   draftNotice: "Ce dilemme n’est pas publié : personne d’autre ne le voit.",
   status: "Statut : {{status}}",
   stage: "Étape {{number}} sur {{total}} : {{stage}}",
+  posted: "Publié",
+  share: "Partager le lien",
+  request: {
+    title: "Demande payée à {{name}}",
+    paid: "En attente d’acceptation",
+    accepted: "Acceptée. L’avis est en préparation",
+  },
   gallery: {
     photo: "Photo {{number}} sur {{total}}",
     video: "Vidéo {{number}} sur {{total}}",
@@ -23,6 +30,7 @@ export const dilemma: typeof english = {
     value: "{{before}} % avant, {{after}} % après",
     before: "Avant",
     after: "Après",
+    start: "Au départ",
     result: "Le résultat",
   },
   brief: { title: "Contraintes", budget: "Budget", measurements: "Mesures", mustKeep: "À garder" },
@@ -41,7 +49,8 @@ export const dilemma: typeof english = {
     more: "Afficher plus de commentaires",
   },
   updates: {
-    title: "Avancement",
+    latest: "Dernières nouvelles",
+    earlier: "Nouvelles précédentes",
     add: "Donner des nouvelles",
     body: "Qu’est-ce qui a changé ?",
     resultBody: "Comment est le résultat ?",
@@ -54,5 +63,11 @@ export const dilemma: typeof english = {
     title: "Supprimer ce dilemme ?",
     message: "Ses photos, son sondage et ses commentaires disparaîtront pour de bon.",
     done: "Dilemme supprimé.",
+    blocked: {
+      title: "Suppression impossible pour l’instant",
+      message:
+        "Une demande payée est en cours. Vous pourrez supprimer ce dilemme une fois la demande livrée ou close.",
+      action: "Voir la demande",
+    },
   },
 };

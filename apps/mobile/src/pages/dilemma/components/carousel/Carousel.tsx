@@ -34,20 +34,12 @@ type CarouselProps = {
   items: readonly Media[];
   /** Drawn over a photo, in a box that is exactly the photo. */
   overlayOf?: (media: Media) => ReactNode;
-  /** A control for the top left corner. */
-  corner?: ReactNode;
   onOpen?: (mediaId: string) => void;
   ref?: Ref<CarouselHandle>;
 };
 
 /** Its height comes from the cover's stored size, so nothing moves as pictures load or pass. */
-export const Carousel = ({
-  items,
-  overlayOf,
-  corner,
-  onOpen,
-  ref,
-}: CarouselProps): ReactElement => {
+export const Carousel = ({ items, overlayOf, onOpen, ref }: CarouselProps): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
   const window = useWindowDimensions();
@@ -98,7 +90,6 @@ export const Carousel = ({
             </Slide>
           ))}
         </ScrollView>
-        <View style={styles.corner}>{corner}</View>
         {items.length > 1 && (
           <View aria-hidden style={styles.counter}>
             <Badge variant="overlay" label={`${index + 1}/${items.length}`} />
@@ -133,7 +124,6 @@ export const Carousel = ({
 
 const useStyles = themed((colors) => ({
   frame: { backgroundColor: colors.card },
-  corner: { position: "absolute", top: SPACE.sm, left: SPACE.sm },
   counter: { position: "absolute", top: SPACE.md, right: SPACE.md, pointerEvents: "none" },
   caption: {
     position: "absolute",

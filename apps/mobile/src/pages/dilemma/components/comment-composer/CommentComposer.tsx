@@ -19,6 +19,7 @@ import { Text } from "@/shared/ui/text/Text";
 import { GROWING } from "@/shared/ui/text-field/growing";
 import { TextField } from "@/shared/ui/text-field/TextField";
 import { CONTROL_HEIGHT, SPACE, TOUCH_TARGET } from "@/theme/scales";
+import { useIsCramped } from "@/theme/text-room";
 import { themed } from "@/theme/themed";
 import { useCommentForm } from "../../form/useCommentForm";
 import { CENTRE, PinPicker } from "../pin-picker/PinPicker";
@@ -38,6 +39,7 @@ type CommentComposerProps = {
 export const CommentComposer = ({ dilemma, onSent, ref }: CommentComposerProps): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const isOnline = useIsOnline();
   const { form, isSending, send } = useCommentForm(dilemma.id, onSent);
   const { control, setValue, setFocus } = form;
@@ -63,6 +65,31 @@ export const CommentComposer = ({ dilemma, onSent, ref }: CommentComposerProps):
   const invitation = useMe().id === dilemma.ownerId ? "ownerPlaceholder" : "placeholder";
   const error = fieldState.error?.message;
 
+  const pinButton = firstPhoto && (
+    <IconButton
+      icon={MapPinPlus}
+      variant="inset"
+      label={t("comments.pin.add")}
+      isDisabled={isSending}
+      style={styles.button}
+      onPress={() => {
+        Keyboard.dismiss();
+        setPickingFrom(pin && pinnedNumber > 0 ? pin : { mediaId: firstPhoto.id, ...CENTRE });
+      }}
+    />
+  );
+  const sendButton = (
+    <IconButton
+      icon={ArrowUp}
+      variant={canSend ? "primary" : "inset"}
+      label={t("comments.composer.send")}
+      aria-busy={isSending}
+      isDisabled={!canSend}
+      style={styles.button}
+      onPress={send}
+    />
+  );
+
   return (
     <Column gap="xs" style={styles.bar}>
       {replyTo && (
@@ -82,19 +109,7 @@ export const CommentComposer = ({ dilemma, onSent, ref }: CommentComposerProps):
         />
       )}
       <Row gap="sm" align="flex-end">
-        {firstPhoto && (
-          <IconButton
-            icon={MapPinPlus}
-            variant="inset"
-            label={t("comments.pin.add")}
-            isDisabled={isSending}
-            style={styles.button}
-            onPress={() => {
-              Keyboard.dismiss();
-              setPickingFrom(pin && pinnedNumber > 0 ? pin : { mediaId: firstPhoto.id, ...CENTRE });
-            }}
-          />
-        )}
+        {!isCramped && pinButton}
         <Column isFill>
           <TextField
             ref={inputRef}
@@ -109,16 +124,15 @@ export const CommentComposer = ({ dilemma, onSent, ref }: CommentComposerProps):
             style={[styles.input, GROWING]}
           />
         </Column>
-        <IconButton
-          icon={ArrowUp}
-          variant={canSend ? "primary" : "inset"}
-          label={t("comments.composer.send")}
-          aria-busy={isSending}
-          isDisabled={!canSend}
-          style={styles.button}
-          onPress={send}
-        />
+        {!isCramped && sendButton}
       </Row>
+      {/* Large text needs the whole line, so the buttons come under it once there is some. */}
+      {isCramped && value !== "" && (
+        <Row gap="sm" justify="flex-end">
+          {pinButton}
+          {sendButton}
+        </Row>
+      )}
       {error && isOnline && (
         <Text variant="small" tone="danger" role="alert" aria-live="polite">
           {error}

@@ -1,12 +1,15 @@
 import type { Comment, Dilemma } from "@dfc/client/types";
 import { canCredit } from "@dfc/rules/reputation";
 import MessageSquare from "lucide-react-native/icons/message-square";
+import Share2 from "lucide-react-native/icons/share-2";
 import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { invalidate } from "@/lib/api/cache";
 import { useMe } from "@/lib/auth/session";
 import { BeforeAfter } from "@/shared/before-after/BeforeAfter";
+import { paths } from "@/shared/navigation/paths";
+import { shareLink } from "@/shared/navigation/share-link";
 import { Group } from "@/shared/ui/group/Group";
 import { PagedList } from "@/shared/ui/paged-list/PagedList";
 import { Row } from "@/shared/ui/row/Row";
@@ -41,29 +44,33 @@ export const DilemmaBody = ({ dilemma, linkedCommentId }: DilemmaBodyProps): Rea
   const [isMilestoneOpen, setIsMilestoneOpen] = useState(false);
   const advice = marks.comments.filter(({ authorId }) => authorId !== dilemma.ownerId);
 
+  const before = dilemma.media.find(({ kind }) => kind === "photo");
+  const result = dilemma.status === "done" && before && dilemma.after && (
+    <BeforeAfter before={before} after={dilemma.after} size="large" />
+  );
   const pictures = dilemma.media.length > 0 && (
     <PinnedGallery
       ref={gallery}
       items={dilemma.media}
       comments={thread.comments}
       selectedId={selectedId}
+      staysInView={isWide && !result}
       onSelect={select}
       onGoToComment={goTo}
     />
   );
-  const before = dilemma.media.find(({ kind }) => kind === "photo");
-  const result = dilemma.status === "done" && before && dilemma.after && (
-    <Group title={t("dilemma.beforeAfter.result")}>
-      <BeforeAfter before={before} after={dilemma.after} size={isWide ? "large" : "card"} />
-    </Group>
+  // The result leads, and the pictures that it replaces follow.
+  const lead = result || pictures;
+  const earlierPictures = result && (
+    <Group title={t("dilemma.beforeAfter.start")}>{pictures}</Group>
   );
 
   const header = (
     <>
-      {!isWide && pictures}
+      {!isWide && lead}
       <DilemmaStory
         dilemma={dilemma}
-        result={!isWide && result}
+        pictures={!isWide && earlierPictures}
         onMovedOn={(status) => setIsMilestoneOpen(status === "done" || advice.length > 0)}
       />
       <Row gap="sm" padding="lg" align="baseline">
@@ -105,10 +112,10 @@ export const DilemmaBody = ({ dilemma, linkedCommentId }: DilemmaBodyProps): Rea
     <SideBySide
       pictures={
         isWide &&
-        pictures && (
+        lead && (
           <>
-            {pictures}
-            {result}
+            {lead}
+            {earlierPictures}
           </>
         )
       }
@@ -122,6 +129,14 @@ export const DilemmaBody = ({ dilemma, linkedCommentId }: DilemmaBodyProps): Rea
         empty={{
           icon: MessageSquare,
           message: t(isOwner ? "comments.emptyForOwner" : "comments.empty"),
+          action:
+            isOwner && dilemma.status !== "draft"
+              ? {
+                  icon: Share2,
+                  label: t("dilemma.share"),
+                  onPress: () => shareLink(paths.dilemma(dilemma.id), dilemma.title),
+                }
+              : undefined,
         }}
         onRefresh={() => invalidate(dilemmaKey(dilemma.id), "getComment")}
       />

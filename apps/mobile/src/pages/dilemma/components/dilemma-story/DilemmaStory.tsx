@@ -9,6 +9,7 @@ import { Column } from "@/shared/ui/column/Column";
 import { Notice } from "@/shared/ui/notice/Notice";
 import { Text } from "@/shared/ui/text/Text";
 import { DilemmaHeading } from "../dilemma-heading/DilemmaHeading";
+import { OpenRequests } from "../open-requests/OpenRequests";
 import { OwnerControls } from "../owner-controls/OwnerControls";
 import { PollCard } from "../poll-card/PollCard";
 import { ProgressUpdates } from "../progress-updates/ProgressUpdates";
@@ -16,15 +17,17 @@ import { StageTracker } from "../stage-tracker/StageTracker";
 
 type DilemmaStoryProps = {
   dilemma: Dilemma;
-  /** The before and after, unless it is shown beside the story. */
-  result: ReactNode;
+  /** The dilemma's own pictures, when the result has taken their place above. */
+  pictures: ReactNode;
   onMovedOn: (status: PublishedStatus) => void;
 };
 
 /** Everything between the pictures and the comments. */
-export const DilemmaStory = ({ dilemma, result, onMovedOn }: DilemmaStoryProps): ReactElement => {
+export const DilemmaStory = ({ dilemma, pictures, onMovedOn }: DilemmaStoryProps): ReactElement => {
   const { t } = useTranslation();
   const isOwner = useMe().id === dilemma.ownerId;
+  const latest = dilemma.updates.at(-1);
+  const earlier = dilemma.updates.slice(0, -1);
   return (
     <Column gap="xl" padding="lg">
       <Column gap="md">
@@ -35,15 +38,19 @@ export const DilemmaStory = ({ dilemma, result, onMovedOn }: DilemmaStoryProps):
           <>
             <StageTracker stage={dilemma.stage} />
             {isOwner && <OwnerControls dilemma={dilemma} onMovedOn={onMovedOn} />}
+            {isOwner && <OpenRequests dilemmaId={dilemma.id} />}
           </>
         )}
       </Column>
-      {result}
+      {latest && <ProgressUpdates title={t("dilemma.updates.latest")} updates={[latest]} />}
       {dilemma.description !== "" && <Text selectable>{dilemma.description}</Text>}
+      {pictures}
       {dilemma.poll && <PollCard saved={dilemma.poll} isOwner={isOwner} />}
       <DilemmaBrief dilemma={dilemma} />
       <AskDesignerButton dilemma={dilemma} />
-      {dilemma.updates.length > 0 && <ProgressUpdates updates={dilemma.updates} />}
+      {earlier.length > 0 && (
+        <ProgressUpdates title={t("dilemma.updates.earlier")} updates={earlier} />
+      )}
     </Column>
   );
 };

@@ -19,6 +19,8 @@ type MediaViewerProps = {
   onShow: (mediaId: string) => void;
   onClose: () => void;
   onPoint?: (point: Point) => void;
+  /** A control for the bar, where it hides nothing of the photo. */
+  action?: ReactNode;
   /** Shown in the caption's place. */
   footer?: ReactNode;
   /** Drawn over the photo. */
@@ -32,6 +34,7 @@ export const MediaViewer = ({
   onShow,
   onClose,
   onPoint,
+  action,
   footer,
   children,
 }: MediaViewerProps): ReactElement | null => {
@@ -68,7 +71,12 @@ export const MediaViewer = ({
   return (
     <FullScreen
       title={labelOf(media)}
-      actions={arrows}
+      actions={
+        <>
+          {action}
+          {arrows}
+        </>
+      }
       footer={footer ?? caption}
       onClose={onClose}
     >

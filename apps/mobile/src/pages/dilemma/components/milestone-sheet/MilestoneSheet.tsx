@@ -12,6 +12,7 @@ import { Sheet } from "@/shared/ui/sheet/Sheet";
 import { Text } from "@/shared/ui/text/Text";
 import type { Thread } from "../../hooks/useThread";
 import { CreditChoice } from "./CreditChoice";
+import { PollClosingOffer } from "./PollClosingOffer";
 
 type MilestoneSheetProps = {
   dilemma: Dilemma;
@@ -55,6 +56,7 @@ export const MilestoneSheet = ({
             />
           </Column>
         )}
+        {isDone && dilemma.poll && <PollClosingOffer poll={dilemma.poll} />}
         {advice.length > 0 && (
           <Group title={t("dilemma.milestone.credit")}>
             <Text tone="soft">
@@ -76,7 +78,7 @@ export const MilestoneSheet = ({
                 onPress={() => query.fetchNextPage()}
               />
             )}
-            <Button variant="inset" label={t("common.done")} onPress={() => onClose()} />
+            <Button variant="inset" label={t("common.close")} onPress={() => onClose()} />
           </Group>
         )}
       </Column>

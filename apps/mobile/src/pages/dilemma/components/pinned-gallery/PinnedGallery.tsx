@@ -8,7 +8,6 @@ import { Column } from "@/shared/ui/column/Column";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { PersonLine } from "@/shared/ui/person-line/PersonLine";
 import { Text } from "@/shared/ui/text/Text";
-import { useIsWide } from "@/theme/useIsWide";
 import { Carousel, type CarouselHandle } from "../carousel/Carousel";
 import { MediaViewer } from "../media-viewer/MediaViewer";
 import { PhotoPins } from "../photo-pins/PhotoPins";
@@ -21,6 +20,8 @@ type PinnedGalleryProps = {
   items: readonly Media[];
   comments: readonly Comment[];
   selectedId: string | undefined;
+  /** The carousel is still in sight from the comments. */
+  staysInView: boolean;
   onSelect: (commentId: string) => void;
   onGoToComment: (commentId: string) => void;
   ref: Ref<GalleryHandle>;
@@ -31,12 +32,12 @@ export const PinnedGallery = ({
   items,
   comments,
   selectedId,
+  staysInView,
   onSelect,
   onGoToComment,
   ref,
 }: PinnedGalleryProps): ReactElement => {
   const { t } = useTranslation();
-  const isWide = useIsWide();
   const carousel = useRef<CarouselHandle>(null);
   const [openId, setOpenId] = useState<string>();
   const [arePinsShown, setArePinsShown] = useState(true);
@@ -50,25 +51,23 @@ export const PinnedGallery = ({
   useImperativeHandle(ref, () => ({
     showPinsOn: (mediaId) => {
       setArePinsShown(true);
-      // On a phone the carousel has scrolled away, and the reader's place is worth keeping.
-      if (isWide) carousel.current?.show(mediaId);
+      // Where the carousel has scrolled away, the reader's place is worth keeping.
+      if (staysInView) carousel.current?.show(mediaId);
       else open(mediaId);
     },
   }));
 
-  const pinsOn = (mediaId: string, onPress: (commentId: string) => void): ReactElement | false =>
-    arePinsShown && (
-      <PhotoPins
-        mediaId={mediaId}
-        comments={pinned}
-        selectedId={selectedId}
-        onPress={({ id }) => onPress(id)}
-      />
-    );
+  const pinsOn = (mediaId: string, onPress: (commentId: string) => void): ReactElement => (
+    <PhotoPins
+      mediaId={mediaId}
+      comments={pinned}
+      selectedId={selectedId}
+      onPress={({ id }) => onPress(id)}
+    />
+  );
   const pinSwitch = pinned.length > 0 && (
     <IconButton
       icon={arePinsShown ? MapPin : MapPinOff}
-      variant="overlay"
       role="switch"
       aria-checked={arePinsShown}
       label={t("dilemma.gallery.showPins")}
@@ -95,7 +94,6 @@ export const PinnedGallery = ({
       <Carousel
         ref={carousel}
         items={items}
-        corner={pinSwitch}
         overlayOf={({ id }) => pinsOn(id, onGoToComment)}
         onOpen={open}
       />
@@ -103,11 +101,12 @@ export const PinnedGallery = ({
         <MediaViewer
           items={items}
           mediaId={openId}
+          action={pinSwitch}
           footer={excerpt}
           onShow={open}
           onClose={() => setOpenId(undefined)}
         >
-          {pinsOn(openId, onSelect)}
+          {arePinsShown && pinsOn(openId, onSelect)}
         </MediaViewer>
       )}
     </>

@@ -1,6 +1,7 @@
 import type { PollOption } from "@dfc/client/types";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { BlankFace } from "@/shared/blank-face/BlankFace";
 import { SPACE } from "@/theme/scales";
 import { themed } from "@/theme/themed";
 import { Thumbnail } from "../thumbnail/Thumbnail";
@@ -10,6 +11,7 @@ export const OptionFace = ({ option: { media, swatch } }: { option: PollOption }
   const styles = useStyles();
   return (
     <View style={[styles.face, swatch !== null && { backgroundColor: swatch }]}>
+      {!media && swatch === null && <BlankFace />}
       {media && (
         <Thumbnail
           media={media}

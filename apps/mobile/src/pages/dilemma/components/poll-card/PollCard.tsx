@@ -1,6 +1,4 @@
-import { closePollMutation } from "@dfc/client/queries";
 import type { Poll } from "@dfc/client/types";
-import { useMutation } from "@tanstack/react-query";
 import Columns2 from "lucide-react-native/icons/columns-2";
 import TimerOff from "lucide-react-native/icons/timer-off";
 import { type ReactElement, useState } from "react";
@@ -12,8 +10,8 @@ import { Column } from "@/shared/ui/column/Column";
 import { askToConfirm } from "@/shared/ui/confirm/confirm";
 import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
-import { changeDilemma } from "../../data/dilemma-cache";
 import { useBallot } from "../../hooks/useBallot";
+import { usePollClosing } from "../../hooks/usePollClosing";
 import { PollChoice } from "../poll-choice/PollChoice";
 import { PollCompare } from "../poll-compare/PollCompare";
 import { QuietButton } from "../quiet-button/QuietButton";
@@ -28,10 +26,7 @@ export const PollCard = ({ saved, isOwner }: PollCardProps): ReactElement => {
   const ballot = useBallot(saved);
   const { poll, isClosed, now } = ballot;
   const [isComparing, setIsComparing] = useState(false);
-  const closing = useMutation({
-    ...closePollMutation(),
-    onSuccess: (closed) => changeDilemma(saved.dilemmaId, (old) => ({ ...old, poll: closed })),
-  });
+  const { isClosing, close } = usePollClosing(saved);
 
   const askToClose = async (): Promise<void> => {
     const isConfirmed = await askToConfirm({
@@ -39,7 +34,7 @@ export const PollCard = ({ saved, isOwner }: PollCardProps): ReactElement => {
       message: t("poll.close.message"),
       confirmLabel: t("poll.close.confirm"),
     });
-    if (isConfirmed) closing.mutate({ path: { id: poll.id } });
+    if (isConfirmed) close();
   };
 
   const title = poll.question || t("poll.title");
@@ -94,7 +89,7 @@ export const PollCard = ({ saved, isOwner }: PollCardProps): ReactElement => {
             <QuietButton
               icon={TimerOff}
               text={t("poll.close.action")}
-              isDisabled={closing.isPending}
+              isDisabled={isClosing}
               onPress={whenOnline(askToClose)}
             />
           )}

@@ -1,6 +1,7 @@
 import type { PollOption } from "@dfc/client/types";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { BlankFace } from "@/shared/blank-face/BlankFace";
 import { LayeredPicture } from "@/shared/zoom/layered-picture/LayeredPicture";
 import { ZoomFrame } from "@/shared/zoom/zoom-frame/ZoomFrame";
 import { SPACE } from "@/theme/scales";
@@ -12,6 +13,7 @@ export const LargeFace = ({ option: { media, swatch } }: { option: PollOption })
   const styles = useStyles();
   return (
     <View style={styles.face}>
+      {!media && swatch === null && <BlankFace />}
       {media && (
         <View style={styles.fill}>
           {media.kind === "video" ? (

@@ -1,6 +1,5 @@
 import type { ProgressUpdate } from "@dfc/client/types";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useNow } from "@/shared/hooks/useNow";
@@ -10,24 +9,25 @@ import { BORDER, RADIUS, SPACE } from "@/theme/scales";
 import { themed } from "@/theme/themed";
 import { UpdatePictures } from "../update-pictures/UpdatePictures";
 
-export const ProgressUpdates = ({ updates }: { updates: ProgressUpdate[] }): ReactElement => {
-  const { t } = useTranslation();
+type ProgressUpdatesProps = { title: string; updates: ProgressUpdate[] };
+
+export const ProgressUpdates = ({ title, updates }: ProgressUpdatesProps): ReactElement => {
   const styles = useStyles();
   const { ago } = useFormat();
   const now = useNow();
   return (
     <Column gap="md">
       <Text variant="heading" role="heading" aria-level={2}>
-        {t("dilemma.updates.title")}
+        {title}
       </Text>
-      <Column role="list" aria-label={t("dilemma.updates.title")} gap="lg" style={styles.timeline}>
+      <Column role="list" aria-label={title} gap="lg" style={styles.timeline}>
         {updates.map(({ id, body, media, createdAt }) => (
           <Column key={id} role="listitem" gap="xs" style={styles.update}>
             <View style={styles.dot} />
             <Text variant="mono" tone="muted">
               {ago(createdAt, now)}
             </Text>
-            <Text selectable>{body}</Text>
+            {body !== "" && <Text selectable>{body}</Text>}
             {media.length > 0 && <UpdatePictures items={media} />}
           </Column>
         ))}

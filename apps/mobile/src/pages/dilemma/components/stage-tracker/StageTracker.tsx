@@ -6,28 +6,38 @@ import { Column } from "@/shared/ui/column/Column";
 import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
 import { RADIUS, SPACE } from "@/theme/scales";
+import { useIsCramped } from "@/theme/text-room";
 import { themed } from "@/theme/themed";
 
 export const StageTracker = ({ stage }: { stage: Stage }): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCramped = useIsCramped();
+  // "Open" is the badge's word for both of the first two stages, so the first has its own here.
+  const nameOf = (named: Stage): string =>
+    named === "open" ? t("dilemma.posted") : t(`catalog.stages.${named}`);
   const reached = STAGES.indexOf(stage);
   const label = t("dilemma.stage", {
     number: reached + 1,
     total: STAGES.length,
-    stage: t(`catalog.stages.${stage}`),
+    stage: nameOf(stage),
   });
   return (
-    <Row accessible role="img" aria-label={label} gap="xs" align="flex-start">
-      {STAGES.map((name, index) => (
-        <Column key={name} gap="xs" isFill>
-          <View style={[styles.bar, index <= reached && styles.reached]} />
-          <Text variant="label" tone={name === stage ? "text" : "muted"} style={styles.name}>
-            {t(`catalog.stages.${name}`)}
-          </Text>
-        </Column>
-      ))}
-    </Row>
+    <Column accessible role="img" aria-label={label} gap="xs">
+      <Row gap="xs" align="flex-start">
+        {STAGES.map((name, index) => (
+          <Column key={name} gap="xs" isFill>
+            <View style={[styles.bar, index <= reached && styles.reached]} />
+            {!isCramped && (
+              <Text variant="label" tone={name === stage ? "text" : "muted"} style={styles.name}>
+                {nameOf(name)}
+              </Text>
+            )}
+          </Column>
+        ))}
+      </Row>
+      {isCramped && <Text variant="label">{nameOf(stage)}</Text>}
+    </Column>
   );
 };
 
