@@ -65,7 +65,7 @@ export const annotate: typeof english = {
   redo: "Rétablir",
   full: "Une photo peut porter {{max}} annotations. Supprimez-en une, ou changez de photo.",
   pins: "Vos repères",
-  blankPin: "Ce repère est vide. Ajoutez une note, une teinte ou un magasin, ou supprimez-le.",
+  blankPin: "Ce repère est vide. Ajoutez une note, une teinte ou une enseigne, ou supprimez-le.",
   note: "Note",
   noteFor: "Note du repère {{number}}",
   details: "Teinte et enseigne",
