@@ -85,9 +85,13 @@ table {
 }
 th,
 td {
-  padding: 8px 16px 8px 0;
+  padding: 8px 0;
   border-bottom: 1.5px solid var(--inset);
   text-align: left;
+}
+td small {
+  display: block;
+  color: var(--muted);
 }
 
 .primary,
@@ -104,6 +108,11 @@ th {
     monospace;
   letter-spacing: 0.6px;
   text-transform: uppercase;
+}
+.figure {
+  padding-left: 16px;
+  text-align: right;
+  white-space: nowrap;
 }
 .fault {
   color: var(--danger);
@@ -145,13 +154,41 @@ th {
   border-radius: 8px;
   background: var(--card);
 }
+.panel:focus-visible {
+  outline: none;
+}
 .reported {
   padding: 12px 16px;
   border-left: 3px solid var(--accent);
   background: var(--inset);
 }
+.marked {
+  max-width: 560px;
+}
+.sheet {
+  position: relative;
+}
+.sheet svg {
+  display: block;
+  fill: none;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+.pin {
+  position: absolute;
+  width: 24px;
+  border: 2px solid #ffffff;
+  border-radius: 50%;
+  font:
+    800 11px / 20px Archivo,
+    sans-serif;
+  text-align: center;
+  white-space: nowrap;
+  translate: -50% -50%;
+}
 .split {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 16px;
   align-items: start;
 }
@@ -169,7 +206,7 @@ th {
 .items .item[aria-current="true"] {
   border-color: var(--accent);
 }
-.item span {
+.clipped {
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
@@ -186,8 +223,23 @@ th {
   object-fit: contain;
 }
 
-@media (min-width: 860px) {
+@media (width >= 860px) {
   .split {
-    grid-template-columns: 320px 1fr;
+    grid-template-columns: 320px minmax(0, 1fr);
+  }
+  .narrow-only {
+    display: none;
+  }
+}
+@media (width < 860px) {
+  .wide-only {
+    display: none;
+  }
+  .bar nav {
+    order: 1;
+    width: 100%;
+  }
+  .bar nav button {
+    flex: 1;
   }
 }

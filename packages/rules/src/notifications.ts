@@ -1,4 +1,4 @@
-/** Each type of notification, and the kind of thing that its `targetId` names. */
+/** Each type of notification, and the screen that it opens, with its `targetId` if that takes one. */
 export const NOTIFICATION_TARGETS = {
   vote: "dilemma",
   comment: "dilemma",
@@ -16,6 +16,8 @@ export const NOTIFICATION_TARGETS = {
   request_delivered: "request",
   request_message: "request",
   request_rated: "request",
+  dilemma_hidden: "communityRules",
+  comment_hidden: "communityRules",
 } as const;
 
 export type NotificationType = keyof typeof NOTIFICATION_TARGETS;

@@ -14,6 +14,8 @@ export const QueueScreen = (): ReactElement => (
     query={useInfiniteQuery({ ...listQueueInfiniteOptions(), ...BY_CURSOR })}
     empty="No reports are waiting."
   >
-    {(items) => <CaseBrowser items={items} keyOf={(item) => item.targetId} describe={describe} />}
+    {(items) => (
+      <CaseBrowser items={items} keyOf={(item) => item.targetId} describe={describe} isOpen />
+    )}
   </Pages>
 );

@@ -1,7 +1,9 @@
 import { expect, test } from "vitest";
 import { sharedCommunity } from "#test/community";
-import { comment, publish } from "#test/dilemmas";
+import { comment, DILEMMA, publish } from "#test/dilemmas";
 import { hire } from "#test/hiring";
+import { listen } from "#test/live";
+import { download, upload } from "#test/media";
 import { deliver } from "#test/requests";
 
 const community = sharedCommunity();
@@ -27,7 +29,7 @@ const commented = async () => {
   const remark = await comment(author, dilemma, "Buy my rugs");
   const isShownTo = async (person) =>
     (await person.all(`/dilemmas/${dilemma.id}/comments`)).length > 0;
-  return { owner, author, reporters, remark, isShownTo };
+  return { owner, author, reporters, dilemma, remark, isShownTo };
 };
 
 test("check 11: three people's reports hide a comment from all but moderators", async () => {
@@ -87,4 +89,60 @@ test("a hidden person can't sign in or be seen until restored", async () => {
   await decide("restore", "user", person);
   expect((await community.join(person.handle)).id).toBe(person.id);
   for (const path of paths) expect((await other.try.get(path)).status).toBe(200);
+});
+
+test.each(["comment", "dilemma"])(
+  "a hidden %s's author is told once, until it is restored",
+  async (kind) => {
+    const { owner, author, dilemma, remark } = await commented();
+    const [person, target] = kind === "comment" ? [author, remark] : [owner, dilemma];
+    const told = async () =>
+      (await person.all("/notifications")).filter(({ type }) => type === `${kind}_hidden`);
+    for (const action of ["hide", "hide", "dismiss"]) await decide(action, kind, target);
+    const notices = await told();
+    expect(notices).toMatchObject([{ targetId: target.id, title: dilemma.title, actor: null }]);
+
+    const live = await listen(person);
+    await decide("restore", kind, target);
+    expect(await told()).toEqual([]);
+    await live.next("notification", ({ notificationId }) => notificationId === notices[0].id);
+    await decide("hide", kind, target);
+    expect(await told()).toMatchObject([{ read: false }]);
+  },
+);
+
+test("a case on paid feedback holds its photos and annotations, also once hidden", async () => {
+  const { owner, designer, dilemma, request } = await hire(community);
+  const annotations = [{ type: "pin", x: 0.5, y: 0.5, note: "What a dump" }];
+  const images = [{ mediaId: (await upload(designer)).id, annotations }];
+  await deliver(designer, request, { images });
+  const [pinned] = await owner.all(`/dilemmas/${dilemma.id}/comments`);
+  await report(owner, "comment", pinned);
+  expect(await casesOn(pinned)).toMatchObject([{ content: { images } }]);
+  await decide("hide", "comment", pinned);
+  const [{ content }] = await casesOn(pinned, "decisions");
+  expect((await download(community, content.images[0].media.url)).status).toBe(200);
+});
+
+test("staff see a person's public conduct and record, also once they are hidden", async () => {
+  const { owner, author, dilemma, remark } = await commented();
+  const moderator = await community.join("moderator");
+  await author.patch("/me", { avatarMediaId: (await upload(author)).id });
+  const open = await publish(author, { media: [{ id: (await upload(author)).id }] });
+  await author.post("/dilemmas", DILEMMA);
+  await comment(author, await publish(author, { visibility: "followers" }));
+  await author.delete(`/comments/${(await comment(author, dilemma)).id}`);
+  await decide("dismiss", "user", owner);
+  await decide("hide", "comment", remark);
+  const conduct = () => moderator.get(`/moderation/users/${author.id}`);
+  expect((await download(community, (await conduct()).dilemmas[0].cover.url)).status).toBe(200);
+
+  await decide("hide", "user", author);
+  const { avatar, ...lists } = await conduct();
+  expect(lists).toMatchObject({
+    dilemmas: [{ id: open.id, title: open.title }],
+    comments: [{ body: "Buy my rugs", isHidden: true }],
+    decisions: [{ targetId: author.id }, { targetId: remark.id }],
+  });
+  expect((await download(community, avatar.url)).status).toBe(200);
 });

@@ -36,7 +36,8 @@ const EXPECTED = {
   profile: LISTED,
   reputation: LISTED,
   search: { public: UNBLOCKED },
-  notifications: { ...OPENED, draft: [] },
+  // The notice that a dilemma was hidden names it to its owner.
+  notifications: { ...OPENED, draft: [], hidden: ["owner", "moderator"] },
   // Trends are totals over what is public, the same for every member.
   trends: { public: MEMBERS },
   sockets: { ...OPENED, hidden: [], privateFeedback: PARTIES },

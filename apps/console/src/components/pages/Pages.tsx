@@ -5,16 +5,16 @@ import { Fault } from "../fault/Fault";
 type PagesProps<Item> = {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>, unknown>;
   empty: string;
-  children: (items: [Item, ...Item[]]) => ReactNode;
+  children: (items: Item[]) => ReactNode;
 };
 
 export const Pages = <Item,>({ query, empty, children }: PagesProps<Item>): ReactElement => {
-  const [first, ...rest] = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const items = query.data?.pages.flatMap((page) => page.items) ?? [];
   return (
     <div className="column">
       <Fault error={query.error} />
-      {first
-        ? children([first, ...rest])
+      {items.length > 0
+        ? children(items)
         : !query.error && <p className="empty">{query.data ? empty : "Loading…"}</p>}
       {query.hasNextPage && (
         <button type="button" onClick={() => query.fetchNextPage()}>

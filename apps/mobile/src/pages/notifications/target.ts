@@ -5,8 +5,10 @@ import { type Href, router } from "expo-router";
 import { Platform } from "react-native";
 import { paths } from "@/shared/navigation/paths";
 
-export const targetPathOf = ({ type, targetId }: Notification): string =>
-  paths[NOTIFICATION_TARGETS[type]](targetId);
+export const targetPathOf = ({ type, targetId }: Notification): string => {
+  const path = paths[NOTIFICATION_TARGETS[type]];
+  return typeof path === "string" ? path : path(targetId);
+};
 
 export const openTarget = (notification: Notification): void => {
   const { commentId } = notification;

@@ -1,3 +1,4 @@
+import type { RequestRole } from "@dfc/rules/request-life";
 import { and, desc, eq, inArray, not, sql } from "drizzle-orm";
 import { personColumns, presentPerson } from "#domains/people/present";
 import { users } from "#domains/people/tables";
@@ -32,8 +33,13 @@ const selectNotifications = statement((db) =>
       commentId: notifications.commentId,
       actor: personColumns,
       title: sql<string | null>`(select title from dilemmas
-        where dilemmas.id = notifications.dilemma_id and ${canSeeDilemma()})`,
+        where dilemmas.id = notifications.dilemma_id
+        and (notifications.type = 'dilemma_hidden' or ${canSeeDilemma()}))`,
       detail: notifications.detail,
+      role: sql<RequestRole | null>`(select
+        case designer_id when notifications.user_id then 'designer' else 'requester' end
+        from feedback_requests where feedback_requests.id = notifications.target_id
+        and notifications.type in ('request_expired', 'request_refunded'))`,
       count: sql<number | null>`(select vote_count from polls
         where notifications.type = 'vote' and polls.dilemma_id = notifications.dilemma_id)`,
       read: notifications.read,

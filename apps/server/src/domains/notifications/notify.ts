@@ -1,10 +1,11 @@
 import type { NotificationType } from "@dfc/rules/notifications";
-import { type SQL, sql } from "drizzle-orm";
+import { and, eq, type SQL, sql } from "drizzle-orm";
 import { param, rawStatement } from "#lib/database/statements";
 import type { Context } from "#shared/context";
+import { notifications } from "./tables";
 
 /** See the `notifications` table for what each optional field does. */
-type Notice = {
+export type Notice = {
   type: NotificationType;
   targetId: string;
   actorId?: string;
@@ -41,6 +42,15 @@ export const notify = async (ctx: Context, userIds: string[], notice: Notice): P
     now: ctx.clock.now(),
   });
   for (const notification of sent) announce(ctx, notification);
+};
+
+/** Takes back a notification that is no longer true. The signal refreshes the list and the badge. */
+export const retract = async (ctx: Context, userId: string, groupKey: string): Promise<void> => {
+  const gone = await ctx.db
+    .delete(notifications)
+    .where(and(eq(notifications.userId, userId), eq(notifications.groupKey, groupKey)))
+    .returning({ id: notifications.id });
+  for (const { id } of gone) announce(ctx, { id, userId });
 };
 
 /**

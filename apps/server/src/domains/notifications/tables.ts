@@ -18,7 +18,7 @@ export const notifications = pgTable(
     commentId: uuid(),
     /** The dilemma whose title it shows, while the reader may see that. */
     dilemmaId: uuid(),
-    /** The new status or level. */
+    /** The new status or level, or the reason for a refund. */
     detail: text(),
     /** A person has one notification per key. */
     groupKey: text(),

@@ -1,4 +1,5 @@
 import { NOTIFICATION_TYPES } from "@dfc/rules/notifications";
+import { REQUEST_ROLES } from "@dfc/rules/request-life";
 import * as z from "zod";
 import { personView } from "#domains/people/views";
 import { isoTime } from "#shared/routes";
@@ -10,10 +11,12 @@ export const notificationView = z
     targetId: z.string(),
     commentId: z.string().nullable(),
     actor: personView.nullable(),
-    /** The dilemma's title, while the reader may see it. */
+    /** The dilemma's title, while the reader may see it or is being told that it was hidden. */
     title: z.string().nullable(),
-    /** The new status or level. */
+    /** The new status or level, or the reason for a refund. */
     detail: z.string().nullable(),
+    /** For a request that has expired or been refunded, the reader's side of it. */
+    role: z.enum(REQUEST_ROLES).nullable(),
     /** For a vote notification, the poll's votes so far. */
     count: z.int().nullable(),
     read: z.boolean(),

@@ -46,9 +46,16 @@ export const announceRequest = async (
   request: RequestRow,
   actorId?: string,
   type = NOTICES[request.status],
+  reason?: RefundReason,
 ): Promise<void> => {
   const people = [request.requesterId, ...(request.hasStood ? [request.designerId] : [])];
-  await notify(ctx, people, { type, targetId: request.id, dilemmaId: request.dilemmaId, actorId });
+  await notify(ctx, people, {
+    type,
+    targetId: request.id,
+    dilemmaId: request.dilemmaId,
+    actorId,
+    detail: reason,
+  });
   for (const userId of people)
     ctx.signals.send({
       kind: "person",
@@ -114,8 +121,8 @@ export const applyEvent = async (
   const { request } = deal;
   const status = statusAfter(request, event, ctx.clock.now());
   if (!status) throw new Refusal("request_ended");
-  const refund =
-    event === "accepted" || event === "delivered" ? {} : await giveBack(ctx, request, event);
+  const reason = event === "accepted" || event === "delivered" ? undefined : event;
+  const refund = reason ? await giveBack(ctx, request, reason) : {};
   const saved = await saveRequest(ctx, request, {
     ...columns,
     ...refund,
@@ -135,7 +142,7 @@ export const applyEvent = async (
       sql`points >= 0`,
     );
   const actor = EVENT_ACTORS[event as PersonalEvent];
-  await announceRequest(ctx, saved, actor && request[`${actor}Id`]);
+  await announceRequest(ctx, saved, actor && request[`${actor}Id`], NOTICES[status], reason);
   return saved;
 };
 

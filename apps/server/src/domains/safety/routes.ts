@@ -3,9 +3,11 @@ import { personView } from "#domains/people/views";
 import { pageOf, pageQuery } from "#shared/paging";
 import { idParams, OK, okView, type Routes } from "#shared/routes";
 import { block, listBlocked, unblock } from "./blocking";
-import { decide, listDecisions, listQueue } from "./moderating";
+import { listDecisions, listQueue } from "./cases";
+import { getConduct } from "./conduct";
+import { decide } from "./moderating";
 import { report } from "./reporting";
-import { caseView, decisionView } from "./views";
+import { caseView, conductView, decisionView } from "./views";
 
 export const safetyRoutes: Routes = (api, ctx) => {
   const config = { access: "staff" } as const;
@@ -51,7 +53,7 @@ export const safetyRoutes: Routes = (api, ctx) => {
         response: { 200: pageOf(caseView) },
       },
     },
-    ({ query }) => listQueue(ctx, query.cursor),
+    ({ viewer, query }) => listQueue(ctx, viewer, query.cursor),
   );
 
   api.get(
@@ -64,7 +66,16 @@ export const safetyRoutes: Routes = (api, ctx) => {
         response: { 200: pageOf(decisionView) },
       },
     },
-    ({ query }) => listDecisions(ctx, query.cursor),
+    ({ viewer, query }) => listDecisions(ctx, viewer, query.cursor),
+  );
+
+  api.get(
+    "/moderation/users/:id",
+    {
+      config,
+      schema: { operationId: "getConduct", params: idParams, response: { 200: conductView } },
+    },
+    ({ viewer, params }) => getConduct(ctx, viewer, params.id),
   );
 
   api.post(

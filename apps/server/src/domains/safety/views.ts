@@ -1,5 +1,7 @@
 import { DECISIONS, REPORT_REASONS, REPORT_TARGETS } from "@dfc/rules/inputs/safety";
 import * as z from "zod";
+import { annotatedImageView } from "#domains/comments/views";
+import { mediaView } from "#domains/media/views";
 import { isoTime } from "#shared/routes";
 
 const subjectView = z.object({
@@ -12,11 +14,13 @@ const subjectView = z.object({
       text: z.string(),
       dilemmaId: z.string().nullable(),
       isHidden: z.boolean(),
+      /** The annotated photos of designer feedback. */
+      images: z.array(annotatedImageView),
     })
     .nullable(),
   createdAt: isoTime,
 });
-export type Content = z.output<typeof subjectView>["content"];
+export type Content = NonNullable<z.output<typeof subjectView>["content"]>;
 
 export const caseView = subjectView
   .extend({ reportCount: z.int(), reasons: z.array(z.enum(REPORT_REASONS)) })
@@ -27,3 +31,19 @@ export const decisionView = subjectView
   .extend({ id: z.string(), action: z.enum(DECISIONS), moderator: z.string() })
   .meta({ id: "Decision" });
 export type DecisionView = z.output<typeof decisionView>;
+
+const postView = z.object({ id: z.string(), isHidden: z.boolean(), createdAt: isoTime });
+
+/** Each list holds the latest few, newest first. */
+export const conductView = z
+  .object({
+    avatar: mediaView.nullable(),
+    dilemmas: z.array(
+      postView.extend({ title: z.string(), description: z.string(), cover: mediaView.nullable() }),
+    ),
+    comments: z.array(postView.extend({ body: z.string() })),
+    /** On the person, their dilemmas and their comments. */
+    decisions: z.array(decisionView),
+  })
+  .meta({ id: "Conduct" });
+export type ConductView = z.output<typeof conductView>;

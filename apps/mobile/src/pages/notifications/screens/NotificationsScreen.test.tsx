@@ -1,4 +1,5 @@
 import { NOTIFICATION_TYPES } from "@dfc/rules/notifications";
+import { REQUEST_ROLES } from "@dfc/rules/request-life";
 import { callsTo, page, refusal, serve } from "@test/fake-server";
 import { emitLive } from "@test/fake-socket";
 import { person } from "@test/people";
@@ -23,6 +24,7 @@ const notification = (changes = {}) => ({
   actor: person("adviser"),
   title: "Which sofa?",
   detail: null,
+  role: null,
   count: null,
   read: false,
   createdAt: new Date().toISOString(),
@@ -83,5 +85,29 @@ test.each(LANGUAGES)("every type has its own sentence in %s", (language) => {
     sentenceOf(notification({ type }), i18n.getFixedT(language)),
   );
   expect(new Set(sentences).size).toBe(NOTIFICATION_TYPES.length);
+  expect(sentences.join()).not.toMatch(/notifications\.|\{\{/);
+});
+
+test("news of a hidden comment opens the community rules", async () => {
+  serveInbox(notification({ type: "comment_hidden", actor: null }));
+  renderScreen(<NotificationsScreen />);
+  fireEvent.press(await screen.findByRole("link", { name: /A moderator hid your comment/ }));
+  expect(openURL).toHaveBeenCalledWith({ path: "/settings/rules" });
+  await waitFor(() => expect(callsTo("POST /notifications/read")).toHaveLength(1));
+});
+
+test.each(LANGUAGES)("a refund is worded by its reason and its reader in %s", (language) => {
+  const endings = [
+    { detail: "cancelled", role: "designer" },
+    { detail: "duplicate", role: "requester" },
+    ...REQUEST_ROLES.flatMap((role) => [
+      { type: "request_expired", role },
+      ...["overdue", "unavailable", "store_refund"].map((detail) => ({ detail, role })),
+    ]),
+  ];
+  const sentences = endings.map((ending) =>
+    sentenceOf(notification({ type: "request_refunded", ...ending }), i18n.getFixedT(language)),
+  );
+  expect(new Set(sentences).size).toBe(endings.length);
   expect(sentences.join()).not.toMatch(/notifications\.|\{\{/);
 });

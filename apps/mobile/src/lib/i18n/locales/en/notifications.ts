@@ -17,9 +17,29 @@ export const notifications = {
   request_paid: "{{name}} paid for your feedback",
   request_accepted: "{{name}} accepted your request",
   request_declined: "{{name}} declined your request, so you get a refund",
-  request_expired: "A request wasn’t accepted in time, and has expired",
-  request_refunded: "A request has ended with a refund",
+  request_expired: {
+    requester: "Your request wasn’t accepted in time, so you get a refund",
+    designer: "A request expired before you accepted it",
+  },
+  request_refunded: {
+    cancelled: "{{name}} cancelled their request",
+    duplicate: "You paid twice for a request, so you get the second payment back",
+    overdue: {
+      requester: "Your designer missed the deadline, so you get a refund",
+      designer: "You missed a deadline, so the request is refunded",
+    },
+    unavailable: {
+      requester: "Your request couldn’t go ahead, so you get a refund",
+      designer: "A request to you couldn’t go ahead, and is refunded",
+    },
+    store_refund: {
+      requester: "The store refunded your request",
+      designer: "The store refunded a request, so it earns you nothing",
+    },
+  },
   request_delivered: "{{name}} delivered your feedback",
   request_message: "{{name}} sent you a message",
   request_rated: "{{name}} rated your feedback",
+  dilemma_hidden: "A moderator hid your dilemma. See the community rules",
+  comment_hidden: "A moderator hid your comment. See the community rules",
 };

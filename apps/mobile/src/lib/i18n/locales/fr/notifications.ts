@@ -19,9 +19,29 @@ export const notifications: typeof english = {
   request_paid: "{{name}} a payé pour recevoir votre avis",
   request_accepted: "{{name}} a accepté votre demande",
   request_declined: "{{name}} a refusé votre demande, qui vous est remboursée",
-  request_expired: "Une demande n’a pas été acceptée à temps et a expiré",
-  request_refunded: "Une demande s’est terminée par un remboursement",
+  request_expired: {
+    requester: "Votre demande n’a pas été acceptée à temps et vous est remboursée",
+    designer: "Une demande a expiré avant que vous l’acceptiez",
+  },
+  request_refunded: {
+    cancelled: "{{name}} a annulé sa demande",
+    duplicate: "Vous avez payé une demande deux fois, le second paiement vous est rendu",
+    overdue: {
+      requester: "Votre designer n’a pas livré à temps, votre demande vous est remboursée",
+      designer: "Vous n’avez pas livré à temps, la demande est remboursée",
+    },
+    unavailable: {
+      requester: "Votre demande n’a pas pu aboutir et vous est remboursée",
+      designer: "Une demande reçue n’a pas pu aboutir et est remboursée",
+    },
+    store_refund: {
+      requester: "La boutique a remboursé votre demande",
+      designer: "La boutique a remboursé une demande, qui ne vous rapporte donc rien",
+    },
+  },
   request_delivered: "{{name}} a livré son avis",
   request_message: "{{name}} vous a envoyé un message",
   request_rated: "{{name}} a noté votre avis",
+  dilemma_hidden: "La modération a masqué votre dilemme. Voir les règles de la communauté",
+  comment_hidden: "La modération a masqué votre commentaire. Voir les règles de la communauté",
 };

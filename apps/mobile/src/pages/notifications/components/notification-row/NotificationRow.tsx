@@ -2,6 +2,7 @@ import type { Notification } from "@dfc/client/types";
 import type { NotificationType } from "@dfc/rules/notifications";
 import Award from "lucide-react-native/icons/award";
 import ChartBar from "lucide-react-native/icons/chart-bar";
+import EyeOff from "lucide-react-native/icons/eye-off";
 import Flag from "lucide-react-native/icons/flag";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import PencilRuler from "lucide-react-native/icons/pencil-ruler";
@@ -32,6 +33,8 @@ const ICONS: Partial<Record<NotificationType, Glyph>> = {
   level: Award,
   follow: UserPlus,
   request_rated: Star,
+  dilemma_hidden: EyeOff,
+  comment_hidden: EyeOff,
 };
 
 type NotificationRowProps = { notification: Notification; now: number; onPress: () => void };
