@@ -153,7 +153,8 @@ test("reported paid feedback shows its photos, drawings and pin notes", async ({
 test("staff batch payable earnings, export them and mark them paid", async ({ world, page }) => {
   const owner = await world.join();
   const designer = await becomeDesigner(await world.join(), { payoutContact: "=SUM(A1)" });
-  for (const person of [designer, await becomeDesigner(await world.join())])
+  const other = await becomeDesigner(await world.join(), { payoutContact: "other@example.com" });
+  for (const person of [designer, other])
     await deliver(person, await pay(owner, person, await publish(owner)));
   await world.advance(14 * DAY_MS);
 

@@ -131,6 +131,9 @@ th {
   flex-direction: column;
   gap: 16px;
 }
+.fill {
+  flex: 1;
+}
 .spread {
   justify-content: space-between;
 }

@@ -34,8 +34,8 @@ export const CaseDetail = ({ subject, isOpen, onClose }: CaseDetailProps): React
 
   return (
     <article ref={showFromTop} tabIndex={-1} className="panel column">
-      <div className="row spread">
-        <p className="label">
+      <div className="row">
+        <p className="label fill">
           {targetType}
           {content && ` · @${content.handle}`}
           {content?.isHidden && " · hidden"}
