@@ -17,13 +17,15 @@ export type Editing = {
   histories: Record<string, History>;
   /** Whether the last edit was typing, which more typing joins as one step to undo. */
   isTyping?: boolean;
+  /** Whether Deliver led to the chosen pin because it says nothing. */
+  isBlank?: boolean;
 };
 
 export type Edit =
   | { kind: "write"; body: string }
   | { kind: "addImages"; images: DraftImage[] }
   | { kind: "removeImage"; mediaId: string }
-  | { kind: "show"; mediaId: string | undefined; index?: number }
+  | { kind: "show"; mediaId: string | undefined; index?: number; isBlank?: boolean }
   | { kind: "select"; index: number | undefined }
   | { kind: "add"; annotation: Annotation }
   | { kind: "change"; index: number; annotation: Annotation; isTyping?: boolean }
@@ -47,6 +49,7 @@ const withImages = (state: Editing, images: DraftImage[]): Editing => ({
   draft: { ...state.draft, images },
   selected: undefined,
   isTyping: false,
+  isBlank: false,
 });
 
 const withAnnotations = (state: Editing, annotations: Annotation[], history: History): Editing => {
@@ -100,9 +103,15 @@ export const applyEdit = (state: Editing, edit: Edit): Editing => {
     case "removeImage":
       return removeImage(state, edit.mediaId);
     case "show":
-      return { ...state, mediaId: edit.mediaId, selected: edit.index, isTyping: false };
+      return {
+        ...state,
+        mediaId: edit.mediaId,
+        selected: edit.index,
+        isTyping: false,
+        isBlank: edit.isBlank,
+      };
     case "select":
-      return { ...state, selected: edit.index, isTyping: false };
+      return { ...state, selected: edit.index, isTyping: false, isBlank: false };
     case "add":
       return {
         ...record(state, [...annotations, edit.annotation]),

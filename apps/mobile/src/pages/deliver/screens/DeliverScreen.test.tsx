@@ -121,7 +121,7 @@ test("Deliver leads to a pin that says nothing, and takes one with only a colour
   show();
   await deliver();
   expect(await screen.findByText(/This pin is empty/)).toBeOnTheScreen();
-  expect(screen.getByLabelText("Note for pin 2")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Note for pin 2")).toHaveProp("aria-invalid", true);
   expect(callsTo(DELIVER)).toEqual([]);
   await press("Delete pin");
   await deliver();

@@ -88,7 +88,13 @@ export const DrawingDesk = ({ media, editing, edit, action }: DrawingDeskProps):
         />
       </View>
       <Column gap="xs" style={styles.controls}>
-        <SelectionBar annotations={annotations} selected={selected} tool={tool} edit={edit} />
+        <SelectionBar
+          annotations={annotations}
+          selected={selected}
+          isBlank={editing.isBlank}
+          tool={tool}
+          edit={edit}
+        />
         {!isKeyboardOpen && (
           <>
             <Row canWrap={!isCramped} justify="space-between" style={styles.bleed}>

@@ -27,16 +27,24 @@ type PinBarProps = {
   number: number;
   /** A pin that has just been dropped takes the keyboard. */
   isNew: boolean;
+  isBlank?: boolean;
   onChange: (pin: Pin, isTyping?: boolean) => void;
   children: ReactNode;
 };
 
 /** The note is typed under the photo, so the room stays in sight. The rest is in a sheet. */
-export const PinBar = ({ pin, number, isNew, onChange, children }: PinBarProps): ReactElement => {
+export const PinBar = ({
+  pin,
+  number,
+  isNew,
+  isBlank,
+  onChange,
+  children,
+}: PinBarProps): ReactElement => {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const close = (): void => setIsOpen(false);
-  const error = noteFault(pin.note);
+  const error = isBlank ? t("annotate.blankPin") : noteFault(pin.note);
   const type = (note: string): void => onChange({ ...pin, note }, true);
   return (
     <Row gap="xs" align="flex-start">

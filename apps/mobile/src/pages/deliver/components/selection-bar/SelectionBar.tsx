@@ -15,6 +15,7 @@ import { PinBar } from "../pin-bar/PinBar";
 type SelectionBarProps = {
   annotations: Annotation[];
   selected: number | undefined;
+  isBlank?: boolean;
   tool: Tool;
   edit: Dispatch<Edit>;
 };
@@ -23,6 +24,7 @@ type SelectionBarProps = {
 export const SelectionBar = ({
   annotations,
   selected: index,
+  isBlank,
   tool,
   edit,
 }: SelectionBarProps): ReactElement => {
@@ -57,6 +59,7 @@ export const SelectionBar = ({
       key={index}
       pin={chosen}
       number={numberPins(annotations.slice(0, index + 1)).length}
+      isBlank={isBlank}
       isNew={tool === "pin" && chosen.note === ""}
       onChange={(annotation, isTyping) => edit({ kind: "change", index, annotation, isTyping })}
     >

@@ -6,7 +6,6 @@ import Send from "lucide-react-native/icons/send";
 import { type ReactElement, useReducer, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { showToast } from "@/lib/toast";
 import { AnnotatedGallery } from "@/shared/annotations/annotated-gallery/AnnotatedGallery";
 import { PinNote } from "@/shared/annotations/pin-note/PinNote";
 import { haptic } from "@/shared/hooks/haptics";
@@ -75,8 +74,7 @@ export const Workspace = ({ request, dilemma, kept }: WorkspaceProps): ReactElem
     haptic("error");
     setHasTried(true);
     setStep(fault ? "draw" : "write");
-    if (fault) edit({ kind: "show", mediaId: fault.mediaId, index: fault.index });
-    if (fault?.isBlank) showToast(t("annotate.blankPin"), "error");
+    if (fault) edit({ kind: "show", ...fault });
   };
 
   const footers = {
