@@ -89,10 +89,11 @@ test("Compose, Camera and Drafts have no serious axe violation", ({
   tour(open, owner, [
     [
       `/compose?edit=${dilemma.id}`,
-      choose("Media"),
-      choose("Details"),
-      choose("Poll"),
-      choose("Review"),
+      press("Edit media"),
+      press("Back"),
+      press("Edit details"),
+      press("Back"),
+      press("Edit poll"),
     ],
     [
       "/compose",
