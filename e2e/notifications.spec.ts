@@ -19,11 +19,12 @@ test("notifications arrive live, count on the badge and open their targets", asy
 
   await voteFor(fan, dilemma.poll, 0);
   await voteFor(voter, dilemma.poll, 1);
-  await comment(fan, dilemma);
+  await comment(fan, dilemma, "Move the lamp {{left}}.");
   const request = await pay(fan, await becomeDesigner(owner), await publish(fan));
   await expect(tab(page, "Notifications, 4 unread")).toBeVisible();
   await expect(item(page, "Your poll has 2 votes")).toBeVisible();
 
+  await expect(item(page, "commented on your dilemma")).toContainText("“Move the lamp {{left}}.”");
   await item(page, "commented on your dilemma").click();
   await expect(page.getByRole("article", { name: `Comment by @${fan.handle}` })).toHaveAttribute(
     "aria-current",

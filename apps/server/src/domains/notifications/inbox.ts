@@ -19,6 +19,9 @@ import type { NotificationView } from "./views";
 /** The badge shows "99+" from here on, so counting stops. */
 const UNREAD_COUNT_LIMIT = 100;
 
+/** More than a row shows, so that the row itself marks the cut. */
+const EXCERPT_LENGTH = 240;
+
 const isInInbox = sql`(notifications.user_id = ${VIEWER.id}
   and (notifications.actor_id is null or ${canSeePerson(notifications.actorId)})
   and (notifications.comment_id is null or (
@@ -35,6 +38,11 @@ const selectNotifications = statement((db) =>
       title: sql<string | null>`(select title from dilemmas
         where dilemmas.id = notifications.dilemma_id
         and (notifications.type = 'dilemma_hidden' or ${canSeeDilemma()}))`,
+      excerpt: sql<
+        string | null
+      >`(select left(body, ${sql.raw(String(EXCERPT_LENGTH))}) from comments
+        join dilemmas on dilemmas.id = comments.dilemma_id
+        where comments.id = notifications.comment_id and ${canSeeDilemma()})`,
       detail: notifications.detail,
       role: sql<RequestRole | null>`(select
         case designer_id when notifications.user_id then 'designer' else 'requester' end

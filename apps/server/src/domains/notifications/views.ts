@@ -13,6 +13,8 @@ export const notificationView = z
     actor: personView.nullable(),
     /** The dilemma's title, while the reader may see it or is being told that it was hidden. */
     title: z.string().nullable(),
+    /** The start of the comment, likewise. */
+    excerpt: z.string().nullable(),
     /** The new status or level, or the reason for a refund. */
     detail: z.string().nullable(),
     /** For a request that has expired or been refunded, the reader's side of it. */

@@ -4,6 +4,7 @@ export const notifications = {
   markAllRead: "Mark all as read",
   unread: "Unread",
   view: "View",
+  quoted: "“{{excerpt}}”",
   someone: "Someone",
   vote_one: "Your poll has {{count}} vote",
   vote_other: "Your poll has {{count}} votes",

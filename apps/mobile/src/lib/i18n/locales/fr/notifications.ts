@@ -6,6 +6,7 @@ export const notifications: typeof english = {
   markAllRead: "Tout marquer comme lu",
   unread: "Non lu",
   view: "Voir",
+  quoted: "« {{excerpt}} »",
   someone: "Quelqu’un",
   vote_one: "Votre sondage compte {{count}} vote",
   vote_other: "Votre sondage compte {{count}} votes",

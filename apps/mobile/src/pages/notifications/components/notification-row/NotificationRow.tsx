@@ -46,10 +46,10 @@ export const NotificationRow = ({
 }: NotificationRowProps): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { type, title, read: isRead, createdAt } = notification;
+  const { type, title, excerpt, read: isRead, createdAt } = notification;
   const sentence = sentenceOf(notification, t);
   const time = useFormat().ago(createdAt, now);
-  const label = [!isRead && t("notifications.unread"), sentence, title, time]
+  const label = [!isRead && t("notifications.unread"), sentence, excerpt, title, time]
     .filter(Boolean)
     .join(", ");
 
@@ -61,6 +61,9 @@ export const NotificationRow = ({
         </View>
         <Column isFill>
           <Text variant={isRead ? "body" : "strong"}>{sentence}</Text>
+          {Boolean(excerpt) && (
+            <Text numberOfLines={2}>{t("notifications.quoted", { excerpt })}</Text>
+          )}
           {title !== null && (
             <Text variant="small" tone="soft" numberOfLines={2}>
               {title}
