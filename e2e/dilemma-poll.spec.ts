@@ -14,7 +14,7 @@ test("check 3: changing a vote moves it, and the owner sees the vote and a comme
   const [owner, voter] = await Promise.all([world.join(), world.join()]);
   const dilemma = await publish(owner, { poll: POLL });
   const watching = await open(owner, `/dilemmas/${dilemma.id}`);
-  await expect(watching.getByLabel("Stage 1 of 4: Posted")).toBeVisible();
+  await expect(watching.getByLabel("Stage 1 of 4: Open")).toBeVisible();
   await untilLive(watching, dilemma);
   const page = await open(voter, `/dilemmas/${dilemma.id}`);
 

@@ -34,7 +34,8 @@ const EXPECTED = {
   following: { public: ["follower"], followers: ["follower"] },
   designerFeedback: { public: UNBLOCKED },
   profile: LISTED,
-  reputation: LISTED,
+  // A designer's own history names the dilemma that they were hired for.
+  reputation: { ...LISTED, followers: INVITED },
   search: { public: UNBLOCKED },
   // The notice that a dilemma was hidden names it to its owner.
   notifications: { ...OPENED, draft: [], hidden: ["owner", "moderator"] },

@@ -6,7 +6,6 @@ export const dilemma = {
   draftNotice: "Only you can see this, because it hasn’t been published.",
   status: "Status: {{status}}",
   stage: "Stage {{number}} of {{total}}: {{stage}}",
-  posted: "Posted",
   share: "Share the link",
   request: {
     title: "Paid request to {{name}}",

@@ -8,7 +8,6 @@ export const dilemma: typeof english = {
   draftNotice: "Ce dilemme n’est pas publié : personne d’autre ne le voit.",
   status: "Statut : {{status}}",
   stage: "Étape {{number}} sur {{total}} : {{stage}}",
-  posted: "Publié",
   share: "Partager le lien",
   request: {
     title: "Demande payée à {{name}}",

@@ -13,9 +13,8 @@ export const StageTracker = ({ stage }: { stage: Stage }): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
   const isCramped = useIsCramped();
-  // "Open" is the badge's word for both of the first two stages, so the first has its own here.
-  const nameOf = (named: Stage): string =>
-    named === "open" ? t("dilemma.posted") : t(`catalog.stages.${named}`);
+
+  const nameOf = (named: Stage): string => t(`catalog.stages.${named}`);
   const reached = STAGES.indexOf(stage);
   const label = t("dilemma.stage", {
     number: reached + 1,
