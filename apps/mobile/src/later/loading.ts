@@ -4,7 +4,7 @@ import { create } from "zustand";
 export type Screens = typeof import("./screens");
 
 /** Long enough for the first screen to have drawn, and short enough to be done before a tap. */
-const HEAD_START_MS = 800;
+const HEAD_START_MS = 1200;
 
 export const useLoadedScreens = create<Screens | undefined>(() => undefined);
 

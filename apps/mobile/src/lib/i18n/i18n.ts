@@ -1,7 +1,8 @@
+import { deviceLanguages } from "./device-languages";
 import "./plurals";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { getLocales } from "expo-localization";
+
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 
@@ -28,10 +29,7 @@ export const i18n = i18next.use(initReactI18next);
 
 i18n.init({
   resources: { en: { translation: en }, fr: { translation: fr } },
-  lng:
-    getLocales()
-      .map(({ languageCode }) => languageCode)
-      .find(isLanguage) ?? "en",
+  lng: deviceLanguages().find(isLanguage) ?? "en",
   fallbackLng: "en",
   initAsync: false,
   // React never reads text as markup, so escaping would only show entities.

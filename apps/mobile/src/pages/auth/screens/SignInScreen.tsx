@@ -20,7 +20,7 @@ export const SignInScreen = (): ReactElement => {
   const [isChoosing, setIsChoosing] = useState(false);
 
   return (
-    <Screen isScroll isFlush width="full">
+    <Screen isOpening isScroll isFlush width="full">
       <View style={[styles.page, isWide && styles.sideBySide]}>
         {!isWide && (
           <Column padding="lg">

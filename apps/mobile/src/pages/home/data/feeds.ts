@@ -1,6 +1,9 @@
 import { listFollowingFeedInfiniteOptions, listForYouInfiniteOptions } from "@dfc/client/queries";
+import { Image } from "expo-image";
+import { Platform } from "react-native";
 import { BY_CURSOR } from "@/lib/api/paging";
 import { queryClient } from "@/lib/api/query-client";
+import { absoluteUrl } from "@/lib/api/server-address";
 
 import { readLastView } from "./last-view";
 
@@ -9,9 +12,13 @@ export const FEED_QUERIES = {
   following: () => ({ ...listFollowingFeedInfiniteOptions(), ...BY_CURSOR }),
 };
 
-/** Fetches the feed that Home will open on before there is a screen. */
+/** Fetches the feed that Home will open on, and its first picture, before there is a screen. */
 export const prefetchHome = async (userId: string): Promise<void> => {
   const view = await readLastView(userId);
-  if (view === "forYou" || view === "following")
-    await queryClient.prefetchInfiniteQuery(FEED_QUERIES[view]());
+  if (view !== "forYou" && view !== "following") return;
+  const query = FEED_QUERIES[view]();
+  await queryClient.prefetchInfiniteQuery(query);
+  const cover = queryClient.getQueryData(query.queryKey)?.pages[0]?.items[0]?.cover?.pictures?.card;
+  // A phone caches a picture under its id, which a prefetch can't be given.
+  if (cover && Platform.OS === "web") await Image.prefetch(absoluteUrl(cover));
 };

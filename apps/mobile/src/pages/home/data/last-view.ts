@@ -8,7 +8,20 @@ const slot = accountSlot("home-view", {
   safeParse: (stored) => ({ data: HOME_VIEWS.find((view) => view === stored) }),
 });
 
-export const readLastView = async (userId: string): Promise<HomeView> =>
-  (await slot.read(userId)) ?? "following";
+let known: { userId: string; view: HomeView } | undefined;
 
-export const writeLastView = slot.write;
+/** The view last used, or Following at first. */
+export const readLastView = async (userId: string): Promise<HomeView> => {
+  const view = (await slot.read(userId)) ?? "following";
+  known = { userId, view };
+  return view;
+};
+
+/** The same with no wait, if it has been read before, as it has at start-up. */
+export const knownLastView = (userId: string): HomeView | undefined =>
+  known?.userId === userId ? known.view : undefined;
+
+export const writeLastView = (userId: string, view: HomeView): Promise<void> => {
+  known = { userId, view };
+  return slot.write(userId, view);
+};

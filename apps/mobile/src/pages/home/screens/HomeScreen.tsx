@@ -29,6 +29,7 @@ export const HomeScreen = (laterViews: HomeScreenProps): ReactElement => {
   return (
     <Screen
       isTab
+      isOpening
       width="wide"
       title={t("common.tabs.home")}
       actions={

@@ -66,7 +66,7 @@ export const DilemmaCard = ({ dilemma }: { dilemma: DilemmaSummary }): ReactElem
     >
       {cover && (
         <View>
-          <Picture media={cover} style={styles.cover} />
+          <Picture media={cover} loading="eager" style={styles.cover} />
           {badges}
         </View>
       )}

@@ -1,6 +1,7 @@
 import type { Media } from "@dfc/client/types";
 import { Image, type ImageProps } from "expo-image";
 import type { ReactElement } from "react";
+import { Platform } from "react-native";
 import { absoluteUrl } from "@/lib/api/server-address";
 
 export type PictureSize = "thumb" | "card" | "large";
@@ -12,7 +13,8 @@ type PictureProps = Omit<ImageProps, "source"> & {
   label?: string;
 };
 
-const FADE_MS = 150;
+// On the web a fade takes two more renders, which hold the picture back on a slow phone.
+const FADE_MS = Platform.OS === "web" ? 0 : 150;
 
 /** A photo, or a video's poster. Cached by id, because a signed URL changes from day to day. */
 export const Picture = ({

@@ -15,6 +15,8 @@ type ScreenProps = Partial<ScreenHeaderProps> & {
   /** Pinned below the content, and above the keyboard. */
   footer?: ReactNode;
   width?: ContentWidth;
+  /** The app opens on it, so no tap waits for its header. */
+  isOpening?: boolean;
   children: ReactNode;
 };
 
@@ -25,13 +27,14 @@ export const Screen = ({
   isFlush,
   footer,
   width = "narrow",
+  isOpening = false,
   children,
   ...header
 }: ScreenProps): ReactElement => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // The header answers the tap that opened the screen, and the rest is drawn a frame later.
-  const isFilled = useDeferredValue(true, title === undefined);
+  const isFilled = useDeferredValue(true, isOpening);
   const measure = [styles.measure, { maxWidth: CONTENT_WIDTH[width] }];
   // Only iOS draws a tab's content under the tab bar, and counts the bar in the inset.
   const bottomInset = header.isTab && Platform.OS !== "ios" ? 0 : insets.bottom;

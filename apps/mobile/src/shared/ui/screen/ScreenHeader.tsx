@@ -28,7 +28,9 @@ export const ScreenHeader = ({
   const { t } = useTranslation();
   return (
     <Row gap="xs" style={[styles.bar, isTab && styles.tabBar]}>
-      {!isTab && <IconButton icon={ArrowLeft} label={t("common.back")} onPress={() => onBack()} />}
+      {!isTab && (
+        <IconButton icon={ArrowLeft} label={t("common.back")} doesLeave onPress={() => onBack()} />
+      )}
       <View style={styles.title}>
         {titleSlot ?? (
           <Text variant={isTab ? "title" : "heading"} role="heading" numberOfLines={1}>

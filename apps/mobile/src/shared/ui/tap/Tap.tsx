@@ -7,11 +7,14 @@ import {
   type ViewStyle,
 } from "react-native";
 import { OPACITY, TOUCH_TARGET } from "@/theme/scales";
+import { useLeaving } from "./useLeaving";
 
 export type TapProps = Omit<PressableProps, "style" | "children" | "disabled"> & {
   /** What a screen reader says, when the text inside doesn't say it. */
   label?: string;
   isDisabled?: boolean;
+  /** It leads to another screen, as a link always does. */
+  doesLeave?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 };
@@ -21,22 +24,28 @@ export const Tap = ({
   role = "button",
   label,
   isDisabled,
+  doesLeave = role === "link",
+  onPress,
   style,
   ...rest
-}: TapProps): ReactElement => (
-  <Pressable
-    role={role}
-    aria-label={label}
-    disabled={isDisabled}
-    {...rest}
-    style={({ pressed }) => [
-      styles.target,
-      isDisabled && styles.disabled,
-      style,
-      pressed && styles.pressed,
-    ]}
-  />
-);
+}: TapProps): ReactElement => {
+  const { isLeaving, leave } = useLeaving(onPress);
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={doesLeave ? leave : onPress}
+      {...rest}
+      style={({ pressed }) => [
+        styles.target,
+        isDisabled && styles.disabled,
+        style,
+        (pressed || isLeaving) && styles.pressed,
+      ]}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: "center" },

@@ -15,6 +15,7 @@ export const PostButton = (): ReactElement => {
   return (
     <Button
       icon={PlusIcon}
+      doesLeave
       label={t("home.post")}
       style={styles.floating}
       onPress={() => router.push(paths.compose)}

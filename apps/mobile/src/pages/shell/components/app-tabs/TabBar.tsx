@@ -38,6 +38,7 @@ export const TabBar = ({ activeRoute, unreadCount, onSelect }: TabBarProps): Rea
               <Tap
                 key={route}
                 role="tab"
+                doesLeave
                 label={count > 0 ? t("common.tabs.unread", { label, count }) : label}
                 aria-selected={isActive}
                 style={[styles.tab, isWide ? styles.wideTab : styles.narrowTab]}
