@@ -1,7 +1,8 @@
 import { create } from "zustand";
+import { loadFonts } from "@/theme/load-fonts";
 import "@/lib/api/transport";
 import { focusManager } from "@tanstack/react-query";
-import { loadAsync } from "expo-font";
+
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { maybeCompleteAuthSession } from "expo-web-browser";
 
@@ -13,7 +14,6 @@ import { watchNetwork } from "@/lib/network/connection";
 import { keepFilesForOffline } from "@/lib/storage/offline-files";
 import { watchIncomingLinks } from "@/shared/navigation/waiting-link";
 import { restoreAppearance } from "@/theme/appearance";
-import { FONT_FILES } from "@/theme/fonts";
 
 export const useHasStarted = create<boolean>(() => false);
 
@@ -24,7 +24,7 @@ export const startUp = async (onSessionRead: () => void): Promise<void> => {
   maybeCompleteAuthSession();
   AppState.addEventListener("change", (state) => focusManager.setFocused(state === "active"));
   const steps = [
-    loadAsync(FONT_FILES),
+    loadFonts(),
     restoreAppearance(),
     restoreLanguage(),
     watchNetwork(),

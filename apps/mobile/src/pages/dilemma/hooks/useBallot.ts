@@ -4,6 +4,7 @@ import { isPollClosed } from "@dfc/rules/poll";
 import { MINUTE_MS, SECOND_MS } from "@dfc/rules/time";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
+import { afterPaint } from "@/lib/after-paint";
 import { invalidate } from "@/lib/api/cache";
 import { useIsOnline } from "@/lib/network/connection";
 import { haptic } from "@/shared/hooks/haptics";
@@ -45,9 +46,11 @@ export const useBallot = (saved: Poll): Ballot => {
     const release = (): void => setExpected((current) => (current === next ? undefined : current));
     haptic("select");
     setExpected(next);
-    voting.mutate(
-      { path: { id }, body: { optionId } },
-      { onError: release, onSettled: () => invalidate(dilemmaKey(dilemmaId)).then(release) },
+    afterPaint(() =>
+      voting.mutate(
+        { path: { id }, body: { optionId } },
+        { onError: release, onSettled: () => invalidate(dilemmaKey(dilemmaId)).then(release) },
+      ),
     );
   };
 

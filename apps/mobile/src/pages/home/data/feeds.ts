@@ -1,9 +1,7 @@
 import { listFollowingFeedInfiniteOptions, listForYouInfiniteOptions } from "@dfc/client/queries";
-import { Image } from "expo-image";
-import { Platform } from "react-native";
 import { BY_CURSOR } from "@/lib/api/paging";
 import { queryClient } from "@/lib/api/query-client";
-import { absoluteUrl } from "@/lib/api/server-address";
+import { preloadPicture } from "@/shared/ui/picture/preload-picture";
 
 import { readLastView } from "./last-view";
 
@@ -19,6 +17,5 @@ export const prefetchHome = async (userId: string): Promise<void> => {
   const query = FEED_QUERIES[view]();
   await queryClient.prefetchInfiniteQuery(query);
   const cover = queryClient.getQueryData(query.queryKey)?.pages[0]?.items[0]?.cover?.pictures?.card;
-  // A phone caches a picture under its id, which a prefetch can't be given.
-  if (cover && Platform.OS === "web") await Image.prefetch(absoluteUrl(cover));
+  if (cover) preloadPicture(cover);
 };

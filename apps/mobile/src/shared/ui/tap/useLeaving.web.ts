@@ -1,5 +1,6 @@
 import { useState } from "react";
 import type { GestureResponderEvent } from "react-native";
+import { afterPaint } from "@/lib/after-paint";
 import type { Leaving } from "./useLeaving";
 
 /** A browser draws nothing while the next screen is built, so the press is shown first. */
@@ -8,13 +9,10 @@ export const useLeaving = (onPress: Leaving["leave"]): Leaving => {
   const leave = (event: GestureResponderEvent): void => {
     if (isLeaving) return;
     setIsLeaving(true);
-    // A timer set during a frame fires once that frame is drawn.
-    requestAnimationFrame(() =>
-      setTimeout(() => {
-        setIsLeaving(false);
-        onPress?.(event);
-      }),
-    );
+    afterPaint(() => {
+      setIsLeaving(false);
+      onPress?.(event);
+    });
   };
   return { isLeaving, leave };
 };
