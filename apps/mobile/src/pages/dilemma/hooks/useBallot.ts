@@ -1,7 +1,7 @@
 import { voteMutation } from "@dfc/client/queries";
 import type { Poll } from "@dfc/client/types";
 import { isPollClosed } from "@dfc/rules/poll";
-import { MINUTE_MS, SECOND_MS } from "@dfc/rules/time";
+import { SECOND_MS } from "@dfc/rules/time";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { afterPaint } from "@/lib/after-paint";
@@ -24,9 +24,7 @@ export type Ballot = {
 export const useBallot = (saved: Poll): Ballot => {
   const { id, dilemmaId, closesAt } = saved;
   const isOnline = useIsOnline();
-  // Only the last minutes need a tick each second, and each tick draws the poll again.
-  const msToClose = Date.parse(closesAt ?? "") - useNow();
-  const now = useNow(Math.abs(msToClose) < 2 * MINUTE_MS ? SECOND_MS : MINUTE_MS);
+  const now = useNow(SECOND_MS);
   // Live counts may or may not hold a vote in flight, so they wait until the last one has landed.
   const [expected, setExpected] = useState<Poll>();
   const voting = useMutation({

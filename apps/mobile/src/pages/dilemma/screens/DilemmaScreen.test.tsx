@@ -8,6 +8,7 @@ import { renderScreen, setOnline } from "@test/render-screen";
 import { request } from "@test/requests";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Modal, Platform, Share } from "react-native";
+import { afterPaint } from "@/lib/after-paint";
 import { queryClient } from "@/lib/api/query-client";
 import { withVote } from "../data/poll-counts";
 import { DilemmaScreen } from "./DilemmaScreen";
@@ -68,7 +69,8 @@ test("rapid votes show at once, hold still under live counts, and end on the las
   press(/Velvet/, "radio");
   await live({ Linen: 1, Velvet: 0 });
   expect(screen.getByRole("radio", { name: "Velvet, 1 vote, 100%" })).toBeChecked();
-  expect(callsTo("PUT /polls/:id/vote")).toHaveLength(1);
+  await act(() => new Promise(afterPaint));
+  await waitFor(() => expect(callsTo("PUT /polls/:id/vote")).toHaveLength(1));
 
   open();
   await waitFor(() => expect(callsTo("GET /dilemmas/:id")).toHaveLength(2));
