@@ -55,14 +55,14 @@ export type CardFacts = SummaryFacts & {
 /** A finished project shows its result. */
 const COVER_ID = sql`coalesce(case when dilemmas.status = 'done' then dilemmas.after_media_id end, dilemmas.cover_media_id)`;
 
-/** A statement for the cards that a `where` clause, and any `order by` after it, picks. */
-export const cardsWhere = (clause: SQL): BatchedStatement<CardFacts> =>
+/** A statement for cards, which `rest` ends: any further join, `where`, `order by` and `limit`. */
+export const cardStatement = (rest: SQL): BatchedStatement<CardFacts> =>
   batchedStatement(sql`
     select ${SUMMARY_COLUMNS}, dilemmas.seq, ${isoText(dilemmas.publishedAt)} as "publishedAt",
       ${mediaFactsOf(COVER_ID)} as cover,
       polls.vote_count as "voteCount", polls.closes_at as "closesAt"
     from dilemmas join users on users.id = dilemmas.owner_id left join polls on polls.dilemma_id = dilemmas.id
-    where ${clause}`);
+    ${rest}`);
 
 export const presentCard = (ctx: Context, viewer: Viewer, row: CardFacts): DilemmaCardView =>
   Object.assign(presentSummary(row), {
@@ -85,8 +85,8 @@ type CardPage = (
 
 /** A page of cards, newest first. `ids` yields `PAGE_FETCH` of them, and applies the visibility rule. */
 export const cardPageOf = (ids: SQL): CardPage => {
-  const select = cardsWhere(
-    sql`dilemmas.id = any(array(${ids})) order by dilemmas.published_at desc, dilemmas.id desc`,
+  const select = cardStatement(
+    sql`where dilemmas.id = any(array(${ids})) order by dilemmas.published_at desc, dilemmas.id desc`,
   );
   return async (ctx, viewer, values) => {
     const cards = (await select(ctx, { ...values, ...asViewer(viewer) })).map((row) =>

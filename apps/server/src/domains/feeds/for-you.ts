@@ -1,21 +1,22 @@
 import { STORE_IDS, STYLE_IDS, type StoreId, type StyleId, tagMask } from "@dfc/rules/catalog";
 import { gt, sql } from "drizzle-orm";
 import * as z from "zod";
-import { type CardFacts, cardsWhere, presentCard } from "#domains/dilemmas/cards";
+import { type CardFacts, cardStatement, presentCard } from "#domains/dilemmas/cards";
 import { dilemmas } from "#domains/dilemmas/tables";
 import type { DilemmaCardView } from "#domains/dilemmas/views";
 import { batchedStatement } from "#lib/database/batched";
 import { param, statement } from "#lib/database/statements";
 import type { Context } from "#shared/context";
-import { mapPage, PAGE_FETCH, type Page, readCursor, toPage } from "#shared/paging";
+import { mapPage, PAGE_FETCH, PAGE_FETCH_SQL, type Page, readCursor, toPage } from "#shared/paging";
 import { found } from "#shared/refusal";
 import type { Viewer } from "#shared/viewer";
 import { asViewer, canListDilemma, VIEWER } from "#shared/visibility";
 import { type Rank, TagIndex, type TagMasks } from "./tag-index";
 
 const CHANGES_PER_READ = 10_000;
-/** Candidates beyond those needed, since the viewer may not see them all. */
-const SPARES = { first: 3, growth: 4, most: 2000 };
+/** More than a page, since the viewer may not see them all. The database stops once it has one. */
+const FIRST_CANDIDATES = PAGE_FETCH + 10;
+const MOST_CANDIDATES = 2000;
 
 const rankKey = z.tuple([z.int(), z.int(), z.int()]);
 const TOP: Rank = [Number.MAX_SAFE_INTEGER, 0, 0];
@@ -46,9 +47,9 @@ const selectChanges = statement((db) =>
     .limit(CHANGES_PER_READ),
 );
 
-const selectVisibleCards = cardsWhere(
-  sql`dilemmas.seq = any(${param("seqs", "int[]")}) and ${canListDilemma()}`,
-);
+const selectVisibleCards = cardStatement(sql`
+  join unnest(${param("seqs", "int[]")}) with ordinality ranked (seq, place) on ranked.seq = dilemmas.seq
+  where ${canListDilemma()} order by place limit ${PAGE_FETCH_SQL}`);
 
 type ForYou = (viewer: Viewer, cursor?: string) => Promise<Page<DilemmaCardView>>;
 
@@ -86,11 +87,10 @@ export const createForYou = (ctx: Context): ForYou => {
 
     const ranked: Array<{ rank: Rank; row: CardFacts }> = [];
     for (
-      let spares = SPARES.first;
+      let count = FIRST_CANDIDATES;
       ranked.length < PAGE_FETCH;
-      spares = Math.min(SPARES.growth * spares, SPARES.most)
+      count = Math.min(2 * count, MOST_CANDIDATES)
     ) {
-      const count = PAGE_FETCH - ranked.length + spares;
       const ranks = index.best(masksOf(interests), after, count);
       const rows = await selectVisibleCards(ctx, {
         seqs: ranks.map((rank) => rank[2]),
