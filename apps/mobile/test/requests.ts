@@ -26,6 +26,7 @@ export const request = (changes = {}, now = Date.now()) => ({
   deadline: inHours(now, 48),
   dueAt: inHours(now, 48 + 72),
   refund: null,
+  calledOffAt: null,
   declineReason: "",
   feedback: null,
   ...changes,

@@ -61,6 +61,15 @@ test("check 8: a delivery is pinned first, and the ledger shows 70% pending", as
   });
 });
 
+test("a request is called off when it is declined, or at the deadline that it missed", async () => {
+  const [declined, ignored] = [await hire(community), await hire(community)];
+  await skipAhead(community, HOUR_MS);
+  const { createdAt, calledOffAt } = await declined.designer.post(`${declined.path}/decline`, {});
+  expect(Date.parse(calledOffAt) - Date.parse(createdAt)).toBe(HOUR_MS);
+  await skipAhead(community, 3 * DAY_MS);
+  expect((await ignored.owner.get(ignored.path)).calledOffAt).toBe(ignored.request.deadline);
+});
+
 describe("a deadline holds to the second, with no job run", () => {
   test("for accepting", async () => {
     const [early, late] = [await hire(community), await hire(community)];

@@ -96,19 +96,17 @@ const giveBack = async (
   ctx: Context,
   request: RequestRow,
   reason: RefundReason,
-): Promise<Partial<RequestRow>> => {
+): Promise<RequestRow["refundState"]> => {
   await reverseEntries(ctx, request.id);
-  const refundReason = request.refundReason ?? reason;
-  if (reason === "store_refund") return { refundReason, refundState: "refunded" };
+  if (reason === "store_refund") return "refunded";
   const purchase = found(
     await ctx.db.select().from(purchases).where(eq(purchases.id, request.purchaseId)).for("update"),
   );
   const store = ctx.stores[purchase.store];
-  if (purchase.refundedByStoreAt || store?.isPretend)
-    return { refundReason, refundState: "refunded" };
-  if (!store || store.refund) return { refundReason, refundState: "due" };
+  if (purchase.refundedByStoreAt || store?.isPretend) return "refunded";
+  if (!store || store.refund) return "due";
   await ctx.db.update(purchases).set({ isCredit: true }).where(eq(purchases.id, purchase.id));
-  return { refundReason, refundState: "credited" };
+  return "credited";
 };
 
 /** The one place where a request changes status. Needs the lock of `withRequest`. */
@@ -119,10 +117,16 @@ export const applyEvent = async (
   columns: Partial<RequestRow> = {},
 ): Promise<RequestRow> => {
   const { request } = deal;
-  const status = statusAfter(request, event, ctx.clock.now());
+  const now = ctx.clock.now();
+  const status = statusAfter(request, event, now);
   if (!status) throw new Refusal("request_ended");
   const reason = event === "accepted" || event === "delivered" ? undefined : event;
-  const refund = reason ? await giveBack(ctx, request, reason) : {};
+  const refund = reason && {
+    refundState: await giveBack(ctx, request, reason),
+    refundReason: request.refundReason ?? reason,
+    // A lapse dates from its deadline, however late it is noticed.
+    calledOffAt: request.calledOffAt ?? (lapseOf(request, now) ? request.deadline : now),
+  };
   const saved = await saveRequest(ctx, request, {
     ...columns,
     ...refund,

@@ -93,6 +93,7 @@ const summarise = (
     dueAt: request.dueAt.toISOString(),
     deadline: request.deadline?.toISOString() ?? null,
     refund: refundState && refundReason && { state: refundState, reason: refundReason },
+    calledOffAt: request.calledOffAt?.toISOString() ?? null,
   };
 };
 

@@ -116,6 +116,8 @@ export const feedbackRequests = pgTable(
     deadline: instant(),
     refundState: text({ enum: REFUND_STATES }),
     refundReason: text({ enum: REFUND_REASONS }),
+    /** When that reason arose. The money may follow later. */
+    calledOffAt: instant(),
     declineReason: text().notNull().default(""),
     feedbackBody: text(),
     deliveredAt: instant(),

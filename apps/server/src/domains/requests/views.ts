@@ -44,6 +44,8 @@ export const requestSummaryView = orderView
     /** When the designer must next have acted. Null once the request has ended. */
     deadline: isoTime.nullable(),
     refund: z.object({ state: z.enum(REFUND_STATES), reason: z.enum(REFUND_REASONS) }).nullable(),
+    /** When the refund's reason arose. */
+    calledOffAt: isoTime.nullable(),
     declineReason: z.string(),
   })
   .meta({ id: "RequestSummary" });
