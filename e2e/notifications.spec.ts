@@ -19,7 +19,7 @@ test("notifications arrive live, count on the badge and open their targets", asy
 
   await voteFor(fan, dilemma.poll, 0);
   await voteFor(voter, dilemma.poll, 1);
-  await comment(fan, dilemma, "Move the lamp {{left}}.");
+  await comment(fan, await publish(owner), "Move the lamp {{left}}.");
   const request = await pay(fan, await becomeDesigner(owner), await publish(fan));
   await expect(tab(page, "Notifications, 4 unread")).toBeVisible();
   await expect(item(page, "Your poll has 2 votes")).toBeVisible();
@@ -63,4 +63,24 @@ test("news is announced on other screens, and says so if its dilemma has since g
   await owner.delete(`/dilemmas/${dilemma.id}`);
   await item(page, "moved a dilemma to In progress").click();
   await expect(shown(page, "This is no longer available.")).toBeVisible();
+});
+
+test("opening a dilemma reads its news, and so does watching it arrive", async ({
+  world,
+  open,
+}) => {
+  const [owner, fan] = await Promise.all([world.join(), world.join()]);
+  const dilemma = await publish(owner);
+  await fan.put(`/users/${owner.id}/follow`);
+  await comment(fan, dilemma);
+  const unread = async () => (await owner.get("/notifications/unread")).count;
+  const page = await open(owner, `/dilemmas/${dilemma.id}`);
+  await expect.poll(unread).toBe(1);
+
+  await untilLive(page, dilemma);
+  await comment(fan, dilemma, "And a taller lamp.");
+  await expect(shown(page, "And a taller lamp.")).toBeVisible();
+  await expect.poll(unread).toBe(1);
+  await button(page, "Back").click();
+  await expect(tab(page, "Notifications, 1 unread")).toBeVisible();
 });

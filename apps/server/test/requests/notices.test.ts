@@ -31,3 +31,14 @@ test.each([
     );
   },
 );
+
+test("reading one request's notices leaves the others unread", async () => {
+  const { owner, designer, request, path } = await hire(community);
+  await owner.post(`${path}/messages`, { body: "The light is from the north." });
+  await owner.put(`/users/${designer.id}/follow`);
+  expect(await designer.post("/notifications/read", { targetId: request.id })).toEqual({
+    count: 1,
+  });
+  const unread = (await designer.all("/notifications")).filter(({ read }) => !read);
+  expect(unread).toMatchObject([{ type: "follow" }]);
+});

@@ -10,6 +10,10 @@ export const targetPathOf = ({ type, targetId }: Notification): string => {
   return typeof path === "string" ? path : path(targetId);
 };
 
+/** The dilemma or request that the screen at this path shows, with all its news. */
+export const targetIdAt = (pathname: string): string | undefined =>
+  /^\/(?:dilemmas|requests)\/([\da-f-]{36})$/.exec(pathname)?.[1];
+
 export const openTarget = (notification: Notification): void => {
   const { commentId } = notification;
   const path = targetPathOf(notification);

@@ -87,8 +87,12 @@ const selectUnread = statement((db) =>
 export const countUnread = async (ctx: Context, viewer: Viewer): Promise<number> =>
   (await selectUnread(ctx, asViewer(viewer))).length;
 
-/** Without `ids`, marks them all. */
-export const markRead = async (ctx: Context, viewer: Viewer, ids?: string[]): Promise<void> => {
+/** Each filter narrows it, so with neither it marks them all. */
+export const markRead = async (
+  ctx: Context,
+  viewer: Viewer,
+  { ids, targetId }: { ids?: string[]; targetId?: string },
+): Promise<void> => {
   await ctx.db
     .update(notifications)
     .set({ read: true })
@@ -97,6 +101,7 @@ export const markRead = async (ctx: Context, viewer: Viewer, ids?: string[]): Pr
         eq(notifications.userId, viewer.id),
         not(notifications.read),
         ids && inArray(notifications.id, ids),
+        targetId ? eq(notifications.targetId, targetId) : undefined,
       ),
     );
 };

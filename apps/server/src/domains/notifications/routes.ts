@@ -32,12 +32,12 @@ export const notificationRoutes: Routes = (api, ctx) => {
     {
       schema: {
         operationId: "markRead",
-        body: z.object({ ids: listOf(uuid, IDS_PER_CALL).optional() }),
+        body: z.object({ ids: listOf(uuid, IDS_PER_CALL).optional(), targetId: uuid.optional() }),
         response: { 200: unreadView },
       },
     },
     async ({ viewer, body }) => {
-      await markRead(ctx, viewer, body.ids);
+      await markRead(ctx, viewer, body);
       return { count: await countUnread(ctx, viewer) };
     },
   );
