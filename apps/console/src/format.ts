@@ -11,8 +11,3 @@ export const formatDecision = ({ targetType, action, moderator, createdAt }: Dec
 
 export const formatMoney = (money: Money): string =>
   toMajorUnits(money).toLocaleString("en", { style: "currency", currency: money.currency });
-
-export const BY_CURSOR = {
-  initialPageParam: {} as never,
-  getNextPageParam: (page: { nextCursor: string | null }): string | null => page.nextCursor,
-};

@@ -1,9 +1,10 @@
+import { BY_CURSOR } from "@dfc/client/paging";
 import { listDecisionsInfiniteOptions } from "@dfc/client/queries";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { CaseBrowser } from "../components/case-browser/CaseBrowser";
 import { Pages } from "../components/pages/Pages";
-import { BY_CURSOR, formatDecision } from "../format";
+import { formatDecision } from "../format";
 
 export const DecisionsScreen = (): ReactElement => (
   <Pages

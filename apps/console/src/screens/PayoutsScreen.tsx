@@ -1,3 +1,4 @@
+import { BY_CURSOR } from "@dfc/client/paging";
 import {
   createPayoutMutation,
   listPayableOptions,
@@ -10,7 +11,6 @@ import { Fault } from "../components/fault/Fault";
 import { Pages } from "../components/pages/Pages";
 import { PayoutBatch } from "../components/payout-batch/PayoutBatch";
 import { PayoutLines } from "../components/payout-lines/PayoutLines";
-import { BY_CURSOR } from "../format";
 
 export const PayoutsScreen = (): ReactElement => {
   const queryClient = useQueryClient();

@@ -1,15 +1,16 @@
+import { itemsOf, type Page } from "@dfc/client/paging";
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
 import type { ReactElement, ReactNode } from "react";
 import { Fault } from "../fault/Fault";
 
 type PagesProps<Item> = {
-  query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>, unknown>;
+  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>, unknown>;
   empty: string;
   children: (items: Item[]) => ReactNode;
 };
 
 export const Pages = <Item,>({ query, empty, children }: PagesProps<Item>): ReactElement => {
-  const items = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const items = itemsOf(query.data);
   return (
     <div className="column">
       <Fault error={query.error} />

@@ -1,3 +1,5 @@
+import type { Page } from "@dfc/client/paging";
+import { BY_CURSOR } from "@dfc/client/paging";
 import {
   getReputationOptions,
   listPortfolioInfiniteOptions,
@@ -7,8 +9,6 @@ import type { PortfolioPiece, Reputation, Review } from "@dfc/client/types";
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
 import { type UseQueryResult, useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
-import type { Page } from "@/lib/api/paging";
-import { BY_CURSOR } from "@/lib/api/paging";
 
 type List<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>, unknown>;
 

@@ -1,3 +1,4 @@
+import { BY_CURSOR, itemsOf, type Page } from "@dfc/client/paging";
 import { listMessagesInfiniteOptions } from "@dfc/client/queries";
 import type { Message } from "@dfc/client/types";
 import {
@@ -5,7 +6,6 @@ import {
   type UseInfiniteQueryResult,
   useInfiniteQuery,
 } from "@tanstack/react-query";
-import { BY_CURSOR, itemsOf, type Page } from "@/lib/api/paging";
 
 export type Messages = {
   query: UseInfiniteQueryResult<InfiniteData<Page<Message>>, unknown>;

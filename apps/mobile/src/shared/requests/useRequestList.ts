@@ -1,3 +1,4 @@
+import { BY_CURSOR, type Page } from "@dfc/client/paging";
 import { listRequestsInfiniteOptions } from "@dfc/client/queries";
 import type { RequestSummary } from "@dfc/client/types";
 import {
@@ -5,7 +6,6 @@ import {
   type UseInfiniteQueryResult,
   useInfiniteQuery,
 } from "@tanstack/react-query";
-import { BY_CURSOR, type Page } from "@/lib/api/paging";
 
 /** Open requests by what is due next, then ended ones. Without a role, both sent and received. */
 export const useRequestList = (

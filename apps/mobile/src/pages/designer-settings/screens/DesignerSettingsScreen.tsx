@@ -1,9 +1,9 @@
+import { BY_CURSOR, itemsOf } from "@dfc/client/paging";
 import { getDesignerSettingsOptions, listLedgerInfiniteOptions } from "@dfc/client/queries";
 import { PAYABLE_AFTER_DAYS } from "@dfc/rules/money";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { BY_CURSOR, itemsOf } from "@/lib/api/paging";
 import { Button } from "@/shared/ui/button/Button";
 import { Column } from "@/shared/ui/column/Column";
 import { Divider } from "@/shared/ui/divider/Divider";

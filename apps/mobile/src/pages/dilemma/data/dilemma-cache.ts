@@ -1,8 +1,8 @@
+import { dropItems, itemsOf, mapItems, type Page } from "@dfc/client/paging";
 import { getDilemmaQueryKey } from "@dfc/client/queries";
 import type { Dilemma, DilemmaSummary } from "@dfc/client/types";
 import type { InfiniteData, QueryKey } from "@tanstack/react-query";
 import { invalidate } from "@/lib/api/cache";
-import { dropItems, itemsOf, mapItems, type Page } from "@/lib/api/paging";
 import { queryClient } from "@/lib/api/query-client";
 
 type Cards = InfiniteData<Page<DilemmaSummary>>;

@@ -1,6 +1,6 @@
+import { itemsOf } from "@dfc/client/paging";
 import type { RequestSummary } from "@dfc/client/types";
 import { isRequestOpen } from "@dfc/rules/request-life";
-import { itemsOf } from "@/lib/api/paging";
 import { useRequestList } from "@/shared/requests/useRequestList";
 
 /** The owner's paid requests on a dilemma that still await their designer. */

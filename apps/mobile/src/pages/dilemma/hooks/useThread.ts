@@ -1,3 +1,4 @@
+import { BY_CURSOR, dropItems, itemsOf, type Page } from "@dfc/client/paging";
 import {
   getCommentOptions,
   getCommentQueryKey,
@@ -14,7 +15,6 @@ import {
 import { useState } from "react";
 import { invalidate, patchCache } from "@/lib/api/cache";
 import { isFailure } from "@/lib/api/failure";
-import { BY_CURSOR, dropItems, itemsOf, type Page } from "@/lib/api/paging";
 import { queryClient } from "@/lib/api/query-client";
 import { useLiveEvent } from "@/lib/realtime/live";
 import { arrangeComments } from "../data/thread-order";

@@ -1,5 +1,5 @@
+import { BY_CURSOR } from "@dfc/client/paging";
 import { listFollowingFeedInfiniteOptions, listForYouInfiniteOptions } from "@dfc/client/queries";
-import { BY_CURSOR } from "@/lib/api/paging";
 import { queryClient } from "@/lib/api/query-client";
 import { preloadPicture } from "@/shared/ui/picture/preload-picture";
 

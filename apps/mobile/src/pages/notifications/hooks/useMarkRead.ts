@@ -1,8 +1,8 @@
+import { mapItems, type Page } from "@dfc/client/paging";
 import { markRead } from "@dfc/client/sdk";
 import type { Notification, UnreadCount } from "@dfc/client/types";
 import { type InfiniteData, useMutation } from "@tanstack/react-query";
 import { invalidate, optimistic, patchCache } from "@/lib/api/cache";
-import { mapItems, type Page } from "@/lib/api/paging";
 import { openTarget } from "../target";
 
 type MarkRead = { open: (notification: Notification) => void; markAllRead: () => void };

@@ -1,3 +1,4 @@
+import { BY_CURSOR } from "@dfc/client/paging";
 import { listNotificationsInfiniteOptions } from "@dfc/client/queries";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
@@ -6,7 +7,6 @@ import CheckCheck from "lucide-react-native/icons/check-check";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { invalidate } from "@/lib/api/cache";
-import { BY_CURSOR } from "@/lib/api/paging";
 import { useNow } from "@/shared/hooks/useNow";
 import { useOnlineAction } from "@/shared/hooks/useOnlineAction";
 import { paths } from "@/shared/navigation/paths";

@@ -1,3 +1,4 @@
+import { BY_CURSOR } from "@dfc/client/paging";
 import { listFollowersInfiniteOptions, removeFollowerMutation } from "@dfc/client/queries";
 import type { Person } from "@dfc/client/types";
 import { useInfiniteQuery, useMutation } from "@tanstack/react-query";
@@ -6,7 +7,6 @@ import UsersIcon from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { invalidate } from "@/lib/api/cache";
-import { BY_CURSOR } from "@/lib/api/paging";
 import { useMe } from "@/lib/auth/session";
 import { useOnlineAction } from "@/shared/hooks/useOnlineAction";
 import { PeopleList } from "@/shared/people/people-list/PeopleList";

@@ -1,10 +1,10 @@
+import { BY_CURSOR } from "@dfc/client/paging";
 import { listFollowingInfiniteOptions } from "@dfc/client/queries";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import UsersIcon from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { BY_CURSOR } from "@/lib/api/paging";
 import { PeopleList } from "@/shared/people/people-list/PeopleList";
 import { Screen } from "@/shared/ui/screen/Screen";
 

@@ -1,3 +1,4 @@
+import { BY_CURSOR } from "@dfc/client/paging";
 import { getProfileOptions, listUserDilemmasInfiniteOptions } from "@dfc/client/queries";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { router, useLocalSearchParams } from "expo-router";
@@ -7,7 +8,6 @@ import SofaIcon from "lucide-react-native/icons/sofa";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { invalidate } from "@/lib/api/cache";
-import { BY_CURSOR } from "@/lib/api/paging";
 import { useMe } from "@/lib/auth/session";
 import { ProfileHeader } from "@/pages/profile/components/profile-header/ProfileHeader";
 import { SafetyMenu } from "@/pages/profile/components/safety-menu/SafetyMenu";

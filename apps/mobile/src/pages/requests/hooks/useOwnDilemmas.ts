@@ -1,9 +1,9 @@
+import { BY_CURSOR, itemsOf } from "@dfc/client/paging";
 import { getDilemmaOptions, listUserDilemmasInfiniteOptions } from "@dfc/client/queries";
 import type { DilemmaSummary } from "@dfc/client/types";
 import { canAskAbout } from "@dfc/rules/dilemma-status";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { BY_CURSOR, itemsOf } from "@/lib/api/paging";
 import { useMe } from "@/lib/auth/session";
 import type { QueryProgress } from "@/shared/ui/query-boundary/QueryFallback";
 

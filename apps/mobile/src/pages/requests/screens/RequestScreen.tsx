@@ -1,3 +1,4 @@
+import { itemsOf } from "@dfc/client/paging";
 import { getRequestOptions } from "@dfc/client/queries";
 import { useQuery } from "@tanstack/react-query";
 import { router, useLocalSearchParams } from "expo-router";
@@ -6,7 +7,6 @@ import PenLine from "lucide-react-native/icons/pen-line";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { itemsOf } from "@/lib/api/paging";
 import { paths } from "@/shared/navigation/paths";
 import { useRequestList } from "@/shared/requests/useRequestList";
 import { Button } from "@/shared/ui/button/Button";

@@ -1,9 +1,9 @@
+import type { Page } from "@dfc/client/paging";
 import { unblock } from "@dfc/client/sdk";
 import type { Person } from "@dfc/client/types";
 import { type InfiniteData, useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { optimistic, patchCache } from "@/lib/api/cache";
-import type { Page } from "@/lib/api/paging";
 import { queryClient } from "@/lib/api/query-client";
 import { showToast } from "@/lib/toast";
 

@@ -1,9 +1,9 @@
+import { BY_CURSOR } from "@dfc/client/paging";
 import { listBlockedInfiniteOptions } from "@dfc/client/queries";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import Ban from "lucide-react-native/icons/ban";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { BY_CURSOR } from "@/lib/api/paging";
 import { useOnlineAction } from "@/shared/hooks/useOnlineAction";
 import { Button } from "@/shared/ui/button/Button";
 import { Column } from "@/shared/ui/column/Column";

@@ -1,10 +1,10 @@
+import { BY_CURSOR, itemsOf } from "@dfc/client/paging";
 import { listDesignersInfiniteOptions } from "@dfc/client/queries";
 import type { StyleId } from "@dfc/rules/catalog";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { BY_CURSOR, itemsOf } from "@/lib/api/paging";
 import { useMe } from "@/lib/auth/session";
 import { useCatalogNames } from "@/lib/i18n/useCatalogNames";
 import { DesignerCard } from "@/shared/cards/designer-card/DesignerCard";

@@ -1,10 +1,10 @@
+import { mapItems, type Page } from "@dfc/client/paging";
 import { getProfileQueryKey } from "@dfc/client/queries";
 import { follow, unfollow } from "@dfc/client/sdk";
 import type { Designer, Profile } from "@dfc/client/types";
 import type { InfiniteData } from "@tanstack/react-query";
 import { useMutation } from "@tanstack/react-query";
 import { invalidate, optimistic, patchCache } from "@/lib/api/cache";
-import { mapItems, type Page } from "@/lib/api/paging";
 import { queryClient } from "@/lib/api/query-client";
 
 type DesignerList = Page<Designer> | InfiniteData<Page<Designer>>;

@@ -1,8 +1,8 @@
+import { itemsOf } from "@dfc/client/paging";
 import type { Profile } from "@dfc/client/types";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { describeFailure } from "@/lib/api/failure";
-import { itemsOf } from "@/lib/api/paging";
 import { paths } from "@/shared/navigation/paths";
 import { Column } from "@/shared/ui/column/Column";
 import { Notice } from "@/shared/ui/notice/Notice";

@@ -1,3 +1,4 @@
+import { BY_CURSOR } from "@dfc/client/paging";
 import { listNotificationsInfiniteOptions } from "@dfc/client/queries";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { callsTo, page, refusal, serve } from "@test/fake-server";
@@ -5,7 +6,6 @@ import { renderScreen, setOnline } from "@test/render-screen";
 import { fireEvent, screen } from "@testing-library/react-native";
 import Bell from "lucide-react-native/icons/bell";
 import { FlatList } from "react-native";
-import { BY_CURSOR } from "@/lib/api/paging";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { Text } from "@/shared/ui/text/Text";
 import { PagedList } from "./PagedList";

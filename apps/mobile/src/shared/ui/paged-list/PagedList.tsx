@@ -1,10 +1,10 @@
+import { itemsOf, type Page } from "@dfc/client/paging";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
 import { type ComponentType, type ReactElement, type Ref, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, RefreshControl, StyleSheet, useWindowDimensions, View } from "react-native";
 import { isFailure } from "@/lib/api/failure";
-import { itemsOf, type Page } from "@/lib/api/paging";
 import { useOnlineAction } from "@/shared/hooks/useOnlineAction";
 import { Button } from "@/shared/ui/button/Button";
 import { Column } from "@/shared/ui/column/Column";

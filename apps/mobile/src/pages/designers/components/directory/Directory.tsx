@@ -1,3 +1,4 @@
+import { BY_CURSOR, itemsOf } from "@dfc/client/paging";
 import { listDesignersInfiniteOptions, listRisingOptions } from "@dfc/client/queries";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
@@ -6,7 +7,6 @@ import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { BY_CURSOR, itemsOf } from "@/lib/api/paging";
 import { useMe } from "@/lib/auth/session";
 import { useCatalogNames } from "@/lib/i18n/useCatalogNames";
 import { DesignerCard } from "@/shared/cards/designer-card/DesignerCard";

@@ -1,10 +1,10 @@
+import { BY_CURSOR } from "@dfc/client/paging";
 import { listDesignerFeedbackInfiniteOptions } from "@dfc/client/queries";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import MessageSquareText from "lucide-react-native/icons/message-square-text";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { BY_CURSOR } from "@/lib/api/paging";
 import { paths } from "@/shared/navigation/paths";
 import { Column } from "@/shared/ui/column/Column";
 import { PagedList } from "@/shared/ui/paged-list/PagedList";

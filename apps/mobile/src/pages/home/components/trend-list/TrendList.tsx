@@ -1,3 +1,4 @@
+import { BY_CURSOR, type Page } from "@dfc/client/paging";
 import { getTrendingQueryKey } from "@dfc/client/queries";
 import { getTrending } from "@dfc/client/sdk";
 import { useInfiniteQuery } from "@tanstack/react-query";
@@ -6,7 +7,6 @@ import TrendingUpIcon from "lucide-react-native/icons/trending-up";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { BY_CURSOR, type Page } from "@/lib/api/paging";
 import { POST_BUTTON_SPACE } from "@/pages/home/components/post-button/PostButton";
 import { TrendRow } from "@/pages/home/components/trend-row/TrendRow";
 import type { Interest } from "@/pages/home/hooks/useInterest";

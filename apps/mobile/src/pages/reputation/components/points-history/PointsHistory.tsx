@@ -1,10 +1,10 @@
+import { BY_CURSOR } from "@dfc/client/paging";
 import { listHistoryInfiniteOptions } from "@dfc/client/queries";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import Sprout from "lucide-react-native/icons/sprout";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { BY_CURSOR } from "@/lib/api/paging";
 import { useMe } from "@/lib/auth/session";
 import { paths } from "@/shared/navigation/paths";
 import { BestStyles } from "@/shared/reputation/best-styles/BestStyles";

@@ -1,3 +1,4 @@
+import { itemsOf } from "@dfc/client/paging";
 import type { Profile } from "@dfc/client/types";
 import { TEXT_LIMITS } from "@dfc/rules/limits";
 import { router } from "expo-router";
@@ -5,7 +6,6 @@ import Lock from "lucide-react-native/icons/lock";
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { itemsOf } from "@/lib/api/paging";
 import { useMe } from "@/lib/auth/session";
 import { useCheckouts } from "@/lib/billing/checkouts";
 import { useTierPrice } from "@/lib/billing/useTiers";

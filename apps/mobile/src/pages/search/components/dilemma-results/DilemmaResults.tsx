@@ -1,10 +1,10 @@
+import { BY_CURSOR } from "@dfc/client/paging";
 import { searchDilemmasInfiniteOptions } from "@dfc/client/queries";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import SearchIcon from "lucide-react-native/icons/search";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { BY_CURSOR } from "@/lib/api/paging";
 import type { SearchFilters } from "@/pages/search/hooks/useSearchFilters";
 import { DilemmaList } from "@/shared/cards/dilemma-list/DilemmaList";
 import { paths } from "@/shared/navigation/paths";

@@ -1,10 +1,10 @@
+import { BY_CURSOR } from "@dfc/client/paging";
 import { searchPeopleInfiniteOptions } from "@dfc/client/queries";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import UsersIcon from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { BY_CURSOR } from "@/lib/api/paging";
 import { paths } from "@/shared/navigation/paths";
 import { PeopleList } from "@/shared/people/people-list/PeopleList";
 
