@@ -4,6 +4,7 @@ import { type ReactElement, type ReactNode, type RefObject, useRef, useState } f
 import { Platform, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 import {
   type CommonZoomState,
   ResumableZoom,
@@ -49,6 +50,11 @@ export const ZoomFrame = ({
     "worklet";
     scale.set(state.scale);
   };
+  // The library calls this one on the UI thread, unlike its taps.
+  const passSwipe = (direction: SwipeDirection): void => {
+    "worklet";
+    if (onSwipe) scheduleOnRN(onSwipe, direction);
+  };
   const pointing = Gesture.Tap()
     .withTestId("point")
     .enabled(Boolean(onPoint))
@@ -76,7 +82,7 @@ export const ZoomFrame = ({
         panEnabled={!controls}
         // The library's long press can't be turned off, and would swallow a drag that starts slowly.
         longPressDuration={HOUR_MS}
-        onSwipe={onSwipe}
+        onSwipe={onSwipe && passSwipe}
         onUpdate={noteScale}
       >
         <GestureDetector gesture={pointing}>
