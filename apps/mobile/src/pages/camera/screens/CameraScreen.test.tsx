@@ -5,7 +5,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Camera } from "expo-camera";
 import { startActivityAsync } from "expo-intent-launcher";
 import { openSettings } from "expo-linking";
-import { AppState, Platform } from "react-native";
+import { AppState, Dimensions, Platform } from "react-native";
 import { placeCameraOrder, takeStrayShots } from "@/lib/uploads/camera-order";
 import { CameraScreen } from "./CameraScreen";
 
@@ -52,7 +52,15 @@ const camera = () => screen.getByTestId("camera");
 const moveApp = (state) =>
   act(async () => jest.mocked(AppState.addEventListener).mock.lastCall[1](state));
 
+const turnPhone = () =>
+  act(() => {
+    const { width, height, ...rest } = Dimensions.get("window");
+    Dimensions.set({ window: { ...rest, width: height, height: width } });
+  });
+const UPRIGHT = Dimensions.get("window");
+
 beforeEach(() => {
+  Dimensions.set({ window: UPRIGHT });
   Object.assign(mockGranted, { camera: true, microphone: true });
   let count = 0;
   mockLens.takePictureAsync.mockImplementation(async () => ({ uri: `shot-${++count}` }));
@@ -123,6 +131,39 @@ test("with the microphone denied, a video is silent and says so", async () => {
   await press("Stop recording");
   await press("Use video");
   expect(onShot).toHaveBeenCalledWith({ uri: "clip", kind: "video" });
+});
+
+test("the preview has the sensor's shape, whichever way the phone is held", async () => {
+  const measure = (layout) =>
+    fireEvent(screen.getByTestId("viewfinder"), "layout", { nativeEvent: { layout } });
+  show();
+  await screen.findByTestId("camera");
+  measure({ width: 390, height: 600 });
+  expect(camera()).toHaveStyle({ width: 390, height: 520 });
+  turnPhone();
+  measure({ width: 500, height: 360 });
+  expect(camera()).toHaveStyle({ width: 480, height: 360 });
+});
+
+test("turning the phone starts the video camera again, but not during a recording", async () => {
+  show();
+  await press("Video", "radio");
+  const upright = camera();
+  turnPhone();
+  const sideways = camera();
+  expect(sideways === upright).toBe(false);
+  await press("Start recording");
+  turnPhone();
+  expect(camera() === sideways).toBe(true);
+});
+
+test("the camera rests while a clip replays, and records again afterwards", async () => {
+  show();
+  await press("Video", "radio");
+  for (const name of ["Start recording", "Stop recording"]) await press(name);
+  expect(screen.queryByTestId("camera")).toBeNull();
+  for (const name of ["Retake", "Start recording"]) await press(name);
+  expect(mockLens.recordAsync).toHaveBeenCalledTimes(2);
 });
 
 test("leaving the app ends a recording and keeps it", async () => {

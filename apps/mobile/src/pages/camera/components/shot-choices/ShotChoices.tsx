@@ -26,7 +26,7 @@ export const ShotChoices = ({ shot, order, onClear }: ShotChoicesProps): ReactEl
 
   return (
     <>
-      <Row gap="md">
+      <Row gap="md" canWrap>
         <Button
           variant="inset"
           icon={RotateCcw}
@@ -52,4 +52,4 @@ export const ShotChoices = ({ shot, order, onClear }: ShotChoicesProps): ReactEl
   );
 };
 
-const styles = StyleSheet.create({ half: { flex: 1 } });
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 136 } });

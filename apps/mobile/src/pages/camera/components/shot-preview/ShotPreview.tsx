@@ -6,7 +6,7 @@ import type { Source } from "@/lib/uploads/attachment";
 import { ClipReplay } from "@/shared/media-input/clip-replay/ClipReplay";
 import { themed } from "@/theme/themed";
 
-/** Covers the viewfinder, which keeps running so that the next shot needs no wait. */
+/** Covers the viewfinder, which keeps running behind a photo so that the next needs no wait. */
 export const ShotPreview = ({ shot: { uri, kind } }: { shot: Source }): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();

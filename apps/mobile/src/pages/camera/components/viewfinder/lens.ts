@@ -18,6 +18,7 @@ export type ViewfinderProps = {
   facing: Facing;
   flash: Flash;
   isMuted: boolean;
+  isSideways: boolean;
   onReady: () => void;
   onFail: () => void;
 };
