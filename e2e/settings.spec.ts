@@ -15,6 +15,29 @@ test("the theme and language outlive a restart", async ({ world, open }) => {
   await expect(page.locator("html")).toHaveCSS("color-scheme", "light");
 });
 
+test("leaving Edit profile asks before it drops typed text, and saving doesn't", async ({
+  world,
+  open,
+}) => {
+  const person = await world.join();
+  const page = await open(person, "/profile");
+  const bio = page.getByRole("textbox", { name: "Bio" });
+  await button(page, "Edit").click();
+  await bio.fill("Painter of doors.");
+  await button(page, "Back").click();
+  await button(page, "Cancel").click();
+  await expect(bio).toHaveValue("Painter of doors.");
+  await page.goBack();
+  await button(page, "Discard").click();
+  await expect(page).toHaveURL("/app/profile");
+
+  await button(page, "Edit").click();
+  await bio.fill("Mender of chairs.");
+  await button(page, "Save").click();
+  await expect(page).toHaveURL("/app/profile");
+  await expect(shown(page, "Mender of chairs.")).toBeVisible();
+});
+
 test("Settings lists blocked people, and unblocks them", async ({ world, open }) => {
   const [person, other] = await Promise.all([world.join(), world.join()]);
   await person.put(`/users/${other.id}/block`);

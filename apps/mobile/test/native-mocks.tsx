@@ -18,6 +18,7 @@ jest.mock("react-native-reanimated", () => ({
 }));
 jest.mock("@gorhom/bottom-sheet", () => require("./fake-sheet"));
 jest.mock("expo-router", () => require("./fake-router"));
+jest.mock("expo-router/react-navigation", () => ({ usePreventRemove: () => {} }));
 
 // FlashList draws nothing until it has measured itself. FlatList would add rows on a timer, so
 // it is told to draw them all at once.

@@ -3,7 +3,8 @@ import { profileInput } from "@dfc/rules/inputs/profile";
 import { TEXT_LIMITS } from "@dfc/rules/limits";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useMutation } from "@tanstack/react-query";
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
 import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -28,6 +29,7 @@ const profileText = profileInput.pick({ handle: true, bio: true });
 export const EditProfileScreen = (): ReactElement => {
   const { t } = useTranslation();
   const me = useMe();
+  const navigation = useNavigation();
   const { whenOnline } = useOnlineAction();
   const form = useForm({
     resolver: zodResolver(profileText),
@@ -55,24 +57,21 @@ export const EditProfileScreen = (): ReactElement => {
     }),
   );
 
-  const leave = async (): Promise<void> => {
-    if (
-      !hasChanges ||
-      (await askToConfirm({
-        title: t("profile.discard"),
-        confirmLabel: t("profile.discardConfirm"),
-        isDanger: true,
-      }))
-    )
-      goBack();
-  };
+  // Every way back comes through here: the header's, Android's and the swipe on iOS.
+  usePreventRemove(hasChanges && !save.isPending && !save.isSuccess, async ({ data }) => {
+    const isConfirmed = await askToConfirm({
+      title: t("profile.discard"),
+      confirmLabel: t("profile.discardConfirm"),
+      isDanger: true,
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
   const avatarUrl = newPhoto?.pictures?.thumb ?? (isPhotoRemoved ? null : me.avatarUrl);
 
   return (
     <Screen
       title={t("profile.editTitle")}
       isScroll
-      onBack={leave}
       footer={
         <Button
           label={t("common.save")}
