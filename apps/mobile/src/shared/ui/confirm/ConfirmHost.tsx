@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView } from "react-native";
+import { ScrollView } from "react-native";
 import { Button } from "@/shared/ui/button/Button";
 import { Column } from "@/shared/ui/column/Column";
+import { Overlay } from "@/shared/ui/overlay/Overlay";
 import { Panel } from "@/shared/ui/panel/Panel";
 import { Text } from "@/shared/ui/text/Text";
 import { SPACE } from "@/theme/scales";
@@ -17,7 +18,7 @@ export const ConfirmHost = (): ReactElement | null => {
   const { title, message, confirmLabel, cancelLabel, isDanger, answer } = question;
 
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => answer(false)}>
+    <Overlay transparent aria-label={title} onRequestClose={() => answer(false)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
         <Panel padding="xl" gap="lg" style={styles.dialog}>
           <Text variant="heading" role="heading">
@@ -38,7 +39,7 @@ export const ConfirmHost = (): ReactElement | null => {
           </Column>
         </Panel>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 };
 

@@ -2,7 +2,7 @@ import { BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { Keyboard, StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column } from "@/shared/ui/column/Column";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
@@ -31,9 +31,14 @@ export const SheetPanel = ({ isOpen, onClose, title, children }: SheetProps): Re
   useDismissKey(isOpen, onClose);
 
   useEffect(() => {
-    if (isOpen) modal.current?.present();
-    // Dismissing a sheet that is not showing would stop it from ever opening.
-    else if (isPresented.current) modal.current?.dismiss();
+    if (isOpen) {
+      // A sheet makes room only for a keyboard that its own field raised.
+      Keyboard.dismiss();
+      modal.current?.present();
+    } else if (isPresented.current) {
+      // Dismissing a sheet that is not showing would stop it from ever opening.
+      modal.current?.dismiss();
+    }
     isPresented.current = isOpen;
   }, [isOpen]);
 

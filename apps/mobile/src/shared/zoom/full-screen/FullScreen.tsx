@@ -1,11 +1,12 @@
 import X from "lucide-react-native/icons/x";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, View } from "react-native";
+import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column } from "@/shared/ui/column/Column";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
+import { Overlay } from "@/shared/ui/overlay/Overlay";
 import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
 import { BAR_HEIGHT, CONTENT_WIDTH, SPACE } from "@/theme/scales";
@@ -37,13 +38,7 @@ export const FullScreen = ({
     paddingRight: right,
   };
   return (
-    <Modal
-      aria-label={title}
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    <Overlay aria-label={title} animationType="fade" onRequestClose={onClose}>
       {/* On Android a modal is a window of its own, which gestures don't otherwise reach. */}
       <GestureHandlerRootView style={[styles.page, safeArea]}>
         <Row gap="xs" style={styles.bar}>
@@ -60,7 +55,7 @@ export const FullScreen = ({
           </Column>
         )}
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 };
 

@@ -1,7 +1,7 @@
 import PaintRoller from "lucide-react-native/icons/paint-roller";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { Button } from "@/shared/ui/button/Button";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { Sheet } from "@/shared/ui/sheet/Sheet";
@@ -20,17 +20,13 @@ export const OptionColour = ({ label, value, onChange }: OptionColourProps): Rea
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const close = (): void => setIsOpen(false);
-  const open = (): void => {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  };
   return (
     <>
       <Tap
         label={label}
         accessibilityHint={value ?? undefined}
         style={styles.button}
-        onPress={open}
+        onPress={() => setIsOpen(true)}
       >
         {value ? (
           <Swatch color={value} size={ICON_SIZE.lg} />

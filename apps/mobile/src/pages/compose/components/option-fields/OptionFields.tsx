@@ -3,7 +3,7 @@ import ImagePlus from "lucide-react-native/icons/image-plus";
 import X from "lucide-react-native/icons/x";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { Attachment } from "@/lib/uploads/attachment";
 import { AddTile } from "@/shared/media-input/add-tile/AddTile";
 import { MediaTile } from "@/shared/media-input/media-tile/MediaTile";
@@ -61,10 +61,7 @@ export const OptionFields = ({
           icon={ImagePlus}
           label={t("compose.poll.addPicture", { number })}
           isLabelHidden
-          onPress={() => {
-            Keyboard.dismiss();
-            setIsPicking(true);
-          }}
+          onPress={() => setIsPicking(true)}
         />
       )}
     </View>

@@ -64,14 +64,7 @@ export const PinBar = ({
           onChangeText={type}
         />
       </Column>
-      <Tap
-        label={t("annotate.details")}
-        style={styles.details}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
-      >
+      <Tap label={t("annotate.details")} style={styles.details} onPress={() => setIsOpen(true)}>
         {pin.swatch ? (
           <Swatch color={pin.swatch} size={24} />
         ) : (
