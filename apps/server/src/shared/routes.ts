@@ -29,6 +29,12 @@ export type Routes = (api: Api, ctx: Context) => void;
 
 export const idParams = z.object({ id: uuid });
 
+/** `?style=` with no value is no filter. */
+export const filter = <Choice extends z.ZodType>(
+  choice: Choice,
+): z.ZodOptional<z.ZodPreprocess<z.ZodOptional<Choice>>> =>
+  z.preprocess((value) => value || undefined, choice.optional()).optional();
+
 export const isoTime = z.iso.datetime();
 
 /** The reply of a route that has nothing to say. Its handler returns `OK`. */

@@ -70,6 +70,21 @@ test.each([
   expect(await Promise.all(urlsOf(kept).map((url) => statusOf(url)))).toEqual([200, 200]);
 });
 
+test("a photo that the owner removes leaves the pinned feedback too", async () => {
+  const { owner, dilemma } = await delivered();
+  const stranger = await community.join(undefined, { styles: dilemma.styles });
+  const pinned = async () => (await stranger.all(`/dilemmas/${dilemma.id}/comments`))[0].images;
+  const [photo, sketch] = await pinned();
+  expect(await statusOf(photo.media.url)).toBe(200);
+
+  await owner.patch(`/dilemmas/${dilemma.id}`, { media: [] });
+  expect(await statusOf(photo.media.url)).toBe(404);
+  expect(await pinned()).toMatchObject([{ mediaId: sketch.mediaId }]);
+  expect(JSON.stringify(await stranger.all("/feed/designer-feedback"))).not.toContain(
+    photo.mediaId,
+  );
+});
+
 test("a designer who is blocked loses the requester's words and photos", async () => {
   const { owner, designer, path } = await delivered();
   await owner.put(`${path}/rating`, { rating: 1, review: "Secret review" });

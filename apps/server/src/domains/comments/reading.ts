@@ -9,7 +9,7 @@ import { mapPage, PAGE_FETCH_SQL, type Page, readCursor, toPage } from "#shared/
 import { found } from "#shared/refusal";
 import type { Viewer } from "#shared/viewer";
 import { asViewer, canSeeComment, canSeeDilemma, VIEWER } from "#shared/visibility";
-import { type ImageFacts, imageFactsOf, presentImages } from "./images";
+import { type ImageFacts, pinnedImageFacts, presentImages } from "./images";
 import type { CommentView } from "./views";
 
 const DILEMMA_ID = param("dilemmaId", "uuid");
@@ -32,7 +32,7 @@ const commentsWhere = (condition: SQL): BatchedStatement<CommentFacts> =>
       comments.hidden_at is not null as hidden, array[${THREAD_ORDER}] as "sortKey",
       helpful_count > 0 and exists (select from helpful_marks
         where comment_id = comments.id and user_id = ${VIEWER.id}) as "isMarkedHelpful",
-      case when request_id is not null then ${imageFactsOf(sql`comments.request_id`)} end as images
+      case when request_id is not null then ${pinnedImageFacts(sql`comments.request_id`)} end as images
     from comments join users on users.id = comments.author_id
     where ${condition} and ${canSeeComment()}
     order by ${THREAD_ORDER} limit ${PAGE_FETCH_SQL}`);

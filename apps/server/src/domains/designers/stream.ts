@@ -1,5 +1,5 @@
 import { and, desc, eq, isNotNull, sql } from "drizzle-orm";
-import { imageFactsOf, presentImages } from "#domains/comments/images";
+import { pinnedImageFacts, presentImages } from "#domains/comments/images";
 import { comments } from "#domains/comments/tables";
 import { dilemmas } from "#domains/dilemmas/tables";
 import { personColumns, presentPerson } from "#domains/people/present";
@@ -25,7 +25,7 @@ const selectFeedback = statement((db) =>
       body: comments.body,
       createdAt: comments.createdAt,
       dilemma: { id: dilemmas.id, title: dilemmas.title, styles: dilemmas.styles },
-      images: imageFactsOf(sql`comments.request_id and image.sort_index = 0`),
+      images: pinnedImageFacts(sql`comments.request_id`, sql`image.sort_index = 0`),
     })
     .from(comments)
     .innerJoin(dilemmas, eq(dilemmas.id, comments.dilemmaId))
@@ -52,6 +52,8 @@ export const listDesignerFeedback = async (
   const rows = await selectFeedback(ctx, { ...readNewestFirstCursor(cursor), ...asViewer(viewer) });
   return toNewestFirstPage(rows, ({ images, ...row }) => ({
     ...row,
+    dilemmaId: row.dilemma.id,
+    authorId: row.author.id,
     author: presentPerson(row.author),
     image: presentImages(ctx, viewer, images)[0] ?? null,
     createdAt: row.createdAt.toISOString(),

@@ -6,7 +6,7 @@ import { mediaView } from "#domains/media/views";
 import { personView } from "#domains/people/views";
 import { stylePointsView, trackRecordView } from "#domains/reputation/views";
 import { pageQuery } from "#shared/paging";
-import { isoTime } from "#shared/routes";
+import { filter, isoTime } from "#shared/routes";
 
 export const designerSettingsView = z
   .object({
@@ -43,6 +43,8 @@ export type DesignerView = z.output<typeof designerView>;
 export const feedbackCardView = z
   .object({
     id: z.string(),
+    dilemmaId: z.string(),
+    authorId: z.string(),
     author: personView,
     body: z.string(),
     image: annotatedImageView.nullable(),
@@ -54,17 +56,18 @@ export type FeedbackCardView = z.output<typeof feedbackCardView>;
 
 /** Without `style`, designers are ranked for the viewer's styles. `forStyles` ranks without filtering. */
 export const directoryQuery = pageQuery.extend({
-  style: styleId.optional(),
+  style: filter(styleId),
   forStyles: z
     .preprocess((value) => [value].flat(), listOf(styleId, COUNT_LIMITS.interestStyles))
     .optional(),
-  maxTier: tierId.optional(),
-  maxDays: z.coerce
-    .number()
-    .int()
-    .min(COUNT_LIMITS.turnaroundDays.min)
-    .max(COUNT_LIMITS.turnaroundDays.max)
-    .optional(),
-  accepting: z.enum(["true", "false"]).optional(),
+  maxTier: filter(tierId),
+  maxDays: filter(
+    z.coerce
+      .number()
+      .int()
+      .min(COUNT_LIMITS.turnaroundDays.min)
+      .max(COUNT_LIMITS.turnaroundDays.max),
+  ),
+  accepting: filter(z.enum(["true", "false"])),
 });
 export type DirectoryQuery = z.output<typeof directoryQuery>;

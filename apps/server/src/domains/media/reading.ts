@@ -19,13 +19,16 @@ const isVisibleInPlace = sql`(media_items.deleted_at is null and case
   else exists (select from dilemmas
     where dilemmas.id = media_items.dilemma_id and ${canSeeDilemma(READER)}) end)`;
 
-/** The requester keeps a delivery's photos for good. Everyone else needs to see its dilemma. */
+/**
+ * The requester keeps a delivery's photos for good. Everyone else needs to see its dilemma, and a
+ * photo that the owner has removed stays between the two.
+ */
 const isVisibleInDelivery = sql`(reader.id is not null and exists (
   select from feedback_images image join feedback_requests request on request.id = image.request_id
   where image.media_id = media_items.id and (
     reader.id = request.requester_id
     or exists (select from dilemmas where dilemmas.id = request.dilemma_id and ${canSeeDilemma(READER)}
-      and (reader.id = request.designer_id or exists (select from comments
+      and (reader.id = request.designer_id or media_items.deleted_at is null and exists (select from comments
         where comments.request_id = request.id and ${canSeeComment(READER)}))))))`;
 
 const selectFile = rawStatement<{ byteSize: number }>(sql`

@@ -1,7 +1,7 @@
 import { designerShareOf } from "@dfc/rules/money";
 import { and, eq, type SQL, sql } from "drizzle-orm";
 import * as z from "zod";
-import { type ImageFacts, imageFactsOf, presentImages } from "#domains/comments/images";
+import { type ImageFacts, imageFactsWhere, presentImages } from "#domains/comments/images";
 import { dilemmas } from "#domains/dilemmas/tables";
 import { mediaFactsOf, presentMedia } from "#domains/media/present";
 import { personColumns, presentPerson } from "#domains/people/present";
@@ -48,7 +48,7 @@ const requestsWhere = (condition: SQL, images: SQL<ImageFacts[] | null>) =>
 
 const selectOne = requestsWhere(
   eq(feedbackRequests.id, param("id", "uuid")),
-  imageFactsOf(sql`feedback_requests.id`),
+  imageFactsWhere(sql`image.request_id = feedback_requests.id`),
 );
 
 const selectPage = requestsWhere(

@@ -1,5 +1,5 @@
 import { and, desc, eq, not, type SQL, sql } from "drizzle-orm";
-import { type ImageFacts, imageFactsOf, presentImages } from "#domains/comments/images";
+import { type ImageFacts, pinnedImageFacts, presentImages } from "#domains/comments/images";
 import { users } from "#domains/people/tables";
 import type { Context } from "#shared/context";
 import {
@@ -18,7 +18,7 @@ type ContentFacts = Omit<Content, "images"> & { images: ImageFacts[] | null };
 /** What `target_type` and `target_id` name, whoever may see it. */
 const CONTENT = sql<ContentFacts | null>`(select json_build_object('handle', users.handle, 'text', subject.text,
     'dilemmaId', subject.dilemma_id, 'isHidden', subject.hidden_at is not null,
-    'images', ${imageFactsOf(sql`subject.request_id`)})
+    'images', ${pinnedImageFacts(sql`subject.request_id`)})
   from (
     select author_id, body as text, dilemma_id, request_id, hidden_at, deleted_at from comments where id = target_id and target_type = 'comment'
     union all select owner_id, title, id, null, hidden_at, deleted_at from dilemmas where id = target_id and target_type = 'dilemma'

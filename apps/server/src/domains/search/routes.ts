@@ -1,17 +1,10 @@
 import { roomId, storeId, styleId, text } from "@dfc/rules/inputs/fields";
 import { TEXT_LIMITS } from "@dfc/rules/limits";
-import * as z from "zod";
 import { dilemmaCardView } from "#domains/dilemmas/views";
 import { personView } from "#domains/people/views";
 import { pageOf, pageQuery } from "#shared/paging";
-import type { Routes } from "#shared/routes";
+import { filter, type Routes } from "#shared/routes";
 import { searchDilemmas, searchPeople } from "./finding";
-
-/** `?style=` with no value is no filter. */
-const filter = <Choice extends z.ZodType>(
-  choice: Choice,
-): z.ZodOptional<z.ZodPreprocess<z.ZodOptional<Choice>>> =>
-  z.preprocess((value) => value || undefined, choice.optional()).optional();
 
 const keywordQuery = pageQuery.extend({ q: text(TEXT_LIMITS.search).optional() });
 const dilemmaQuery = keywordQuery.extend({
