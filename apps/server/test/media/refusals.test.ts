@@ -32,6 +32,11 @@ test.each([
   ["a cut-off AVIF", "media_damaged", () => cutOff(photo("avif"))],
   ["a cut-off GIF", "media_damaged", () => cutOff(photo("gif"))],
   ["a cut-off HEIC", "media_damaged", () => seedFile("display-p3.heic").subarray(0, 1050)],
+  [
+    "a HEIC that lacks only its end",
+    "media_damaged",
+    () => seedFile("display-p3.heic").subarray(0, -2),
+  ],
   ["a cut-off MP4 with its index last", "media_damaged", () => cutOff(clip())],
   ["a cut-off MP4 with its index first", "media_damaged", () => cutOff(indexFirstClip())],
   ["a cut-off WebM", "media_damaged", () => cutOff(seedFile("browser-recording.webm"))],

@@ -41,8 +41,8 @@ const stepOverElement: StepReader = (header: Buffer, remaining: number): Step =>
 const STEP_READERS: Record<VideoFormat, StepReader> = { mp4: stepOverBox, webm: stepOverElement };
 
 /**
- * Whether a video ends before its own structure says that it should. The demuxer would take such a
- * file for a shorter clip. Reads synchronously, so call it from a worker.
+ * Whether a video, or a HEIC in its MP4 boxes, ends before its own structure says that it should. The
+ * demuxer would take such a file for a shorter clip. Reads synchronously, so call it from a worker.
  */
 export const isCutShort = (path: string, format: VideoFormat): boolean => {
   const file = openSync(path, "r");

@@ -2,6 +2,7 @@
 import { readFile } from "node:fs/promises";
 import { workerData } from "node:worker_threads";
 import heic from "heic-decode";
+import { isCutShort } from "./cut-short";
 import { MediaFault } from "./fault";
 import { reportOutcome } from "./off-thread";
 
@@ -10,6 +11,8 @@ export type HeicTask = { path: string; imageIndex: number };
 export type HeicPixels = { width: number; height: number; data: Uint8ClampedArray<ArrayBuffer> };
 
 const decode = async ({ path, imageIndex }: HeicTask): Promise<HeicPixels> => {
+  // The decoder would fill the missing tiles with green.
+  if (isCutShort(path, "mp4")) throw new MediaFault("media_damaged");
   const image = (await heic.all({ buffer: await readFile(path) }))[imageIndex];
   if (!image) throw new MediaFault("media_damaged");
   return image.decode();
