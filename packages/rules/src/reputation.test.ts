@@ -1,6 +1,14 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { EVENT_KINDS, levelOf, progressOf, scoreOf, totalsAfter, totalsOf } from "./reputation";
+import {
+  EVENT_KINDS,
+  EVENT_POINTS,
+  levelOf,
+  progressOf,
+  scoreOf,
+  totalsAfter,
+  totalsOf,
+} from "./reputation";
 import { DAY_MS, HOUR_MS } from "./time";
 
 test.each([
@@ -38,20 +46,34 @@ test("no 30 days hold more than 75 from one giver, nor any day more than 40 from
     ),
     giverId: fc.constantFrom("a", "b", "c"),
     waitHours: fc.constantFrom(...Array(20).fill(0), 1, 23, 24, 29 * 24),
+    /** An earlier line to withdraw, or to restore. */
+    toggled: fc.nat(),
   });
   const check = (causes) => {
     const history = [];
+    const standing = () => history.filter((line) => !line.isWithdrawn);
     let now = 0;
-    const gained = (windowMs, counts) =>
-      history
-        .filter((line) => line.createdAt > now - windowMs && counts(line))
-        .reduce((total, line) => total + Math.max(0, line.points), 0);
-    for (const { waitHours, ...rest } of causes) {
+    for (const { waitHours, toggled, ...rest } of causes) {
       now += waitHours * HOUR_MS;
-      const event = { ...rest, createdAt: new Date(now) };
-      history.push({ ...event, points: scoreOf(event, history) });
-      expect(gained(30 * DAY_MS, (line) => line.giverId === event.giverId)).toBeLessThanOrEqual(75);
+      const event = { ...rest, points: EVENT_POINTS[rest.kind], createdAt: new Date(now) };
+      history.push({ ...event, points: scoreOf(event, standing()) });
+      const line = history[toggled % history.length];
+      if (line.isWithdrawn) line.points = scoreOf(line, standing());
+      line.isWithdrawn = !line.isWithdrawn;
+    }
+    for (const { createdAt: end, giverId } of history) {
+      const gained = (windowMs, counts) =>
+        standing()
+          .filter(
+            (line) => line.createdAt <= end && line.createdAt > end - windowMs && counts(line),
+          )
+          .reduce((total, line) => total + Math.max(0, line.points), 0);
+      expect(gained(30 * DAY_MS, (line) => line.giverId === giverId)).toBeLessThanOrEqual(75);
       expect(gained(DAY_MS, (line) => line.kind === "member_helpful")).toBeLessThanOrEqual(40);
+    }
+    for (const line of standing()) {
+      const others = standing().filter((other) => other !== line);
+      expect(scoreOf(line, others)).toBe(line.points);
     }
   };
   fc.assert(fc.property(fc.array(cause, { minLength: 80, maxLength: 120 }), check), {
@@ -62,7 +84,8 @@ test("no 30 days hold more than 75 from one giver, nor any day more than 40 from
 
 test("a giver's cap softens no penalty, and lifts after exactly 30 days", () => {
   const history = [{ kind: "credit", giverId: "a", createdAt: new Date(0), points: 75 }];
-  const score = (kind, at) => scoreOf({ kind, giverId: "a", createdAt: new Date(at) }, history);
+  const score = (kind, at) =>
+    scoreOf({ kind, giverId: "a", points: EVENT_POINTS[kind], createdAt: new Date(at) }, history);
   expect(score("rated_1", 1)).toBe(-10);
   expect(score("credit", 30 * DAY_MS - 1)).toBe(0);
   expect(score("credit", 30 * DAY_MS)).toBe(25);

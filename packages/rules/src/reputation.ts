@@ -40,39 +40,44 @@ export const LEVEL_NEEDS: Record<Level, Standing> = {
   master: { points: 2000, peopleHelped: 75 },
 };
 
-type Cause = { kind: EventKind; giverId: string | null; createdAt: Date };
+type Scored = { kind: EventKind; giverId: string | null; points: number; createdAt: Date };
+type Cap = { points: number; windowMs: number };
+
+/** What the fullest window that holds this moment has left. */
+const roomAt = (moment: Date, { points, windowMs }: Cap, gains: readonly Scored[]): number => {
+  const isInWindow = (time: Date, end: Date): boolean =>
+    time <= end && time > addMs(end, -windowMs);
+  const gainedBy = (end: Date): number =>
+    gains.reduce((sum, gain) => (isInWindow(gain.createdAt, end) ? sum + gain.points : sum), 0);
+  const ends = [moment, ...gains.map((gain) => gain.createdAt)];
+  const fullest = Math.max(...ends.filter((end) => isInWindow(moment, end)).map(gainedBy));
+  return Math.max(0, points - fullest);
+};
 
 /**
- * What a new event scores, given the receiver's history. A withdrawn event still counts toward the
- * caps and keeps its score for a later return, so that toggling a mark can never gain points.
+ * How many of its points an event keeps under the caps, given the receiver's standing events. One
+ * that returns keeps its date and at most its last score, so toggling a mark can never gain points.
  */
-export const scoreOf = (
-  event: Cause,
-  history: ReadonlyArray<Cause & { points: number }>,
-): number => {
-  const left = (
-    cap: { points: number; windowMs: number },
-    counts: (past: Cause) => boolean,
-  ): number =>
-    history
-      .filter(
-        (past) =>
-          past.points > 0 && counts(past) && past.createdAt > addMs(event.createdAt, -cap.windowMs),
-      )
-      .reduce((rest, past) => Math.max(0, rest - past.points), cap.points);
-  const fromGiver = left(GIVER_CAP, (past) => past.giverId === event.giverId);
-  const fromMembers =
+export const scoreOf = (event: Scored, standing: readonly Scored[]): number => {
+  const room = (cap: Cap, counts: (other: Scored) => boolean): number =>
+    roomAt(
+      event.createdAt,
+      cap,
+      standing.filter((other) => other.points > 0 && counts(other)),
+    );
+  return Math.min(
+    event.points,
+    room(GIVER_CAP, (other) => other.giverId === event.giverId),
     event.kind === "member_helpful"
-      ? left(MEMBERS_CAP, (past) => past.kind === event.kind)
-      : Infinity;
-  return Math.min(EVENT_POINTS[event.kind], fromGiver, fromMembers);
+      ? room(MEMBERS_CAP, (other) => other.kind === event.kind)
+      : Infinity,
+  );
 };
 
 /** `stylePoints` is in the order of `STYLE_IDS`. */
 type Totals = Standing & { stylePoints: number[] };
 
-export type Line = Omit<Cause, "createdAt"> & {
-  points: number;
+export type Line = Omit<Scored, "createdAt"> & {
   styles: readonly StyleId[];
   isWithdrawn: boolean;
 };

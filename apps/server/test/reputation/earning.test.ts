@@ -168,6 +168,19 @@ describe("caps and levels", () => {
     ]);
   });
 
+  test("points that were taken back leave room under the cap, and return only to what is left", async () => {
+    const { owner, adviser, dilemma } = await setUp();
+    const comments = await Promise.all(Array.from({ length: 4 }, () => comment(adviser, dilemma)));
+    const [marked, ...credited] = comments;
+    for (const act of [credit, uncredit]) for (const each of credited) await act(owner, each);
+    await mark(owner, marked);
+    expect(await pointsOf(adviser)).toBe(10);
+
+    await community.advance(31 * DAY_MS);
+    for (const each of credited) await credit(owner, each);
+    expect(await pointsOf(adviser)).toBe(75);
+  });
+
   test("members bring 40 a day, and a capped mark gains nothing by being made again", async () => {
     const { adviser, member, dilemma } = await setUp();
     const comments = await Promise.all(Array.from({ length: 22 }, () => comment(adviser, dilemma)));

@@ -2,7 +2,13 @@ import { CREDITS_PER_DILEMMA, type EventKind } from "@dfc/rules/reputation";
 import { and, eq, isNotNull, isNull, sql } from "drizzle-orm";
 import { type DilemmaRow, dilemmas } from "#domains/dilemmas/tables";
 import { lockPeople } from "#domains/people/follows";
-import { type Award, award, setWithdrawn, withdraw } from "#domains/reputation/scoring";
+import {
+  type Award,
+  award,
+  restoreWhere,
+  withdraw,
+  withdrawWhere,
+} from "#domains/reputation/scoring";
 import type { Context } from "#shared/context";
 import { found, Refusal } from "#shared/refusal";
 import type { Viewer } from "#shared/viewer";
@@ -60,17 +66,19 @@ export const saveComment = async (
   announceComment(ctx, comment, dilemma.ownerId);
 };
 
-/** Deleting a comment takes its points away, but not a moderator's penalty. */
+/**
+ * Its author may delete it also once its dilemma is out of their sight. That takes its points away,
+ * but not a moderator's penalty.
+ */
 export const deleteComment = (ctx: Context, viewer: Viewer, id: string): Promise<void> =>
   ctx.transaction(async () => {
-    const { authorId, isDesignerFeedback } = await getComment(ctx, viewer, id);
+    const locked = await lockComment(ctx, id);
+    const { authorId, hiddenAt, requestId } = locked.comment;
+    if (authorId !== viewer.id || hiddenAt) await getComment(ctx, viewer, id);
     if (authorId !== viewer.id) throw new Refusal("not_owner");
-    if (isDesignerFeedback) throw new Refusal("delivery_permanent");
-    await saveComment(ctx, await lockComment(ctx, id), {
-      deletedAt: ctx.clock.now(),
-      creditedAt: null,
-    });
-    await setWithdrawn(ctx, { userId: authorId, sourceId: id }, true, sql`kind <> 'hidden'`);
+    if (requestId) throw new Refusal("delivery_permanent");
+    await saveComment(ctx, locked, { deletedAt: ctx.clock.now(), creditedAt: null });
+    await withdrawWhere(ctx, { userId: authorId, sourceId: id }, sql`kind <> 'hidden'`);
   });
 
 /** Reports hide a comment with no effect on points. Only a moderator's decision has one. */
@@ -82,7 +90,7 @@ export const hideComment = async (
   await saveComment(ctx, locked, { hiddenAt: ctx.clock.now() });
   if (by === "reports") return;
   const penalty = awardFor(locked, "hidden", null);
-  await setWithdrawn(ctx, penalty, true, sql`kind <> 'hidden'`);
+  await withdrawWhere(ctx, penalty, sql`kind <> 'hidden'`);
   await award(ctx, penalty);
 };
 
@@ -106,10 +114,9 @@ export const restoreComment = async (ctx: Context, locked: LockedComment): Promi
   if (!creditedAt) await withdraw(ctx, awardFor(locked, "credit", dilemma.ownerId));
   const penalty = awardFor(locked, "hidden", null);
   await withdraw(ctx, penalty);
-  await setWithdrawn(
+  await restoreWhere(
     ctx,
     penalty,
-    false,
     sql`case kind when 'credit' then ${creditedAt !== null}
     else exists (select from helpful_marks where comment_id = source_id and helpful_marks.user_id = giver_id) end`,
   );

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { StyleId } from "@dfc/rules/catalog";
 import { LEVELS } from "@dfc/rules/levels";
 import {
+  EVENT_POINTS,
   type EventKind,
   GIVER_CAP,
   type Line,
@@ -11,7 +12,7 @@ import {
   totalsAfter,
 } from "@dfc/rules/reputation";
 import { addMs } from "@dfc/rules/time";
-import { and, eq, gt, isNotNull, ne, type SQL, sql } from "drizzle-orm";
+import { and, between, eq, isNotNull, not, type SQL, sql } from "drizzle-orm";
 import { notify } from "#domains/notifications/notify";
 import { users } from "#domains/people/tables";
 import { param, statement } from "#lib/database/statements";
@@ -87,24 +88,66 @@ const updateTotals = async (
   });
 };
 
-/** Withdraws or restores the events of one comment or request that meet a condition. */
-export const setWithdrawn = async (
+type EventRow = typeof reputationEvents.$inferSelect;
+type Source = Pick<Award, "userId" | "sourceId">;
+
+/** What the caps leave of an event that is not standing yet. */
+const scoreUnderCaps = async (
   ctx: Context,
-  { userId, sourceId }: Pick<Award, "userId" | "sourceId">,
-  isWithdrawn: boolean,
-  condition?: SQL,
+  event: Pick<EventRow, "userId" | "kind" | "giverId" | "points" | "createdAt">,
+): Promise<number> => {
+  const isWithin = ({ windowMs }: { windowMs: number }): SQL =>
+    between(
+      reputationEvents.createdAt,
+      addMs(event.createdAt, -windowMs),
+      addMs(event.createdAt, windowMs),
+    );
+  const standing = await ctx.db
+    .select()
+    .from(reputationEvents)
+    .where(
+      and(
+        eq(reputationEvents.userId, event.userId),
+        isWithin(GIVER_CAP),
+        sql`(giver_id = ${event.giverId} or ${isWithin(MEMBERS_CAP)}) and points > 0 and not is_withdrawn`,
+      ),
+    );
+  return scoreOf(event, standing);
+};
+
+/** Withdraws the events of one comment or request that meet a condition. */
+export const withdrawWhere = async (
+  ctx: Context,
+  { userId, sourceId }: Source,
+  condition: SQL,
 ): Promise<void> => {
   const changed = await ctx.db
     .update(reputationEvents)
-    .set({ isWithdrawn })
+    .set({ isWithdrawn: true })
     .where(
-      and(
-        eq(reputationEvents.sourceId, sourceId),
-        ne(reputationEvents.isWithdrawn, isWithdrawn),
-        condition,
-      ),
+      and(eq(reputationEvents.sourceId, sourceId), not(reputationEvents.isWithdrawn), condition),
     )
     .returning();
+  if (changed.length > 0) await updateTotals(ctx, userId, changed);
+};
+
+/** Brings them back, less whatever room under the caps has gone to others meanwhile. */
+export const restoreWhere = async (
+  ctx: Context,
+  { userId, sourceId }: Source,
+  condition: SQL,
+): Promise<void> => {
+  const withdrawn = await ctx.db
+    .select()
+    .from(reputationEvents)
+    .where(and(eq(reputationEvents.sourceId, sourceId), reputationEvents.isWithdrawn, condition))
+    .orderBy(reputationEvents.createdAt);
+  const changed: EventRow[] = [];
+  for (const event of withdrawn) {
+    const restored = { points: await scoreUnderCaps(ctx, event), isWithdrawn: false };
+    await ctx.db.update(reputationEvents).set(restored).where(eq(reputationEvents.id, event.id));
+    changed.push({ ...event, ...restored });
+  }
   if (changed.length > 0) await updateTotals(ctx, userId, changed);
 };
 
@@ -112,9 +155,9 @@ const isSameCause = ({ kind, giverId }: Award): SQL =>
   sql`kind = ${kind} and giver_id is not distinct from ${giverId}`;
 
 export const withdraw = (ctx: Context, cause: Award): Promise<void> =>
-  setWithdrawn(ctx, cause, true, isSameCause(cause));
+  withdrawWhere(ctx, cause, isSameCause(cause));
 
-/** Scores a cause once. If it was scored and withdrawn, that score returns. */
+/** Scores a cause once. If it was scored and withdrawn, it is restored. */
 export const award = async (ctx: Context, cause: Award): Promise<void> => {
   // A delivery can still be rated after its designer has left.
   if (await ctx.db.$count(users, and(eq(users.id, cause.userId), isNotNull(users.deletedAt))))
@@ -123,25 +166,12 @@ export const award = async (ctx: Context, cause: Award): Promise<void> => {
     reputationEvents,
     and(eq(reputationEvents.sourceId, cause.sourceId), isSameCause(cause)),
   );
-  if (isKnown) return setWithdrawn(ctx, cause, false, isSameCause(cause));
+  if (isKnown) return restoreWhere(ctx, cause, isSameCause(cause));
 
-  const createdAt = ctx.clock.now();
-  const history = await ctx.db
-    .select()
-    .from(reputationEvents)
-    .where(
-      and(
-        eq(reputationEvents.userId, cause.userId),
-        gt(reputationEvents.createdAt, addMs(createdAt, -GIVER_CAP.windowMs)),
-        sql`(giver_id = ${cause.giverId} or created_at > ${addMs(createdAt, -MEMBERS_CAP.windowMs)}) and points > 0`,
-      ),
-    );
-  const event = {
-    ...cause,
-    id: randomUUID(),
-    createdAt,
-    points: scoreOf({ ...cause, createdAt }, history),
-  };
-  const added = await ctx.db.insert(reputationEvents).values(event).returning();
+  const event = { ...cause, points: EVENT_POINTS[cause.kind], createdAt: ctx.clock.now() };
+  const added = await ctx.db
+    .insert(reputationEvents)
+    .values({ ...event, id: randomUUID(), points: await scoreUnderCaps(ctx, event) })
+    .returning();
   await updateTotals(ctx, cause.userId, added);
 };

@@ -17,7 +17,7 @@ import { addToTrack } from "#domains/designers/settings";
 import { reverseEntries } from "#domains/ledger/entries";
 import { notify } from "#domains/notifications/notify";
 import { lockPeople } from "#domains/people/follows";
-import { award, setWithdrawn } from "#domains/reputation/scoring";
+import { award, withdrawWhere } from "#domains/reputation/scoring";
 import type { Context } from "#shared/context";
 import { found, Refusal } from "#shared/refusal";
 import { asViewer, canSeePerson } from "#shared/visibility";
@@ -139,10 +139,9 @@ export const applyEvent = async (
     await addToTrack(ctx, request.designerId, { missedCount: 1 });
   }
   if (event === "store_refund")
-    await setWithdrawn(
+    await withdrawWhere(
       ctx,
       { userId: request.designerId, sourceId: request.id },
-      true,
       sql`points >= 0`,
     );
   const actor = EVENT_ACTORS[event as PersonalEvent];
