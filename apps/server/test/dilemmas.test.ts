@@ -152,3 +152,17 @@ test("everything is still there after a restart", async () => {
   expect(await member.get(`/dilemmas/${dilemma.id}`)).toEqual(before);
   expect((await fetch(community.url() + before.media[0].url)).status).toBe(200);
 });
+
+test("an edit keeps the captions and the lines of the brief that it leaves out", async () => {
+  const owner = await community.join();
+  const [first, second] = [await upload(owner), await upload(owner)];
+  const { id } = await publish(owner, {
+    brief: { budget: "500", mustKeep: "The piano" },
+    media: [first, second].map((item) => ({ id: item.id, caption: "North wall" })),
+  });
+  const media = [{ id: second.id }, { id: first.id, caption: "" }];
+  expect(await owner.patch(`/dilemmas/${id}`, { brief: { budget: "" }, media })).toMatchObject({
+    brief: { budget: "", mustKeep: "The piano" },
+    media: [{ caption: "North wall" }, { caption: "" }],
+  });
+});

@@ -43,6 +43,38 @@ test.each([
   expect(items.map((item) => item.title)).toEqual(titles);
 });
 
+const finds = async (title, q) => {
+  const { id } = await publish(seeker, { title });
+  const items = await seeker.all(`/search/dilemmas?${new URLSearchParams({ q })}`);
+  await seeker.delete(`/dilemmas/${id}`);
+  return items.some((item) => item.id === id);
+};
+
+test.each([
+  ["Farrow & Ball", "farrow and ball"],
+  ["Mid-century", "midcentury"],
+  ["Mid-century", "mid century"],
+  ["The kids’ room", "kid's room"],
+  ["Don’t paint", "dont"],
+  ["Dont paint", "don’t"],
+  ["Une entrée", "l’entrée"],
+  ["L'entrée", "entree"],
+  ["A balcony", "balconies"],
+  ["Two balconies", "balcony"],
+  ["A shelf", "shelves"],
+  ["Open shelves", "shelf"],
+  ["A couch", "couches"],
+  ["Un rideau", "rideaux"],
+  ["Straße", "strasse"],
+  ["Rød sofa", "rod"],
+])("%j is found by %j", async (title, q) => expect(await finds(title, q)).toBe(true));
+
+test.each([
+  ["Low ceiling", "lowes"],
+  ["Pantry door", "panes"],
+  ["A canopy", "canes"],
+])("%j is not found by %j", async (title, q) => expect(await finds(title, q)).toBe(false));
+
 test.each([
   [" @Anna", ["anna", "annabel", "studio_anna"]],
   ["studio_an", ["studio_anna"]],

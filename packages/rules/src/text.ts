@@ -12,14 +12,3 @@ export const measureText = (raw: string): number => countCodePoints(cleanText(ra
 /** PostgreSQL refuses NUL, and half a surrogate pair has no UTF-8 form. */
 export const hasUnstorableCharacter = (text: string): boolean =>
   text.includes("\0") || /[\ud800-\udfff]/u.test(text);
-
-/** Drops case, accents and punctuation, so that a query and the text it seeks compare alike. */
-export const foldForSearch = (text: string): string =>
-  text
-    .normalize("NFKD")
-    .replace(/\p{M}/gu, "")
-    .toLowerCase()
-    .replaceAll("œ", "oe")
-    .replaceAll("æ", "ae")
-    .replace(/[^\p{L}\p{N}]+/gu, " ")
-    .trim();

@@ -28,10 +28,12 @@ const attachments = (range: Range): z.ZodArray<typeof attachmentInput> =>
     asFault("repeated"),
   );
 
+const briefLine = text(TEXT_LIMITS.brief);
+
 export const briefInput = z.object({
-  budget: text(TEXT_LIMITS.brief).default(""),
-  measurements: text(TEXT_LIMITS.brief).default(""),
-  mustKeep: text(TEXT_LIMITS.brief).default(""),
+  budget: briefLine.default(""),
+  measurements: briefLine.default(""),
+  mustKeep: briefLine.default(""),
 });
 export type Brief = z.output<typeof briefInput>;
 
@@ -80,7 +82,11 @@ export const dilemmaInput = dilemmaFields
 export type DilemmaInput = z.output<typeof dilemmaInput>;
 
 /** A field left out stays as it is; `poll: null` removes the poll. */
-export const dilemmaChanges = dilemmaFields.partial();
+export const dilemmaChanges = dilemmaFields
+  .extend({
+    brief: z.object({ budget: briefLine, measurements: briefLine, mustKeep: briefLine }).partial(),
+  })
+  .partial();
 export type DilemmaChanges = z.output<typeof dilemmaChanges>;
 
 export const progressUpdateInput = z

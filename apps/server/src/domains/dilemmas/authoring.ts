@@ -7,8 +7,8 @@ import {
   type DilemmaInput,
   isRoomInSpace,
 } from "@dfc/rules/inputs/dilemma";
-import { foldForSearch } from "@dfc/rules/text";
-import { and, eq, gt } from "drizzle-orm";
+import { indexedWordsOf } from "@dfc/rules/search";
+import { and, eq, gt, isNull } from "drizzle-orm";
 import { type Attachment, setAttachments, softDeleteMediaOf } from "#domains/media/attach";
 import { setPoll, startPollClock } from "#domains/polls/editing";
 import { feedbackRequests } from "#domains/requests/tables";
@@ -39,7 +39,7 @@ export const saveDilemma = async (
 };
 
 const searchTextOf = ({ title, description, roomType, styles, stores }: DilemmaRow): string =>
-  foldForSearch(
+  indexedWordsOf(
     [
       title,
       description,
@@ -47,7 +47,7 @@ const searchTextOf = ({ title, description, roomType, styles, stores }: DilemmaR
       ...styles.map((id) => STYLE_NAMES[id]),
       ...stores.map((id) => STORE_NAMES[id]),
     ].join(" "),
-  );
+  ).join(" ");
 
 const applyChanges = async (
   ctx: Context,
@@ -116,15 +116,24 @@ export const editDilemma = (
     const dilemma = await lockOwnDilemma(ctx, viewer, id);
     await applyChanges(ctx, dilemma, {
       ...changes,
+      brief: { ...dilemma.brief, ...changes.brief },
       editedAt: dilemma.publishedAt && ctx.clock.now(),
     });
     return getDilemma(ctx, viewer, id);
   });
 
-/** Confirming a payment locks the same row, so a request can't open while this runs. */
+/**
+ * Its owner may delete it also while a moderator hides it. Confirming a payment locks the same row,
+ * so a request can't open while this runs.
+ */
 export const deleteDilemma = (ctx: Context, viewer: Viewer, id: string): Promise<void> =>
   ctx.transaction(async () => {
-    const dilemma = await lockOwnDilemma(ctx, viewer, id);
+    const [own] = await ctx.db
+      .select()
+      .from(dilemmas)
+      .where(and(eq(dilemmas.id, id), eq(dilemmas.ownerId, viewer.id), isNull(dilemmas.deletedAt)))
+      .for("no key update");
+    const dilemma = own ?? (await lockOwnDilemma(ctx, viewer, id));
     const openRequests = await ctx.db.$count(
       feedbackRequests,
       and(eq(feedbackRequests.dilemmaId, id), gt(feedbackRequests.deadline, ctx.clock.now())),

@@ -34,7 +34,7 @@ export const setAttachments = async (
     .for("no key update");
 
   const attached: MediaRow[] = [];
-  for (const [sortIndex, { id, caption = "", field }] of items.entries()) {
+  for (const [sortIndex, { id, caption, field }] of items.entries()) {
     const row = checkUsable(
       owned.find((item) => item.id === id),
       parent,
@@ -45,7 +45,7 @@ export const setAttachments = async (
       parentId: parent.id,
       dilemmaId: parent.dilemmaId ?? null,
       sortIndex,
-      caption,
+      caption: caption ?? row.caption,
       deletedAt: null,
     };
     await ctx.db.update(mediaItems).set(place).where(eq(mediaItems.id, id));

@@ -1,5 +1,6 @@
 import type { RoomId, StoreId, StyleId } from "@dfc/rules/catalog";
-import { cleanHandle, foldForSearch } from "@dfc/rules/text";
+import { plainWordsOf, type Sought, soughtWordsOf } from "@dfc/rules/search";
+import { cleanHandle } from "@dfc/rules/text";
 import { and, arrayContains, desc, eq, isNotNull, type SQL, sql } from "drizzle-orm";
 import * as z from "zod";
 import { cardPageOf } from "#domains/dilemmas/cards";
@@ -26,14 +27,11 @@ import { asViewer, canDiscoverDilemma, canSeePerson } from "#shared/visibility";
 
 type Filters = { q?: string; style?: StyleId; store?: StoreId; room?: RoomId; cursor?: string };
 
-const wordsOf = (text: string): string[] => foldForSearch(text).split(" ").filter(Boolean);
-
-/** Folding leaves only letters and digits, so no word can act as an operator. */
-const startsOf = (words: string[]): SQL =>
-  sql`to_tsquery('simple', ${words.map((word) => `${word}:*`).join(" & ")})`;
-
-/** "sofas" is sought as "sofa", which begins both. */
-const singular = (word: string): string => word.replace(/(?<=.{3})(es|s|x)$/u, "");
+/** A sought word has only letters and digits, so none can act as an operator. */
+const queryFor = (words: Sought[]): SQL => {
+  const terms = words.map(({ start, others }) => `(${[`${start}:*`, ...others].join(" | ")})`);
+  return sql`to_tsquery('simple', ${terms.join(" & ")})`;
+};
 
 const pageOfIds = cardPageOf(sql`select unnest(${param("ids", "uuid[]")})`);
 
@@ -42,14 +40,14 @@ export const searchDilemmas = async (
   viewer: Viewer,
   { q = "", style, store, room, cursor }: Filters,
 ): Promise<Page<DilemmaCardView>> => {
-  const words = wordsOf(q).map(singular);
+  const words = soughtWordsOf(q);
   if (q !== "" && words.length === 0) return { items: [], nextCursor: null };
   const rows = await ctx.db
     .select({ id: dilemmas.id })
     .from(dilemmas)
     .where(
       and(
-        words.length > 0 ? sql`${dilemmas.keywords} @@ ${startsOf(words)}` : undefined,
+        words.length > 0 ? sql`${dilemmas.keywords} @@ ${queryFor(words)}` : undefined,
         style && arrayContains(dilemmas.styles, [style]),
         store && arrayContains(dilemmas.stores, [store]),
         room && eq(dilemmas.roomType, room),
@@ -73,13 +71,14 @@ export const searchPeople = async (
 ): Promise<Page<PersonView>> => {
   const [wasOther, lastHandle] = readCursor(cursor, handleKey, [false, ""]);
   const sought = cleanHandle(q);
+  const parts = plainWordsOf(q).map((start) => ({ start, others: [] }));
   const order = sql`${users.handle} <> ${sought}, ${users.handle}`;
   const rows = await ctx.db
     .select(personColumns)
     .from(users)
     .where(
       and(
-        sql`(${HANDLE_WORDS} @@ ${startsOf(wordsOf(q))} or ${users.handle} = ${sought})`,
+        sql`(${HANDLE_WORDS} @@ ${queryFor(parts)} or ${users.handle} = ${sought})`,
         sql`(${order}) > (${wasOther}, ${lastHandle})`,
         isNotNull(users.onboardedAt),
         canSeePerson(users.id),
