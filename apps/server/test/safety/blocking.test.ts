@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 import { sharedCommunity } from "#test/community";
 import { comment, POLL, publish, voteFor } from "#test/dilemmas";
 import { listen } from "#test/live";
+import { mark, moderate } from "#test/reputation";
 
 const community = sharedCommunity();
 
@@ -69,4 +70,45 @@ test("only the blocker lists or lifts a block, and follows do not come back", as
   expect(await second.all("/me/blocked")).toEqual([]);
   await first.delete(`/users/${second.id}/block`);
   expect((await second.get(`/users/${first.id}`)).isFollowing).toBe(false);
+});
+
+test("blocking tells nothing of someone who is out of sight, and counts leave them out", async () => {
+  const [person, blocker, hidden, blocked] = await Promise.all([join(), join(), join(), join()]);
+  const moderator = await community.join("moderator");
+  await hidden.put(`/users/${person.id}/follow`);
+  await blocker.put(`/users/${person.id}/block`);
+  for (const _ of ["once", "again"]) await person.put(`/users/${blocked.id}/block`);
+  for (const each of [hidden, blocked]) await moderate(moderator, "hide", each, "user");
+
+  for (const { id } of [blocker, hidden])
+    expect((await person.try.put(`/users/${id}/block`)).status).toBe(404);
+  expect(await person.all("/me/blocked")).toEqual([]);
+  expect((await person.get("/me")).followerCount).toBe(0);
+});
+
+test("people can delete what they posted, also once it is out of their sight", async () => {
+  const [owner, author, reader] = await Promise.all([join(), join(), join()]);
+  const dilemma = await publish(owner);
+  const { id } = await comment(author, dilemma);
+  await owner.put(`/users/${author.id}/block`);
+  expect((await owner.try.delete(`/comments/${id}`)).status).toBe(404);
+  await author.delete(`/comments/${id}`);
+  expect(await reader.all(`/dilemmas/${dilemma.id}/comments`)).toEqual([]);
+
+  const moderator = await community.join("moderator");
+  await moderate(moderator, "hide", dilemma, "dilemma");
+  expect((await reader.try.delete(`/dilemmas/${dilemma.id}`)).status).toBe(404);
+  await owner.delete(`/dilemmas/${dilemma.id}`);
+  expect((await moderator.try.get(`/dilemmas/${dilemma.id}`)).status).toBe(404);
+});
+
+test("a removed follower hears no more of a followers-only dilemma", async () => {
+  const [owner, follower] = await Promise.all([join(), join()]);
+  await follower.put(`/users/${owner.id}/follow`);
+  const dilemma = await publish(owner, { visibility: "followers" });
+  const advice = await comment(follower, dilemma);
+  await owner.delete(`/me/followers/${follower.id}`);
+  await comment(owner, dilemma, "Thanks.", { parentId: advice.id });
+  await mark(owner, advice);
+  expect(await follower.all("/notifications")).toEqual([]);
 });

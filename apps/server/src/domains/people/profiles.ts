@@ -32,8 +32,8 @@ const selectProfile = statement((db) =>
     .select({
       user: users,
       designer: termsColumns,
-      followerCount: sql<number>`(select count(*)::int from follows where followee_id = users.id)`,
-      followingCount: sql<number>`(select count(*)::int from follows where follower_id = users.id)`,
+      followerCount: sql<number>`(select count(*)::int from follows where followee_id = users.id and ${canSeePerson(sql`follower_id`)})`,
+      followingCount: sql<number>`(select count(*)::int from follows where follower_id = users.id and ${canSeePerson(sql`followee_id`)})`,
       isFollowing: IS_FOLLOWED,
     })
     .from(users)

@@ -1,6 +1,7 @@
-import { and, desc, eq, inArray, sql } from "drizzle-orm";
+import { and, desc, eq, inArray, isNull, type SQL, sql } from "drizzle-orm";
 import { endFollow, lockPeople } from "#domains/people/follows";
 import { personColumns, presentPerson } from "#domains/people/present";
+import { requirePerson } from "#domains/people/profiles";
 import { blocks, users } from "#domains/people/tables";
 import type { PersonView } from "#domains/people/views";
 import { settleRequests } from "#domains/requests/settling";
@@ -12,18 +13,21 @@ import {
   readNewestFirstCursor,
   toNewestFirstPage,
 } from "#shared/paging";
-import { found, Refusal } from "#shared/refusal";
+import { Refusal } from "#shared/refusal";
 import type { Viewer } from "#shared/viewer";
+
+const isBlockOf = (viewer: Viewer, id: string): SQL | undefined =>
+  and(eq(blocks.blockerId, viewer.id), eq(blocks.blockedId, id));
 
 export const block = async (ctx: Context, viewer: Viewer, id: string): Promise<void> => {
   if (id === viewer.id) throw new Refusal("not_yourself");
   await ctx.transaction(async () => {
     await lockPeople(ctx, [viewer.id, id]);
-    found(await ctx.db.select({ id: users.id }).from(users).where(eq(users.id, id)));
+    if (await ctx.db.$count(blocks, isBlockOf(viewer, id))) return;
+    await requirePerson(ctx, viewer, id);
     await ctx.db
       .insert(blocks)
-      .values({ blockerId: viewer.id, blockedId: id, createdAt: ctx.clock.now() })
-      .onConflictDoNothing();
+      .values({ blockerId: viewer.id, blockedId: id, createdAt: ctx.clock.now() });
     await endFollow(ctx, viewer.id, id);
     await endFollow(ctx, id, viewer.id);
     // What either has cached of the other must go, also on a device that is offline now.
@@ -38,7 +42,7 @@ export const block = async (ctx: Context, viewer: Viewer, id: string): Promise<v
 };
 
 export const unblock = async (ctx: Context, viewer: Viewer, id: string): Promise<void> => {
-  await ctx.db.delete(blocks).where(and(eq(blocks.blockerId, viewer.id), eq(blocks.blockedId, id)));
+  await ctx.db.delete(blocks).where(isBlockOf(viewer, id));
 };
 
 export const listBlocked = async (
@@ -50,7 +54,13 @@ export const listBlocked = async (
     .select({ ...personColumns, createdAt: blocks.createdAt })
     .from(blocks)
     .innerJoin(users, eq(users.id, blocks.blockedId))
-    .where(and(eq(blocks.blockerId, viewer.id), isBeforeCursor(blocks.createdAt, users.id)))
+    .where(
+      and(
+        eq(blocks.blockerId, viewer.id),
+        isNull(users.hiddenAt),
+        isBeforeCursor(blocks.createdAt, users.id),
+      ),
+    )
     .orderBy(desc(blocks.createdAt), desc(users.id))
     .limit(PAGE_FETCH)
     .execute(readNewestFirstCursor(cursor));
