@@ -2,6 +2,9 @@ import { fillDetails, publishFromReview } from "./support/compose";
 import { button } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
+const untilPlayed = (page) =>
+  expect.poll(() => page.locator("video[src]").evaluate((video) => video.played.length)).toBe(1);
+
 test("check 9: a denied camera shows an explanation and a settings button", async ({
   world,
   open,
@@ -33,10 +36,11 @@ test("photos in a row, a retake and a recording are published", async ({ world, 
   await button(page, "Start recording").click();
   await expect(page.getByRole("timer")).toHaveText(/5[0-8] s left/);
   await button(page, "Stop recording").click();
+  await untilPlayed(page);
   await button(page, "Use video").click();
   await page.getByRole("radio", { name: "Video 2" }).click();
   await button(page, "Play Video 2").click();
-  await expect.poll(() => page.locator("video").evaluate((video) => video.played.length)).toBe(1);
+  await untilPlayed(page);
   await button(page, "Close").click();
 
   await fillDetails(page);
@@ -57,6 +61,7 @@ test("with no microphone, a silent recording stops by itself at 60 s and starts 
   await button(page, "Start recording").click();
   await expect(page.getByRole("timer")).toHaveText(/5[0-8] s left/);
   await page.clock.fastForward(60_000);
+  await untilPlayed(page);
   await button(page, "Use video").click();
   await expect(page.getByRole("radio", { name: "Video 1" })).toBeVisible();
 });
