@@ -32,6 +32,7 @@ test("a payout holds what was payable when it was made, and pays just that, once
   expect(await moderator.post(PAYOUTS, { id })).toEqual(payout);
 
   const paid = await moderator.post(`${PAYOUTS}/${id}/paid`);
+  await designer.put("/me/designer", { payoutContact: "two@example.invalid" });
   expect(await moderator.post(`${PAYOUTS}/${id}/paid`)).toEqual(paid);
   expect(await moderator.all(PAYOUTS)).toEqual([paid]);
   expect((await designer.get("/me/ledger")).totals).toEqual([

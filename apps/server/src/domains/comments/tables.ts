@@ -51,6 +51,7 @@ export const comments = pgTable(
     ),
     index("comments_author").on(table.authorId, table.creditedAt, table.id),
     index("comments_feedback").on(table.createdAt, table.id).where(sql`request_id is not null`),
+    index("comments_time").using("brin", table.createdAt),
     index("comments_deleted").on(table.deletedAt).where(sql`deleted_at is not null`),
     index("comments_request").on(table.requestId).where(sql`request_id is not null`),
   ],

@@ -20,14 +20,22 @@ import { type DilemmaRow, dilemmas } from "./tables";
 import type { DilemmaCardView } from "./views";
 
 /** What a card and the detail both show of the `dilemmas` and `users` rows in scope. */
-export const SUMMARY_COLUMNS: SQL = sql`dilemmas.id, dilemmas.title, dilemmas.room_type as "roomType",
-  dilemmas.styles, dilemmas.stores, dilemmas.visibility, dilemmas.status,
+export const SUMMARY_COLUMNS: SQL = sql`dilemmas.id, dilemmas.title, dilemmas.space, dilemmas.room_type as "roomType",
+  dilemmas.styles, dilemmas.stores, dilemmas.visibility, dilemmas.status, ${isoText(dilemmas.createdAt)} as "createdAt",
   dilemmas.comment_count as "commentCount", ${PERSON_FACTS} as owner, ${IS_OPEN_TO_ALL} as "isOpenToAll"`;
 
 export type SummaryFacts = Pick<
   DilemmaRow,
-  "id" | "title" | "roomType" | "styles" | "stores" | "visibility" | "status" | "commentCount"
-> & { owner: PersonRow; isOpenToAll: boolean };
+  | "id"
+  | "title"
+  | "space"
+  | "roomType"
+  | "styles"
+  | "stores"
+  | "visibility"
+  | "status"
+  | "commentCount"
+> & { createdAt: string; owner: PersonRow; isOpenToAll: boolean };
 
 export const presentSummary = (
   row: SummaryFacts,
@@ -36,12 +44,14 @@ export const presentSummary = (
   ownerId: row.owner.id,
   owner: presentPerson(row.owner),
   title: row.title,
+  space: row.space,
   roomType: row.roomType,
   styles: row.styles,
   stores: row.stores,
   visibility: row.visibility,
   status: row.status,
   commentCount: row.commentCount,
+  createdAt: row.createdAt,
 });
 
 export type CardFacts = SummaryFacts & {

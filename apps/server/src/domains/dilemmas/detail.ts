@@ -33,10 +33,7 @@ const HAS_FEEDBACK: SQL<boolean> = sql`(
     and votes.poll_id = (select id from polls where polls.dilemma_id = dilemmas.id)))`;
 
 type DetailFacts = SummaryFacts &
-  Pick<
-    DilemmaView,
-    "description" | "space" | "brief" | "createdAt" | "updatedAt" | "publishedAt" | "editedAt"
-  > & {
+  Pick<DilemmaView, "description" | "brief" | "updatedAt" | "publishedAt" | "editedAt"> & {
     afterMediaId: string | null;
     hasFeedback: boolean;
     media: MediaFacts[];
@@ -45,8 +42,8 @@ type DetailFacts = SummaryFacts &
   };
 
 const selectDetail = batchedStatement<DetailFacts>(sql`
-  select ${SUMMARY_COLUMNS}, description, space, brief, after_media_id as "afterMediaId",
-    ${isoText(sql`dilemmas.created_at`)} as "createdAt", ${isoText(sql`updated_at`)} as "updatedAt",
+  select ${SUMMARY_COLUMNS}, description, brief, after_media_id as "afterMediaId",
+    ${isoText(sql`updated_at`)} as "updatedAt",
     ${isoText(sql`published_at`)} as "publishedAt", ${isoText(sql`edited_at`)} as "editedAt",
     ${HAS_FEEDBACK} as "hasFeedback", ${mediaOf("dilemma", sql`dilemmas.id`)} as media,
     ${POLL_FACTS} as poll, ${UPDATES} as updates
@@ -68,7 +65,6 @@ export const getDilemma = async (
   }));
   return Object.assign(presentSummary(row), {
     description: row.description,
-    space: row.space,
     brief: row.brief,
     stage: stageOf(row.status, row.hasFeedback),
     media: row.media.map(present),
@@ -77,7 +73,6 @@ export const getDilemma = async (
     after:
       updates.flatMap((update) => update.media).find((item) => item.id === row.afterMediaId) ??
       null,
-    createdAt: row.createdAt,
     updatedAt: row.updatedAt,
     publishedAt: row.publishedAt,
     editedAt: row.editedAt,

@@ -12,12 +12,14 @@ const summary = z.object({
   ownerId: z.string(),
   owner: personView,
   title: z.string(),
+  space: z.enum(SPACES),
   roomType: roomId,
   styles: z.array(styleId),
   stores: z.array(storeId),
   visibility: z.enum(VISIBILITIES),
   status: z.enum(DILEMMA_STATUSES),
   commentCount: z.int(),
+  createdAt: isoTime,
 });
 
 export const dilemmaCardView = summary
@@ -43,7 +45,6 @@ export type ProgressUpdateView = z.output<typeof progressUpdateView>;
 export const dilemmaView = summary
   .extend({
     description: z.string(),
-    space: z.enum(SPACES),
     brief: z.object({ budget: z.string(), measurements: z.string(), mustKeep: z.string() }),
     stage: z.enum(STAGES),
     media: z.array(mediaView),
@@ -52,7 +53,6 @@ export const dilemmaView = summary
     updates: z.array(progressUpdateView),
     /** The photo, from one of the updates, that shows the result. */
     after: mediaView.nullable(),
-    createdAt: isoTime,
     updatedAt: isoTime,
     publishedAt: isoTime.nullable(),
     editedAt: isoTime.nullable(),

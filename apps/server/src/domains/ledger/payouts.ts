@@ -27,7 +27,7 @@ const linesWhere = (
       payoutId: ledgerEntries.payoutId,
       personId: users.id,
       handle: sql<string | null>`case when users.deleted_at is null then users.handle end`,
-      contact: users.payoutContact,
+      contact: sql<string>`coalesce(max(paid_to), users.payout_contact)`,
       amountMinor: sql`sum(designer_share_minor)`.mapWith(Number),
       currency: ledgerEntries.currency,
       entryCount: sql<number>`count(*)::int`,
@@ -123,6 +123,12 @@ export const eraseSettledContacts = async (ctx: Context): Promise<void> => {
     .where(sql`erased_at is not null and payout_contact <> '' and not exists (
     select from ledger_entries where designer_id = users.id and state in ('pending', 'payable') and not is_test
     group by currency, payout_id having sum(designer_share_minor) > 0)`);
+  await ctx.db
+    .update(ledgerEntries)
+    .set({ paidTo: "" })
+    .where(
+      sql`paid_to <> '' and designer_id in (select id from users where erased_at is not null)`,
+    );
 };
 
 export const markPayoutPaid = (ctx: Context, id: string): Promise<PayoutView> =>
@@ -133,7 +139,10 @@ export const markPayoutPaid = (ctx: Context, id: string): Promise<PayoutView> =>
       .where(and(eq(payouts.id, id), isNull(payouts.paidAt)));
     await ctx.db
       .update(ledgerEntries)
-      .set({ state: "paid_out" })
+      .set({
+        state: "paid_out",
+        paidTo: sql`coalesce(paid_to, (select payout_contact from users where users.id = designer_id))`,
+      })
       .where(eq(ledgerEntries.payoutId, id));
     await eraseSettledContacts(ctx);
     return getPayout(ctx, id);

@@ -46,7 +46,7 @@ export const listLedger = async (
   const rows = await selectPage(ctx, { ...readNewestFirstCursor(cursor), ...asViewer(viewer) });
   return mapPage(
     toPage(rows, ({ entry }) => [entry.createdAt, entry.id]),
-    ({ entry: { designerId: _owed, payoutId: _batch, ...entry }, title, requester }) => ({
+    ({ entry: { payoutId: _batch, paidTo: _contact, ...entry }, title, requester }) => ({
       ...entry,
       title,
       requester: requester && presentPerson(requester),

@@ -27,6 +27,8 @@ export const ledgerEntries = pgTable(
     isTest: boolean().notNull(),
     payableAt: instant(),
     payoutId: uuid().references(() => payouts.id),
+    /** The payout contact when it was marked paid. */
+    paidTo: text(),
     createdAt: instant().notNull(),
   },
   (table) => [

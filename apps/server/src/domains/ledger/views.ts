@@ -6,6 +6,7 @@ import { isoTime } from "#shared/routes";
 export const ledgerEntryView = z
   .object({
     id: z.string(),
+    designerId: z.string(),
     requestId: z.string(),
     /** The dilemma's. Null if the designer may no longer see it. */
     title: z.string().nullable(),

@@ -50,5 +50,6 @@ export const votes = pgTable(
   (table) => [
     primaryKey({ columns: [table.pollId, table.userId] }),
     index("votes_user").on(table.userId),
+    index("votes_time").using("brin", table.createdAt),
   ],
 );
