@@ -28,27 +28,30 @@ export const AnnotatedPicture = ({ image }: { image: AnnotatedImage }): ReactEle
   const aspectRatio = media.width / media.height;
   return (
     <View style={styles.mount}>
-      <View
-        accessible
-        role="img"
-        aria-label={t("annotate.picture", { count: annotations.length })}
-        style={[styles.photo, { aspectRatio, maxWidth: MAX_HEIGHT * aspectRatio }]}
-      >
-        <Picture media={media} style={StyleSheet.absoluteFill} />
-        <LineLayer picture={media} annotations={marks} />
-        {numberPins(marks).map((pin) => (
-          <PinDisc
-            key={pin.number}
-            pin={pin}
-            style={{
-              position: "absolute",
-              left: `${pin.x * 100}%`,
-              top: `${pin.y * 100}%`,
-              marginLeft: offsetAt(pin.x),
-              marginTop: offsetAt(pin.y),
-            }}
-          />
-        ))}
+      {/* Two views, since a phone would take the height from the width before it is limited. */}
+      <View style={{ width: "100%", maxWidth: MAX_HEIGHT * aspectRatio }}>
+        <View
+          accessible
+          role="img"
+          aria-label={t("annotate.picture", { count: annotations.length })}
+          style={{ width: "100%", aspectRatio }}
+        >
+          <Picture media={media} style={StyleSheet.absoluteFill} />
+          <LineLayer picture={media} annotations={marks} />
+          {numberPins(marks).map((pin) => (
+            <PinDisc
+              key={pin.number}
+              pin={pin}
+              style={{
+                position: "absolute",
+                left: `${pin.x * 100}%`,
+                top: `${pin.y * 100}%`,
+                marginLeft: offsetAt(pin.x),
+                marginTop: offsetAt(pin.y),
+              }}
+            />
+          ))}
+        </View>
       </View>
     </View>
   );
@@ -56,5 +59,4 @@ export const AnnotatedPicture = ({ image }: { image: AnnotatedImage }): ReactEle
 
 const useStyles = themed((colors) => ({
   mount: { alignItems: "center", overflow: "hidden", backgroundColor: colors.inset },
-  photo: { width: "100%" },
 }));
