@@ -141,3 +141,19 @@ test("check 12: a deleted dilemma leaves feeds and the profile, and its link say
   await expect(theirs.getByText("Here to stay")).toBeVisible();
   await expect(theirs.getByText("Soon to be gone")).toBeHidden();
 });
+
+test("turning a large phone keeps the carousel's photo, and the viewer open", async ({
+  world,
+  open,
+}) => {
+  const owner = await world.join();
+  const dilemma = await publishWithPhotos(owner, 3);
+  const upright = { width: 430, height: 932 };
+  const page = await open(owner, `/dilemmas/${dilemma.id}`, { viewport: upright });
+  const last = button(page, "Photo 3 of 3");
+  await last.click();
+  await page.setViewportSize({ width: upright.height, height: upright.width });
+  await button(page.getByRole("dialog"), "Close").click();
+  await expect(page.getByText("3/3")).toBeVisible();
+  await expect(last).toBeInViewport({ ratio: 0.9 });
+});

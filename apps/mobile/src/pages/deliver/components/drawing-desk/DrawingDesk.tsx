@@ -5,16 +5,17 @@ import Redo2 from "lucide-react-native/icons/redo-2";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { type Dispatch, type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { showToast } from "@/lib/toast";
 import { haptic } from "@/shared/hooks/haptics";
 import { Column } from "@/shared/ui/column/Column";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { Row } from "@/shared/ui/row/Row";
-import { CONTENT_WIDTH, SPACE } from "@/theme/scales";
+import { COLUMN_WIDTH, CONTENT_WIDTH, SPACE } from "@/theme/scales";
 import { useIsCramped } from "@/theme/text-room";
 import { themed } from "@/theme/themed";
+import { useIsWide } from "@/theme/useIsWide";
 import type { Tool } from "../../drawing/drag";
 import { annotationsOf, type Edit, type Editing, historyOf } from "../../form/editing";
 import { useShortcuts } from "../../hooks/useShortcuts";
@@ -31,11 +32,13 @@ type DrawingDeskProps = {
   action: ReactNode;
 };
 
-/** The canvas, with everything that a thumb needs below it. */
+/** The canvas, with everything that a thumb needs below it, or beside it on a sideways phone. */
 export const DrawingDesk = ({ media, editing, edit, action }: DrawingDeskProps): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
   const isCramped = useIsCramped();
+  const { width, height } = useWindowDimensions();
+  const isSideways = !useIsWide() && width > Math.max(height, CONTENT_WIDTH.narrow);
   const isKeyboardOpen = useKeyboardState(({ isVisible }) => isVisible);
   const [tool, setTool] = useState<Tool>("pin");
   const [ink, setInk] = useState<string>(INKS.orange);
@@ -73,7 +76,7 @@ export const DrawingDesk = ({ media, editing, edit, action }: DrawingDeskProps):
   });
 
   return (
-    <>
+    <View style={[styles.desk, isSideways && styles.sideways]}>
       <View style={styles.easel}>
         <Canvas
           key={media.id}
@@ -87,7 +90,7 @@ export const DrawingDesk = ({ media, editing, edit, action }: DrawingDeskProps):
           onChange={change}
         />
       </View>
-      <Column gap="xs" style={styles.controls}>
+      <Column gap="xs" style={[styles.controls, isSideways && styles.controlsBeside]}>
         <SelectionBar
           annotations={annotations}
           selected={selected}
@@ -123,11 +126,13 @@ export const DrawingDesk = ({ media, editing, edit, action }: DrawingDeskProps):
           </>
         )}
       </Column>
-    </>
+    </View>
   );
 };
 
 const useStyles = themed((colors) => ({
+  desk: { flex: 1 },
+  sideways: { flexDirection: "row" },
   easel: { flex: 1, backgroundColor: colors.inset },
   controls: {
     width: "100%",
@@ -136,5 +141,6 @@ const useStyles = themed((colors) => ({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
   },
+  controlsBeside: { width: COLUMN_WIDTH, alignSelf: "flex-end" },
   bleed: { marginHorizontal: -SPACE.sm },
 }));

@@ -62,18 +62,32 @@ export const Carousel = ({ items, overlayOf, onOpen, ref }: CarouselProps): Reac
   };
   useImperativeHandle(ref, () => ({ show }));
 
+  // A phone that is turned keeps the offset in points, which is then another slide's.
+  const indexToKeep = useRef<number>(null);
+  const resize = (measured: number): void => {
+    // A screen behind another measures nothing on the web.
+    if (measured === 0 || measured === width) return;
+    indexToKeep.current = index;
+    setWidth(measured);
+  };
+  const keepSlide = (): void => {
+    if (indexToKeep.current)
+      track.current?.scrollTo({ x: indexToKeep.current * width, animated: false });
+    indexToKeep.current = null;
+  };
+
   return (
     <Column gap="sm">
       <View
         style={[styles.frame, { height }]}
-        // A screen behind another measures nothing on the web.
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+        onLayout={({ nativeEvent }) => resize(nativeEvent.layout.width)}
       >
         <ScrollView
           ref={track}
           horizontal
           pagingEnabled
           showsHorizontalScrollIndicator={false}
+          onContentSizeChange={keepSlide}
           scrollEventThrottle={SCROLL_EVENT_MS}
           onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / width))}
         >
