@@ -34,6 +34,7 @@ const browse = async (world, open) => {
   await expect.poll(() => storedText(page)).toContain(ADVICE);
   await untilLive(page);
   await button(page, "Back").click();
+  await expect(page).toHaveURL("/app/");
   return { owner, reader, dilemma, page };
 };
 
