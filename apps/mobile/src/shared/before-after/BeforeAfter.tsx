@@ -78,7 +78,8 @@ export const BeforeAfter = ({ before, after, size = "card" }: BeforeAfterProps):
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // VoiceOver does not know `role="slider"`.
+        accessibilityRole="adjustable"
         tabIndex={0}
         aria-label={t("dilemma.beforeAfter.label")}
         aria-valuemin={0}

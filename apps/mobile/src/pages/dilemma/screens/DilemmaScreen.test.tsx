@@ -163,7 +163,7 @@ test("a video plays only when asked, and offers another try when it fails", asyn
 
 test("a screen reader moves the before and after slider", async () => {
   await show({ status: "done", media: [photo("before")], after: photo("after") });
-  const slider = screen.getByRole("slider", { name: "Before and after" });
+  const slider = screen.getByRole("adjustable", { name: "Before and after" });
   fireEvent(slider, "accessibilityAction", { nativeEvent: { actionName: "decrement" } });
   expect(slider).toHaveAccessibilityValue({ text: "40% before, 60% after" });
 });
