@@ -63,6 +63,9 @@ test("pictures are compared and voted on full screen, until the owner closes ear
 
   await page.getByRole("button", { name: "Compare" }).click();
   const compare = page.getByRole("dialog", { name: "Poll" });
+  await page.route("**/vote", (route) => route.abort(), { times: 1 });
+  await option(compare, "Linen").click();
+  await expect(compare.getByRole("alert")).toBeVisible();
   await option(compare, "Sage").click();
   await compare.getByRole("button", { name: "Close" }).click();
   await expect(option(page, "Sage, 1 vote, 100%")).toBeChecked();

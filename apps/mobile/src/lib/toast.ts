@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Keyboard } from "react-native";
 import Toast from "react-native-toast-message";
 
 export type ToastKind = "success" | "error" | "info";
@@ -9,6 +9,8 @@ export const showToast = (
   kind: ToastKind = "info",
   action?: ToastAction,
 ): void => {
-  Toast.show({ type: kind, text1: message, props: { action } });
+  // The library makes room for the keyboard only on iOS.
+  const position = Keyboard.isVisible() ? "top" : "bottom";
+  Toast.show({ type: kind, text1: message, position, props: { action } });
   AccessibilityInfo.announceForAccessibility(message);
 };

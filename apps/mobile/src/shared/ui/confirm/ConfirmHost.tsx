@@ -19,7 +19,11 @@ export const ConfirmHost = (): ReactElement | null => {
 
   return (
     <Overlay transparent aria-label={title} onRequestClose={() => answer(false)}>
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={styles.centre}
+      >
         <Panel padding="xl" gap="lg" style={styles.dialog}>
           <Text variant="heading" role="heading">
             {title}

@@ -1,11 +1,11 @@
 import { BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import { type ReactElement, type ReactNode, use, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, useWindowDimensions } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column } from "@/shared/ui/column/Column";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
+import { WindowInsetsContext } from "@/shared/ui/kit-provider/window-insets";
 import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
 import { CONTENT_WIDTH, SPACE } from "@/theme/scales";
@@ -24,7 +24,7 @@ export type SheetProps = {
 
 export const SheetPanel = ({ isOpen, onClose, title, children }: SheetProps): ReactElement => {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const insets = use(WindowInsetsContext);
   const { width } = useWindowDimensions();
   const modal = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);

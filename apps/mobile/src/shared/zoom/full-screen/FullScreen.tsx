@@ -1,14 +1,15 @@
 import X from "lucide-react-native/icons/x";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column } from "@/shared/ui/column/Column";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
+import { WindowInsetsContext } from "@/shared/ui/kit-provider/window-insets";
 import { Overlay } from "@/shared/ui/overlay/Overlay";
 import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
+import { ToastHost } from "@/shared/ui/toast-host/ToastHost";
 import { BAR_HEIGHT, CONTENT_WIDTH, SPACE } from "@/theme/scales";
 import { themed } from "@/theme/themed";
 
@@ -30,7 +31,7 @@ export const FullScreen = ({
 }: FullScreenProps): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { top, bottom, left, right } = use(WindowInsetsContext);
   const safeArea = {
     paddingTop: top,
     paddingBottom: bottom,
@@ -55,6 +56,8 @@ export const FullScreen = ({
           </Column>
         )}
       </GestureHandlerRootView>
+      {/* The app's own is behind this window. The one mounted last shows a toast. */}
+      <ToastHost />
     </Overlay>
   );
 };
