@@ -1,6 +1,6 @@
 import { canCredit, type EventKind } from "@dfc/rules/reputation";
 import { and, eq } from "drizzle-orm";
-import { notify } from "#domains/notifications/notify";
+import { notifyCommenter } from "#domains/notifications/notify";
 import { award, withdraw } from "#domains/reputation/scoring";
 import type { Context } from "#shared/context";
 import { Refusal } from "#shared/refusal";
@@ -40,7 +40,7 @@ const score = async (
     await (isOn ? award : withdraw)(ctx, awardFor(locked, kind, giverId));
   if (!isOn) return;
   const type = kind === "credit" ? kind : "helpful";
-  await notify(ctx, [comment.authorId], {
+  await notifyCommenter(ctx, comment.authorId, {
     type,
     targetId: dilemma.id,
     dilemmaId: dilemma.id,

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from "node:util";
 import type { CommentInput } from "@dfc/rules/inputs/comment";
 import { and, eq, sql } from "drizzle-orm";
 import { dilemmas } from "#domains/dilemmas/tables";
-import { notify } from "#domains/notifications/notify";
+import { notify, notifyCommenter } from "#domains/notifications/notify";
 import { violates } from "#lib/database/failures";
 import { param, rawStatement, statement } from "#lib/database/statements";
 import type { Context } from "#shared/context";
@@ -86,7 +86,7 @@ export const addComment = async (
   try {
     await ctx.transaction(async () => {
       const notice = { targetId: dilemmaId, dilemmaId, commentId: id, actorId: viewer.id };
-      if (thread) await notify(ctx, [thread.answeredId], { ...notice, type: "reply" });
+      if (thread) await notifyCommenter(ctx, thread.answeredId, { ...notice, type: "reply" });
       if (thread?.answeredId !== ownerId)
         await notify(ctx, [ownerId], { ...notice, type: "comment" });
       // Last, because its trigger locks the dilemma's row until the commit.

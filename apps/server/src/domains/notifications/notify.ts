@@ -2,7 +2,7 @@ import type { NotificationType } from "@dfc/rules/notifications";
 import { and, eq, type SQL, sql } from "drizzle-orm";
 import { param, rawStatement } from "#lib/database/statements";
 import type { Context } from "#shared/context";
-import { canSeeDilemma } from "#shared/visibility";
+import { asViewer, canSeeDilemma } from "#shared/visibility";
 import { notifications } from "./tables";
 
 /** See the `notifications` table for what each optional field does. */
@@ -18,8 +18,6 @@ export type Notice = {
 
 type SentNotification = { id: string; userId: string };
 
-const READER = { id: sql`reader`, isStaff: sql`false` };
-
 const insertNotifications = rawStatement<SentNotification>(sql`
   insert into notifications
     (id, user_id, type, target_id, actor_id, dilemma_id, comment_id, detail, group_key, created_at)
@@ -27,18 +25,13 @@ const insertNotifications = rawStatement<SentNotification>(sql`
     ${param("actorId", "uuid")}, ${param("dilemmaId", "uuid")}, ${param("commentId", "uuid")},
     ${param("detail", "text")}, ${param("groupKey", "text")}, ${param("now", "timestamptz")}
   from unnest(${param("readers", "uuid[]")}) reader
-  where ${param("commentId", "uuid")} is null or exists (select from dilemmas
-    where dilemmas.id = ${param("dilemmaId", "uuid")} and ${canSeeDilemma(READER)})
   on conflict do nothing
   returning id, user_id as "userId"`);
 
 export const announce = (ctx: Context, { id, userId }: SentNotification): void =>
   ctx.signals.send({ kind: "person", userId, event: { type: "notification", notificationId: id } });
 
-/**
- * Tells each person once. The actor is never told, nor is anyone who already has the `groupKey`, or
- * who can no longer open the comment's dilemma.
- */
+/** Tells each person once. The actor is never told, nor is anyone who already has the `groupKey`. */
 export const notify = async (ctx: Context, userIds: string[], notice: Notice): Promise<void> => {
   const readers = [...new Set(userIds)].filter((id) => id !== notice.actorId);
   if (readers.length === 0) return;
@@ -50,6 +43,20 @@ export const notify = async (ctx: Context, userIds: string[], notice: Notice): P
     now: ctx.clock.now(),
   });
   for (const notification of sent) announce(ctx, notification);
+};
+
+const selectIfOpenable = rawStatement(
+  sql`select from dilemmas where id = ${param("dilemmaId", "uuid")} and ${canSeeDilemma()}`,
+);
+
+/** Tells a commenter, unless they can no longer open the dilemma. */
+export const notifyCommenter = async (
+  ctx: Context,
+  id: string,
+  notice: Notice & { dilemmaId: string },
+): Promise<void> => {
+  const rows = await selectIfOpenable(ctx, { ...notice, ...asViewer({ id, isStaff: false }) });
+  if (rows.length > 0) await notify(ctx, [id], notice);
 };
 
 /** Takes back a notification that is no longer true. The signal refreshes the list and the badge. */
