@@ -2,7 +2,7 @@ import { AsyncLocalStorage } from "node:async_hooks";
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import type pg from "pg";
 import type { Backend } from "./backend";
-import { DatabaseUnreachable } from "./failures";
+import { createLender } from "./lending";
 
 export type Db = NodePgDatabase;
 
@@ -30,10 +30,7 @@ export const createDatabase = (backend: Backend): Database => {
     return transaction?.isOpen ? transaction : undefined;
   };
 
-  const connect = (): Promise<pg.PoolClient> =>
-    backend.pool.connect().catch((cause) => {
-      throw new DatabaseUnreachable("No database connection", { cause });
-    });
+  const { lendAlone, lendShared } = createLender(backend);
 
   const ask = async <Row extends pg.QueryResultRow>(
     client: pg.PoolClient,
@@ -49,38 +46,32 @@ export const createDatabase = (backend: Backend): Database => {
     }
   };
 
-  // Not `pool.query`, which throws its connection away after any SQL error.
-  const query: Database["query"] = async (config, values) => {
+  const query: Database["query"] = (config, values) => {
     const transaction = current();
     if (transaction) return ask(transaction.client, config, values);
-    const client = await connect();
-    try {
-      return await ask(client, config, values);
-    } finally {
-      client.release();
-    }
+    return lendShared((client) => ask(client, config, values));
   };
 
   const transaction: Database["transaction"] = async (work) => {
     if (current()) return work();
-    const client = await connect();
-    const state: Transaction = { client, actions: [], isOpen: true };
-    let result: Awaited<ReturnType<typeof work>>;
-    try {
-      await ask(client, "begin");
-      result = await ambient.run(state, work).finally(() => {
-        state.isOpen = false;
-      });
-      const { command } = await ask(client, "commit");
-      if (command !== "COMMIT") throw new Error("A transaction went on after a failed query");
-    } catch (error) {
-      // A connection too broken to roll back is dropped by the pool on release.
-      await ask(client, "rollback").catch(() => {});
-      throw error;
-    } finally {
-      client.release();
-    }
-    for (const action of state.actions) action();
+    const actions: Transaction["actions"] = [];
+    const result = await lendAlone(async (client) => {
+      const state: Transaction = { client, actions, isOpen: true };
+      try {
+        await ask(client, "begin");
+        const outcome = await ambient.run(state, work).finally(() => {
+          state.isOpen = false;
+        });
+        const { command } = await ask(client, "commit");
+        if (command !== "COMMIT") throw new Error("A transaction went on after a failed query");
+        return outcome;
+      } catch (error) {
+        // A connection too broken to roll back is dropped by the pool on release.
+        await ask(client, "rollback").catch(() => {});
+        throw error;
+      }
+    });
+    for (const action of actions) action();
     return result;
   };
 

@@ -1,14 +1,11 @@
 import pg from "pg";
 import type { Logger } from "pino";
-import type { Backend, Listener } from "./backend";
+import { type Backend, type Listener, PLANNER_OPTIONS } from "./backend";
 
 const POOL_SIZE = 16;
 const CONNECT_TIMEOUT_MS = 5000;
 const QUEUE_TIMEOUT_MS = 30_000;
 const RELISTEN_MS = 500;
-
-/** Compiling a plan takes far longer than any of our queries runs, and their data is mostly in memory. */
-const SESSION_SETTINGS = "-c jit=off -c random_page_cost=1.1";
 
 export const openPostgres = (
   connectionString: string,
@@ -28,7 +25,7 @@ export const openPostgres = (
     // The pool would pass its own, longer, time-out on to each new connection.
     Client: class extends pg.Client {
       constructor() {
-        super({ ...config, options: SESSION_SETTINGS });
+        super({ ...config, options: PLANNER_OPTIONS.join(" ") });
       }
     },
   });
@@ -58,6 +55,7 @@ export const openPostgres = (
 
   return {
     pool,
+    queriesPerConnection: 1,
     queryLimitMs,
     listen,
     close: async () => {
