@@ -14,6 +14,8 @@ const COALESCE_MS = 50;
 
 const WATCHER = { id: sql`watcher.id`, isStaff: sql`false` };
 const DILEMMA_ID = param("dilemmaId", "uuid");
+/** Null unless the event is about a comment. */
+const AUTHOR_ID = param("authorId", "uuid");
 
 // Watching is only a wish: the visibility rule is applied to every event.
 const selectAudience = rawStatement<{
@@ -23,7 +25,7 @@ const selectAudience = rawStatement<{
   select
     to_json(array(select watcher.id from unnest(${param("watchers", "uuid[]")}) watcher(id)
       where not exists (select from dilemmas where dilemmas.id = ${DILEMMA_ID} and ${canSeeDilemma(WATCHER)})
-      or not ${canSeePerson(param("authorId", "uuid"), WATCHER)})) as refused,
+      or (${AUTHOR_ID} is not null and not ${canSeePerson(AUTHOR_ID, WATCHER)}))) as refused,
     (select json_object_agg(id, vote_count order by sort_index) from poll_options
       where poll_id = ${param("pollId", "uuid")}) as counts`);
 
@@ -52,7 +54,7 @@ export const createFanOut = (
     if (watchers.length === 0) return;
     try {
       const [audience] = await selectAudience(ctx, {
-        authorId: ownerId,
+        authorId: null,
         pollId: null,
         ...signal,
         watchers: watchers.map((watcher) => watcher.userId),
