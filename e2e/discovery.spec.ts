@@ -1,8 +1,8 @@
 import { STYLE_IDS } from "@dfc/rules/catalog";
 import { HOUR_MS } from "@dfc/rules/time";
 import { publish } from "@dfc/server/test/dilemmas";
-import { addFromLibrary, button } from "./support/controls";
-import { publishWithPhotos } from "./support/dilemmas";
+import { addFromLibrary, button, tab } from "./support/controls";
+import { picturePoll, publishWithPhotos } from "./support/dilemmas";
 import { expect, testAlone as test } from "./support/fixtures";
 import { testPhotos } from "./support/photos";
 
@@ -104,4 +104,21 @@ test("a person edits their profile, removes a follower and blocks them", async (
   await button(page.getByRole("dialog", { name: `Block @${follower.handle}?` }), "Block").click();
   await expect(page.getByText(`@${follower.handle} is blocked.`)).toBeVisible();
   expect((await follower.try.get(`/users/${member.id}`)).status).toBe(404);
+});
+
+test("a newcomer follows a suggested person, whose picture poll then fills its card", async ({
+  world,
+  open,
+}) => {
+  const poster = await world.join();
+  await publish(poster, { title: "Linen or velvet?", poll: await picturePoll(poster) });
+  const page = await open(await world.join());
+  await button(page, "Find people to follow").click();
+  await expect(card(page, `@${poster.handle}`)).toBeVisible();
+  await button(page, "Follow").click();
+  await tab(page, "Home").click();
+
+  const post = card(page, "Linen or velvet?");
+  await expect(post.locator('img[src*="-card.webp"]')).toHaveCount(2);
+  await expect(post.getByText("Velvet", { exact: true })).toBeVisible();
 });

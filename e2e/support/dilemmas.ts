@@ -1,4 +1,4 @@
-import { publish } from "@dfc/server/test/dilemmas";
+import { POLL, publish } from "@dfc/server/test/dilemmas";
 import { upload } from "@dfc/server/test/media";
 import { testPhotos } from "./photos";
 
@@ -9,3 +9,10 @@ export const publishWithPhotos = async (owner, count = 1, fields = {}) => {
   );
   return publish(owner, { media: media.map(({ id }) => ({ id })), ...fields });
 };
+
+export const picturePoll = async (owner) => ({
+  ...POLL,
+  options: await Promise.all(
+    POLL.options.map(async (option) => ({ ...option, mediaId: (await upload(owner)).id })),
+  ),
+});

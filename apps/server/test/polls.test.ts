@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { sharedCommunity } from "#test/community";
 import { DILEMMA, POLL, publish, voteFor } from "#test/dilemmas";
 import { listen } from "#test/live";
+import { upload } from "#test/media";
 
 const community = sharedCommunity();
 const counts = (poll) => poll.options.map((option) => option.voteCount);
@@ -94,4 +95,22 @@ test("an option holds 60 emoji and not 61", async () => {
   expect((await owner.try.post("/dilemmas", withEmoji(61))).fields).toEqual({
     "poll.options.0.label": "Use at most 60 characters.",
   });
+});
+
+test("a card with no cover has its poll's options, signed unless it is public", async () => {
+  const owner = await community.join();
+  const withPicture = async () => ({
+    ...POLL,
+    options: [{ label: "Linen", mediaId: (await upload(owner)).id }, POLL.options[1]],
+  });
+  await publish(owner, { poll: await withPicture(), media: [{ id: (await upload(owner)).id }] });
+  await community.advance(1000);
+  await publish(owner, { poll: await withPicture(), visibility: "followers" });
+
+  const [bare, covered] = await owner.all(`/users/${owner.id}/dilemmas`);
+  expect(covered.poll.options).toEqual([]);
+  expect(bare.poll.options).toMatchObject([
+    { label: "Linen", media: { url: expect.stringContaining("signature=") } },
+    { label: "Velvet", media: null },
+  ]);
 });

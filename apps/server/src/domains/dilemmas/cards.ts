@@ -3,6 +3,7 @@ import { type SQL, sql } from "drizzle-orm";
 import { type MediaFacts, mediaFactsOf, presentMedia } from "#domains/media/present";
 import { PERSON_FACTS, type PersonRow, presentPerson } from "#domains/people/present";
 import { requirePerson } from "#domains/people/profiles";
+import { OPTION_FACTS, type OptionFacts, presentOptions } from "#domains/polls/present";
 import { type BatchedStatement, batchedStatement, isoText } from "#lib/database/batched";
 import { param } from "#lib/database/statements";
 import type { Context } from "#shared/context";
@@ -58,34 +59,38 @@ export type CardFacts = SummaryFacts & {
   seq: number;
   publishedAt: string;
   cover: MediaFacts | null;
-  voteCount: number;
-  closesAt: string | null;
+  poll: { voteCount: number; closesAt: string; options: OptionFacts[] | null } | null;
 };
 
 /** A finished project shows its result. */
 const COVER_ID = sql`coalesce(case when dilemmas.status = 'done' then dilemmas.after_media_id end, dilemmas.cover_media_id)`;
 
+const CARD_POLL = sql`(select row_to_json(tally) from (
+  select polls.vote_count as "voteCount", polls.closes_at as "closesAt",
+    case when ${COVER_ID} is null then ${OPTION_FACTS} end as options
+  from polls where polls.dilemma_id = dilemmas.id) tally)`;
+
 /** A statement for cards, which `rest` ends: any further join, `where`, `order by` and `limit`. */
 export const cardStatement = (rest: SQL): BatchedStatement<CardFacts> =>
   batchedStatement(sql`
     select ${SUMMARY_COLUMNS}, dilemmas.seq, ${isoText(dilemmas.publishedAt)} as "publishedAt",
-      ${mediaFactsOf(COVER_ID)} as cover,
-      polls.vote_count as "voteCount", polls.closes_at as "closesAt"
-    from dilemmas join users on users.id = dilemmas.owner_id left join polls on polls.dilemma_id = dilemmas.id
+      ${mediaFactsOf(COVER_ID)} as cover, ${CARD_POLL} as poll
+    from dilemmas join users on users.id = dilemmas.owner_id
     ${rest}`);
 
-export const presentCard = (ctx: Context, viewer: Viewer, row: CardFacts): DilemmaCardView =>
-  Object.assign(presentSummary(row), {
+export const presentCard = (ctx: Context, viewer: Viewer, row: CardFacts): DilemmaCardView => {
+  const { cover, poll } = row;
+  const audience = audienceOf(row, viewer);
+  return Object.assign(presentSummary(row), {
     publishedAt: row.publishedAt,
-    cover: row.cover && presentMedia(ctx, row.cover, audienceOf(row, viewer)),
-    poll:
-      row.closesAt === null
-        ? null
-        : {
-            voteCount: row.voteCount,
-            isClosed: isPollClosed(new Date(row.closesAt), ctx.clock.now()),
-          },
+    cover: cover && presentMedia(ctx, cover, audience),
+    poll: poll && {
+      voteCount: poll.voteCount,
+      isClosed: isPollClosed(new Date(poll.closesAt), ctx.clock.now()),
+      options: presentOptions(ctx, poll.options ?? [], audience),
+    },
   });
+};
 
 type CardPage = (
   ctx: Context,

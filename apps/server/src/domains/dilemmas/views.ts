@@ -26,7 +26,8 @@ export const dilemmaCardView = summary
   .extend({
     publishedAt: isoTime,
     cover: mediaView.nullable(),
-    poll: z.object({ voteCount: z.int(), isClosed: z.boolean() }).nullable(),
+    /** `options` is empty unless there is no cover, whose place they then take. */
+    poll: pollView.pick({ voteCount: true, isClosed: true, options: true }).nullable(),
   })
   .meta({ id: "DilemmaSummary" });
 export type DilemmaCardView = z.output<typeof dilemmaCardView>;

@@ -5,6 +5,7 @@ import { personView } from "#domains/people/views";
 import { pageOf, pageQuery } from "#shared/paging";
 import { filter, type Routes } from "#shared/routes";
 import { searchDilemmas, searchPeople } from "./finding";
+import { suggestionView, suggestPeople } from "./suggesting";
 
 const keywordQuery = pageQuery.extend({ q: text(TEXT_LIMITS.search).optional() });
 const dilemmaQuery = keywordQuery.extend({
@@ -36,5 +37,11 @@ export const searchRoutes: Routes = (api, ctx) => {
       },
     },
     ({ viewer, query }) => searchPeople(ctx, viewer, query),
+  );
+
+  api.get(
+    "/search/suggested-people",
+    { schema: { operationId: "suggestPeople", response: { 200: pageOf(suggestionView) } } },
+    ({ viewer }) => suggestPeople(ctx, viewer),
   );
 };

@@ -35,9 +35,8 @@ const changeCardLists = (change: (cards: Cards) => Cards | undefined): void => {
 
 /** Brings the dilemma's cards up to date, so that going back needs no list to be fetched again. */
 export const updateCards = ({ id, status, commentCount, poll }: Dilemma): void => {
-  const tally = poll && { voteCount: poll.voteCount, isClosed: poll.isClosed };
   const update = (card: DilemmaSummary): DilemmaSummary =>
-    card.id === id ? { ...card, status, commentCount, poll: tally } : card;
+    card.id === id ? { ...card, status, commentCount, poll } : card;
   changeCardLists((cards) =>
     itemsOf(cards).some((card) => card.id === id) ? mapItems(cards, update) : undefined,
   );

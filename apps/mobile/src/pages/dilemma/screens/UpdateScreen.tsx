@@ -16,7 +16,7 @@ import { Notice } from "@/shared/ui/notice/Notice";
 import { Row } from "@/shared/ui/row/Row";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { Text } from "@/shared/ui/text/Text";
-import { Thumbnail } from "../components/thumbnail/Thumbnail";
+import { Thumbnail } from "@/shared/ui/thumbnail/Thumbnail";
 import { useUpdateForm } from "../form/useUpdateForm";
 
 export const UpdateScreen = (): ReactElement => {

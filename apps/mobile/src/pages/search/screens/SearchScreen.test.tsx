@@ -2,7 +2,7 @@ import { card } from "@test/cards";
 import { callsTo, page, serve } from "@test/fake-server";
 import { person } from "@test/people";
 import { renderScreen } from "@test/render-screen";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { SearchScreen } from "./SearchScreen";
 
 test("uses a filter from the address, and ignores one that is not in the catalogue", async () => {
@@ -20,4 +20,14 @@ test("typing @ looks for people", async () => {
   renderScreen(<SearchScreen />);
   fireEvent.changeText(screen.getByLabelText("Search"), "@demo ");
   expect(await screen.findByText("@demo_cook")).toBeOnTheScreen();
+});
+
+test("with no handle typed, suggests people, who can be followed from the list", async () => {
+  const cook = { ...person("demo_cook"), styles: ["rustic"], isFollowing: false };
+  serve({ "GET /search/suggested-people": page([cook]), [`PUT /users/${cook.id}/follow`]: cook });
+  renderScreen(<SearchScreen />, { params: { kind: "people" } });
+  expect(await screen.findByText("Rustic")).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole("button", { name: "Follow" }));
+  expect(await screen.findByRole("button", { name: "Following" })).toBeOnTheScreen();
+  await waitFor(() => expect(callsTo(`PUT /users/${cook.id}/follow`)).toHaveLength(1));
 });

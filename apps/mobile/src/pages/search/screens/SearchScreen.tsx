@@ -1,5 +1,5 @@
 import { TEXT_LIMITS } from "@dfc/rules/limits";
-import { cleanText } from "@dfc/rules/text";
+import { cleanHandle, cleanText } from "@dfc/rules/text";
 import { router, useLocalSearchParams } from "expo-router";
 import SearchIcon from "lucide-react-native/icons/search";
 import XIcon from "lucide-react-native/icons/x";
@@ -9,6 +9,7 @@ import { StyleSheet } from "react-native";
 import { DilemmaResults } from "@/pages/search/components/dilemma-results/DilemmaResults";
 import { FilterBar } from "@/pages/search/components/filter-bar/FilterBar";
 import { PeopleResults } from "@/pages/search/components/people-results/PeopleResults";
+import { SuggestedPeople } from "@/pages/search/components/suggested-people/SuggestedPeople";
 import { useSearchFilters } from "@/pages/search/hooks/useSearchFilters";
 import { useSettled } from "@/pages/search/hooks/useSettled";
 import { Column } from "@/shared/ui/column/Column";
@@ -62,7 +63,8 @@ export const SearchScreen = (): ReactElement => {
         />
         {kind === "dilemmas" && <FilterBar filters={filters} />}
       </Column>
-      {kind === "dilemmas" ? <DilemmaResults q={q} filters={filters} /> : <PeopleResults q={q} />}
+      {kind === "dilemmas" && <DilemmaResults q={q} filters={filters} />}
+      {kind === "people" && (cleanHandle(q) ? <PeopleResults q={q} /> : <SuggestedPeople />)}
     </Screen>
   );
 };

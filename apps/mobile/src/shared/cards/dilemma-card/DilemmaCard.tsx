@@ -5,11 +5,12 @@ import LockIcon from "lucide-react-native/icons/lock";
 import PlayIcon from "lucide-react-native/icons/play";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useCatalogNames } from "@/lib/i18n/useCatalogNames";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useNow } from "@/shared/hooks/useNow";
 import { paths } from "@/shared/navigation/paths";
+import { hasFaces } from "@/shared/poll/layout";
 import { Badge } from "@/shared/ui/badge/Badge";
 import { Column } from "@/shared/ui/column/Column";
 import { PersonLine } from "@/shared/ui/person-line/PersonLine";
@@ -18,8 +19,10 @@ import { Row } from "@/shared/ui/row/Row";
 import { Tag } from "@/shared/ui/tag/Tag";
 import { Tap } from "@/shared/ui/tap/Tap";
 import { Text } from "@/shared/ui/text/Text";
-import { BORDER, COLUMN_WIDTH, RADIUS, SPACE } from "@/theme/scales";
+import { BORDER, RADIUS, SPACE } from "@/theme/scales";
 import { themed } from "@/theme/themed";
+import { useColumnCount } from "@/theme/useColumnCount";
+import { PollCover } from "./PollCover";
 
 const TAG_LIMIT = 4;
 
@@ -29,7 +32,7 @@ export const DilemmaCard = ({ dilemma }: { dilemma: DilemmaSummary }): ReactElem
   const format = useFormat();
   const now = useNow();
   const { styleName, storeName, roomName } = useCatalogNames();
-  const isInColumns = useWindowDimensions().width >= 2 * COLUMN_WIDTH;
+  const isInColumns = useColumnCount() > 1;
   const { cover, poll, status, owner } = dilemma;
   const tags = [
     roomName(dilemma.roomType),
@@ -40,9 +43,14 @@ export const DilemmaCard = ({ dilemma }: { dilemma: DilemmaSummary }): ReactElem
     poll && t("home.card.votes", { count: poll.voteCount }),
     t("home.card.comments", { count: dilemma.commentCount }),
   ];
-  const variant = cover ? "overlay" : "outlined";
+  const picture = cover ? (
+    <Picture media={cover} loading="eager" style={StyleSheet.absoluteFill} />
+  ) : (
+    poll && hasFaces(poll.options) && <PollCover options={poll.options} />
+  );
+  const variant = picture ? "overlay" : "outlined";
   const badges = (
-    <Row gap="xs" canWrap style={cover && styles.badges}>
+    <Row gap="xs" canWrap style={picture && styles.badges}>
       {poll && !poll.isClosed && status !== "done" && (
         <Badge variant="solid" icon={ChartBarIcon} label={t("home.card.pollOpen")} />
       )}
@@ -64,14 +72,14 @@ export const DilemmaCard = ({ dilemma }: { dilemma: DilemmaSummary }): ReactElem
       style={[styles.card, isInColumns ? styles.framed : styles.fullBleed]}
       onPress={() => router.push(paths.dilemma(dilemma.id))}
     >
-      {cover && (
-        <View>
-          <Picture media={cover} loading="eager" style={styles.cover} />
+      {picture && (
+        <View style={styles.cover}>
+          {picture}
           {badges}
         </View>
       )}
       <Column gap="md" padding="lg" style={styles.body}>
-        {!cover && badges}
+        {!picture && badges}
         <Text variant="heading" numberOfLines={2}>
           {dilemma.title}
         </Text>

@@ -1,13 +1,14 @@
 import { mapItems, type Page } from "@dfc/client/paging";
 import { getProfileQueryKey } from "@dfc/client/queries";
 import { follow, unfollow } from "@dfc/client/sdk";
-import type { Designer, Profile } from "@dfc/client/types";
+import type { Profile } from "@dfc/client/types";
 import type { InfiniteData } from "@tanstack/react-query";
 import { useMutation } from "@tanstack/react-query";
 import { invalidate, optimistic, patchCache } from "@/lib/api/cache";
 import { queryClient } from "@/lib/api/query-client";
 
-type DesignerList = Page<Designer> | InfiniteData<Page<Designer>>;
+type Listed = Pick<Profile, "id" | "isFollowing">;
+type People = Page<Listed> | InfiniteData<Page<Listed>>;
 
 /** Sets whether the viewer follows someone, at once and wherever that person shows. */
 export const useFollow = (personId: string): ((isFollowing: boolean) => void) => {
@@ -20,9 +21,9 @@ export const useFollow = (personId: string): ((isFollowing: boolean) => void) =>
     scope: { id: mutationKey.join() },
     mutationFn: (isFollowing: boolean) => (isFollowing ? follow : unfollow)({ path }),
     ...optimistic((isFollowing: boolean) => {
-      const mark = (designer: Designer): Designer =>
-        designer.id === personId ? { ...designer, isFollowing } : designer;
-      const markList = (list: DesignerList): DesignerList =>
+      const mark = (person: Listed): Listed =>
+        person.id === personId ? { ...person, isFollowing } : person;
+      const markList = (list: People): People =>
         "pages" in list ? mapItems(list, mark) : { ...list, items: list.items.map(mark) };
       return [
         patchCache<Profile>(getProfileQueryKey({ path }), (profile) => ({
@@ -32,6 +33,7 @@ export const useFollow = (personId: string): ((isFollowing: boolean) => void) =>
         })),
         patchCache("listDesigners", markList),
         patchCache("listRising", markList),
+        patchCache("suggestPeople", markList),
       ];
     }),
     onSettled: () => {

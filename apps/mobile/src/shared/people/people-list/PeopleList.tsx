@@ -6,17 +6,24 @@ import { PagedList, type PagedListProps } from "@/shared/ui/paged-list/PagedList
 import { PersonLine } from "@/shared/ui/person-line/PersonLine";
 import { SPACE } from "@/theme/scales";
 
-type PeopleListProps = Omit<PagedListProps<Person>, "renderItem"> & {
-  actionFor?: (person: Person) => ReactNode;
+type PeopleListProps<Item> = Omit<PagedListProps<Item>, "renderItem"> & {
+  detailFor?: (person: Item) => string | undefined;
+  actionFor?: (person: Item) => ReactNode;
 };
 
-export const PeopleList = ({ actionFor, ...list }: PeopleListProps): ReactElement => (
+export const PeopleList = <Item extends Person>({
+  detailFor,
+  actionFor,
+  ...list
+}: PeopleListProps<Item>): ReactElement => (
   <PagedList
     separator={Divider}
     {...list}
     renderItem={(person) => (
       <View style={styles.row}>
-        <PersonLine person={person}>{actionFor?.(person)}</PersonLine>
+        <PersonLine person={person} detail={detailFor?.(person)}>
+          {actionFor?.(person)}
+        </PersonLine>
       </View>
     )}
   />

@@ -37,6 +37,7 @@ export const Badge = ({
 
 const styles = StyleSheet.create({
   badge: {
+    maxWidth: "100%",
     paddingHorizontal: SPACE.xs + 2,
     paddingVertical: 1,
     borderWidth: 1,

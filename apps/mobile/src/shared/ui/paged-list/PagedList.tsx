@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
 import { type ComponentType, type ReactElement, type Ref, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, RefreshControl, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Platform, RefreshControl, StyleSheet, View } from "react-native";
 import { isFailure } from "@/lib/api/failure";
 import { useOnlineAction } from "@/shared/hooks/useOnlineAction";
 import { Button } from "@/shared/ui/button/Button";
@@ -12,7 +12,8 @@ import { QueryFallback } from "@/shared/ui/query-boundary/QueryFallback";
 import { Spinner } from "@/shared/ui/spinner/Spinner";
 import { StateView, type StateViewProps } from "@/shared/ui/state-view/StateView";
 import { useColors } from "@/theme/appearance";
-import { COLUMN_WIDTH, CONTENT_WIDTH, SPACE } from "@/theme/scales";
+import { SPACE } from "@/theme/scales";
+import { useColumnCount } from "@/theme/useColumnCount";
 import { usePullToRefresh } from "./usePullToRefresh";
 
 export type PagedListProps<Item> = {
@@ -58,8 +59,8 @@ export const PagedList = <Item,>({
   const { whenOnline } = useOnlineAction();
   const frame = useRef<View>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const width = Math.min(useWindowDimensions().width, CONTENT_WIDTH.wide);
-  const columns = isGrid ? Math.max(1, Math.floor(width / COLUMN_WIDTH)) : 1;
+  const columnCount = useColumnCount();
+  const columns = isGrid ? columnCount : 1;
   const data = isFailure(query.error, "not_found") ? undefined : query.data;
 
   const refresh = whenOnline(async (): Promise<void> => {

@@ -11,6 +11,7 @@ export const search = {
   room: "Room",
   noDilemmas: "No dilemma matches. Try fewer words or filters.",
   noneYet: "Nobody has posted a public dilemma yet.",
+  suggested: "Posting lately",
   typeHandle: "Type a handle to find someone.",
   noPeople: "Nobody has that handle.",
   browseDesigners: "Browse designers",

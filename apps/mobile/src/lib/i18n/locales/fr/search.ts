@@ -13,6 +13,7 @@ export const search: typeof english = {
   room: "Pièce",
   noDilemmas: "Aucun dilemme ne correspond. Essayez avec moins de mots ou de filtres.",
   noneYet: "Personne n’a encore publié de dilemme public.",
+  suggested: "Ont publié récemment",
   typeHandle: "Saisissez un pseudo pour trouver quelqu’un.",
   noPeople: "Personne ne porte ce pseudo.",
   browseDesigners: "Parcourir les designers",

@@ -2,16 +2,17 @@ import type { Poll } from "@dfc/client/types";
 import Circle from "lucide-react-native/icons/circle";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useFormat } from "@/lib/i18n/useFormat";
-import { BlankFace } from "@/shared/blank-face/BlankFace";
 import { MediaPreview } from "@/shared/media-input/media-tile/MediaPreview";
 import { UploadMark } from "@/shared/media-input/media-tile/UploadMark";
+import { hasFaces, optionCell } from "@/shared/poll/layout";
+import { OptionFace } from "@/shared/poll/option-face/OptionFace";
 import { Column } from "@/shared/ui/column/Column";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
-import { BORDER, RADIUS, SPACE } from "@/theme/scales";
+import { BORDER, RADIUS } from "@/theme/scales";
 import { themed } from "@/theme/themed";
 import type { PollValues } from "../../form/values";
 
@@ -23,8 +24,6 @@ export const PollPreview = ({ poll, running }: PollPreviewProps): ReactElement =
   const styles = useStyles();
   const { dateTime } = useFormat();
   const { question, durationDays, options } = poll;
-  const isVisual = options.some(({ media, swatch }) => media || swatch);
-  const shape = isVisual ? [styles.tile, options.length === 3 && styles.third] : styles.line;
   const timing = running?.closesAt
     ? t(running.isClosed ? "compose.poll.closed" : "compose.poll.closes", {
         time: dateTime(running.closesAt),
@@ -41,23 +40,19 @@ export const PollPreview = ({ poll, running }: PollPreviewProps): ReactElement =
       </Column>
       <Row gap="sm" align="stretch" canWrap>
         {options.map(({ key, label, swatch, media }, index) => (
-          <View key={key} style={[styles.option, shape]}>
-            {isVisual && (
-              <View style={[styles.face, swatch !== null && { backgroundColor: swatch }]}>
-                {!media && swatch === null && <BlankFace />}
+          <View key={key} style={[styles.option, optionCell(options)]}>
+            {hasFaces(options) && (
+              <OptionFace swatch={swatch}>
                 {media && (
                   <>
-                    <MediaPreview
-                      item={media}
-                      style={[StyleSheet.absoluteFill, swatch !== null && styles.aboveBand]}
-                    />
+                    <MediaPreview item={media} />
                     <UploadMark
                       item={media}
                       name={t("compose.poll.pictureOf", { number: index + 1 })}
                     />
                   </>
                 )}
-              </View>
+              </OptionFace>
             )}
             <Row gap="sm" padding="sm" align="flex-start" justify="space-between">
               <Text variant="strong" tone={label.trim() ? "text" : "muted"}>
@@ -80,9 +75,4 @@ const useStyles = themed((colors) => ({
     borderColor: colors.rule,
     borderRadius: RADIUS.sm,
   },
-  line: { width: "100%" },
-  tile: { flexGrow: 1, flexBasis: "40%" },
-  third: { flexBasis: "30%" },
-  face: { aspectRatio: 5 / 4, backgroundColor: colors.inset },
-  aboveBand: { bottom: SPACE.xl },
 }));

@@ -15,8 +15,8 @@ import { Column } from "@/shared/ui/column/Column";
 import { Group } from "@/shared/ui/group/Group";
 import { PagedList } from "@/shared/ui/paged-list/PagedList";
 import { SPACE } from "@/theme/scales";
+import { useColumnCount } from "@/theme/useColumnCount";
 import { type FiltersProps, hasFilters } from "../../filters";
-import { useHasColumns } from "../../hooks/useHasColumns";
 import { FilterBar } from "../filter-bar/FilterBar";
 import { GridCell } from "../grid-cell/GridCell";
 import { RisingDesigners } from "../rising-designers/RisingDesigners";
@@ -25,7 +25,7 @@ export const Directory = ({ filters, onChange }: FiltersProps): ReactElement => 
   const { t } = useTranslation();
   const { styleName } = useCatalogNames();
   const me = useMe();
-  const hasColumns = useHasColumns();
+  const hasColumns = useColumnCount() > 1;
   const wantedStyles = filters.style ? [filters.style] : me.styles;
   const isFiltered = hasFilters(filters);
   const query = useInfiniteQuery({

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/theme/scales";
-import { useHasColumns } from "../../hooks/useHasColumns";
+import { useColumnCount } from "@/theme/useColumnCount";
 
 /** Margins for a card on a phone. With several columns, the list spaces its own cells. */
 export const GridCell = ({ children }: { children: ReactNode }): ReactElement => (
-  <View style={useHasColumns() ? styles.fill : styles.alone}>{children}</View>
+  <View style={useColumnCount() > 1 ? styles.fill : styles.alone}>{children}</View>
 );
 
 const styles = StyleSheet.create({

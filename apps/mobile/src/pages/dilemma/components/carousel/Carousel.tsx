@@ -15,13 +15,13 @@ import { Column } from "@/shared/ui/column/Column";
 import { Row } from "@/shared/ui/row/Row";
 import { Tap } from "@/shared/ui/tap/Tap";
 import { Text } from "@/shared/ui/text/Text";
+import { Thumbnail } from "@/shared/ui/thumbnail/Thumbnail";
 import { clampBetween } from "@/shared/zoom/geometry";
 import { BORDER, RADIUS, SPACE } from "@/theme/scales";
 import { themed } from "@/theme/themed";
 import { useIsWide } from "@/theme/useIsWide";
 import { useMediaLabel } from "../../hooks/useMediaLabel";
 import { usePicturesWidth } from "../side-by-side/usePicturesWidth";
-import { Thumbnail } from "../thumbnail/Thumbnail";
 import { Slide } from "./Slide";
 
 const SHAPES = { tallest: 3 / 4, widest: 3 / 2 } as const;

@@ -1,4 +1,5 @@
 import type { Media } from "@dfc/client/types";
+import type { Point } from "@dfc/rules/inputs/annotation";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
@@ -7,7 +8,6 @@ import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
 import { FullScreen } from "@/shared/zoom/full-screen/FullScreen";
-import type { Point } from "@/shared/zoom/geometry";
 import { LayeredPicture } from "@/shared/zoom/layered-picture/LayeredPicture";
 import { ZoomFrame } from "@/shared/zoom/zoom-frame/ZoomFrame";
 import { useMediaLabel } from "../../hooks/useMediaLabel";

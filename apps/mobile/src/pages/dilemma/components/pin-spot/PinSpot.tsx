@@ -1,8 +1,9 @@
 import type { Media } from "@dfc/client/types";
+import type { Point } from "@dfc/rules/inputs/annotation";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Picture } from "@/shared/ui/picture/Picture";
-import { clampBetween, type Point } from "@/shared/zoom/geometry";
+import { clampBetween } from "@/shared/zoom/geometry";
 import { RADIUS } from "@/theme/scales";
 import { themed } from "@/theme/themed";
 

@@ -3,19 +3,20 @@ import Columns2 from "lucide-react-native/icons/columns-2";
 import TimerOff from "lucide-react-native/icons/timer-off";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { useFormat } from "@/lib/i18n/useFormat";
 import { useOnlineAction } from "@/shared/hooks/useOnlineAction";
+import { hasFaces, optionCell } from "@/shared/poll/layout";
+import { OptionFace } from "@/shared/poll/option-face/OptionFace";
 import { Column } from "@/shared/ui/column/Column";
 import { askToConfirm } from "@/shared/ui/confirm/confirm";
 import { Row } from "@/shared/ui/row/Row";
 import { Text } from "@/shared/ui/text/Text";
+import { Thumbnail } from "@/shared/ui/thumbnail/Thumbnail";
 import { useBallot } from "../../hooks/useBallot";
 import { usePollClosing } from "../../hooks/usePollClosing";
 import { PollChoice } from "../poll-choice/PollChoice";
 import { PollCompare } from "../poll-compare/PollCompare";
 import { QuietButton } from "../quiet-button/QuietButton";
-import { OptionFace } from "./OptionFace";
 
 type PollCardProps = { saved: Poll; isOwner: boolean };
 
@@ -38,7 +39,7 @@ export const PollCard = ({ saved, isOwner }: PollCardProps): ReactElement => {
   };
 
   const title = poll.question || t("poll.title");
-  const isVisual = poll.options.some(({ media, swatch }) => media || swatch);
+  const isVisual = hasFaces(poll.options);
   const timeLeft =
     poll.closesAt && !isClosed && t("poll.timeLeft", { span: until(poll.closesAt, now) });
   const facts = [t("poll.votes", { count: poll.voteCount }), isClosed ? t("poll.final") : timeLeft];
@@ -70,11 +71,13 @@ export const PollCard = ({ saved, isOwner }: PollCardProps): ReactElement => {
             key={option.id}
             ballot={ballot}
             option={option}
-            style={
-              isVisual ? [styles.tile, poll.options.length === 3 && styles.third] : styles.line
-            }
+            style={optionCell(poll.options)}
           >
-            {isVisual && <OptionFace option={option} />}
+            {isVisual && (
+              <OptionFace swatch={option.swatch}>
+                {option.media && <Thumbnail media={option.media} size="card" />}
+              </OptionFace>
+            )}
           </PollChoice>
         ))}
       </Row>
@@ -101,9 +104,3 @@ export const PollCard = ({ saved, isOwner }: PollCardProps): ReactElement => {
     </Column>
   );
 };
-
-const styles = StyleSheet.create({
-  line: { width: "100%" },
-  tile: { flexGrow: 1, flexBasis: "40%" },
-  third: { flexBasis: "30%" },
-});

@@ -1,7 +1,7 @@
 import type { PollOption } from "@dfc/client/types";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { BlankFace } from "@/shared/blank-face/BlankFace";
+import { BlankFace } from "@/shared/poll/blank-face/BlankFace";
 import { LayeredPicture } from "@/shared/zoom/layered-picture/LayeredPicture";
 import { ZoomFrame } from "@/shared/zoom/zoom-frame/ZoomFrame";
 import { SPACE } from "@/theme/scales";

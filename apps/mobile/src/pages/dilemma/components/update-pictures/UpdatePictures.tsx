@@ -3,10 +3,10 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Row } from "@/shared/ui/row/Row";
 import { Tap } from "@/shared/ui/tap/Tap";
+import { Thumbnail } from "@/shared/ui/thumbnail/Thumbnail";
 import { SPACE } from "@/theme/scales";
 import { useMediaLabel } from "../../hooks/useMediaLabel";
 import { MediaViewer } from "../media-viewer/MediaViewer";
-import { Thumbnail } from "../thumbnail/Thumbnail";
 
 /** An update's pictures, two to a row. Each opens full screen. */
 export const UpdatePictures = ({ items }: { items: Media[] }): ReactElement => {

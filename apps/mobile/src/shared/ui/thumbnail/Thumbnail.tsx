@@ -9,11 +9,11 @@ import { themed } from "@/theme/themed";
 
 type ThumbnailProps = Pick<ViewProps, "style"> & { media: Media; size?: PictureSize };
 
-/** A cropped photo, or a video's poster with a play mark. */
+/** A cropped photo, or a video's poster with a play mark. Without a `style` it fills its parent. */
 export const Thumbnail = ({ media, size = "thumb", style }: ThumbnailProps): ReactElement => {
   const styles = useStyles();
   return (
-    <View style={[styles.frame, style]}>
+    <View style={[styles.frame, style ?? StyleSheet.absoluteFill]}>
       <Picture media={media} size={size} style={StyleSheet.absoluteFill} />
       {media.kind === "video" && (
         <View style={styles.mark}>
