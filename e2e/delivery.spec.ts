@@ -1,7 +1,8 @@
-import { comment } from "@dfc/server/test/dilemmas";
+import { comment, publish } from "@dfc/server/test/dilemmas";
+import { upload } from "@dfc/server/test/media";
 import { becomeDesigner, pay } from "@dfc/server/test/requests";
 import { addFromLibrary, button, spotOf } from "./support/controls";
-import { publishWithPhotos } from "./support/dilemmas";
+import { picturePoll, publishWithPhotos } from "./support/dilemmas";
 import { expect, test } from "./support/fixtures";
 import { testPhotos } from "./support/photos";
 
@@ -187,4 +188,26 @@ test("unfinished work survives a reload, a failed try and the photo's removal", 
     body: ADVICE,
     images: [{ annotations: [{ note: "Lower this" }] }],
   });
+});
+
+test("a designer can draw on a poll's photo and on an update's", async ({ world, open }) => {
+  const [owner, designer] = await Promise.all([world.join(), world.join().then(becomeDesigner)]);
+  const dilemma = await publish(owner, { poll: await picturePoll(owner) });
+  const update = await owner.post(`/dilemmas/${dilemma.id}/updates`, {
+    media: [{ id: (await upload(owner)).id }],
+  });
+  const request = await pay(owner, designer, dilemma);
+  await designer.post(`/requests/${request.id}/accept`);
+  const page = await open(designer, `/requests/${request.id}/deliver`);
+
+  await button(page, "Draw on their photo 2").click();
+  await dropPin(page, [0.5, 0.5], "This one");
+  await button(page, "Add a photo").click();
+  await button(page, "Draw on their photo 3").click();
+  await dropPin(page, [0.5, 0.5], "It goes here");
+  await write(page);
+  expect((await deliver(page, { owner, request })).images).toMatchObject([
+    { mediaId: dilemma.poll.options[1].mediaId, annotations: [{ note: "This one" }] },
+    { mediaId: update.media[0].id, annotations: [{ note: "It goes here" }] },
+  ]);
 });

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useShallow } from "zustand/react/shallow";
 import { useUploads } from "@/lib/uploads/uploads";
 import { type MediaList, useMediaList } from "@/shared/media-input/useMediaList";
+import { allMediaOf } from "@/shared/requests/dilemma-media";
 import { askToConfirm } from "@/shared/ui/confirm/confirm";
 import type { DraftImage } from "../form/delivery-draft";
 import type { Edit } from "../form/editing";
@@ -44,7 +45,7 @@ export const usePhotos = ({ requestId, dilemma, images, edit }: PhotoSources): P
     isPhotosOnly: true,
   });
   const uploaded = useUploads(useShallow((all) => items.flatMap(({ id }) => all[id]?.media ?? [])));
-  const offered = dilemma?.media.filter(({ kind }) => kind === "photo") ?? [];
+  const offered = dilemma ? allMediaOf(dilemma).filter(({ kind }) => kind === "photo") : [];
   const known = [...offered, ...uploaded];
 
   const remove = async ({ mediaId, annotations, upload }: Photo): Promise<void> => {

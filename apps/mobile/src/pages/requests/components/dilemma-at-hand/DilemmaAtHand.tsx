@@ -9,6 +9,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { DilemmaBrief } from "@/shared/dilemma-brief/DilemmaBrief";
 import { paths } from "@/shared/navigation/paths";
 import { CoverSquare } from "@/shared/requests/cover-square/CoverSquare";
+import { allMediaOf } from "@/shared/requests/dilemma-media";
 import { RequestBadges } from "@/shared/requests/request-badges/RequestBadges";
 import { Column } from "@/shared/ui/column/Column";
 import { Group } from "@/shared/ui/group/Group";
@@ -31,6 +32,7 @@ export const DilemmaAtHand = ({ request }: { request: FeedbackRequest }): ReactE
   const isToDo = request.role === "designer" && request.deadline !== null;
   const { data } = useQuery({ ...getDilemmaOptions({ path: { id: dilemmaId } }), enabled: isToDo });
   const dilemma = isToDo ? data : undefined;
+  const shown = dilemma ? allMediaOf(dilemma) : [];
   const open = (): void => router.push(paths.dilemma(dilemmaId));
 
   return (
@@ -49,22 +51,22 @@ export const DilemmaAtHand = ({ request }: { request: FeedbackRequest }): ReactE
           {title !== null && <Icon icon={ChevronRight} size="sm" tone="muted" />}
         </Row>
       </Tap>
-      {dilemma && dilemma.media.length > 0 && (
+      {shown.length > 0 && (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.strip}
         >
-          {dilemma.media.map((media, index) => (
+          {shown.map((media, index) => (
             <Tap
               key={media.id}
               role="link"
-              label={t("requests.photo", { number: index + 1, count: dilemma.media.length })}
+              label={t("requests.photo", { number: index + 1, count: shown.length })}
               onPress={open}
             >
               <Picture
                 media={media}
-                style={[styles.photo, { aspectRatio: (media.width ?? 1) / (media.height ?? 1) }]}
+                style={[styles.photo, { aspectRatio: media.width / media.height }]}
               />
             </Tap>
           ))}
