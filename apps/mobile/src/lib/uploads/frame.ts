@@ -1,4 +1,5 @@
-import { JPEG_QUALITY, type Size } from "./sizes";
+import type { Size } from "@dfc/rules/drawing/size";
+import { JPEG_QUALITY } from "./sizes";
 
 /** In a browser: draws a picture, or a video's present frame, and resolves to its address. */
 export const saveFrame = async (

@@ -1,4 +1,4 @@
-export type Size = { width: number; height: number };
+import type { Size } from "@dfc/rules/drawing/size";
 
 export const PHOTO_LONG_SIDE = 2560;
 export const VIDEO_LONG_SIDE = 1920;

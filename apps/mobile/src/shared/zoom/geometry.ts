@@ -1,5 +1,3 @@
-export type Point = { x: number; y: number };
-
 export const clampBetween = (value: number, min: number, max: number): number => {
   "worklet";
   return Math.min(max, Math.max(min, value));

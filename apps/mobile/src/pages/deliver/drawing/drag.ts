@@ -1,6 +1,6 @@
 import type { Annotation } from "@dfc/client/types";
 import type { Size } from "@dfc/rules/drawing/size";
-import type { Point } from "@/shared/zoom/geometry";
+import type { Point } from "@dfc/rules/inputs/annotation";
 import {
   annotationAt,
   gapBetween,

@@ -1,8 +1,9 @@
 import type { Annotation } from "@dfc/client/types";
 import { pointsOf, scaleTo } from "@dfc/rules/drawing/line-path";
 import type { Size } from "@dfc/rules/drawing/size";
+import type { Point } from "@dfc/rules/inputs/annotation";
 import { COUNT_LIMITS } from "@dfc/rules/limits";
-import { clampBetween, type Point } from "@/shared/zoom/geometry";
+import { clampBetween } from "@/shared/zoom/geometry";
 
 /** In screen points, so that a finger has the same reach at any zoom. */
 export const REACH = 22;

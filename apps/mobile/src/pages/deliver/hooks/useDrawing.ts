@@ -1,9 +1,9 @@
 import type { Annotation } from "@dfc/client/types";
 import type { Size } from "@dfc/rules/drawing/size";
+import type { Point } from "@dfc/rules/inputs/annotation";
 import { type RefObject, useRef, useState } from "react";
 import { type ComposedGesture, Gesture } from "react-native-gesture-handler";
 import type { CommonZoomState, ResumableZoomRefType } from "react-native-zoom-toolkit";
-import type { Point } from "@/shared/zoom/geometry";
 import { type Drag, type Scene, startDrag, targetAt } from "../drawing/drag";
 import { isOnPhoto, ontoPhoto } from "../drawing/shapes";
 

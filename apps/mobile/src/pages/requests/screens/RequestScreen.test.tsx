@@ -76,7 +76,7 @@ test("a delivery outlives its designer, and a failed rating keeps the review", a
   });
   expect(await screen.findByText("Go sage.")).toBeOnTheScreen();
   expect(screen.getByText("Former member")).toBeOnTheScreen();
-  fireEvent.press(screen.getByRole("radio", { name: "5 stars" }));
+  fireEvent.press(screen.getByRole("radio", { name: "5 stars out of 5" }));
   fireEvent.changeText(screen.getByLabelText("Review (optional)"), "Spot on.");
   await press("Send rating");
   expect(await screen.findByText(/went wrong on our side/)).toBeOnTheScreen();

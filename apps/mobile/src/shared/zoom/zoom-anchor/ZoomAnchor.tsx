@@ -1,8 +1,8 @@
+import type { Point } from "@dfc/rules/inputs/annotation";
 import { type ReactElement, type ReactNode, use } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { TOUCH_TARGET } from "@/theme/scales";
-import type { Point } from "../geometry";
 import { ZoomScaleContext } from "../zoom-scale";
 
 type ZoomAnchorProps = { at: Point; children: ReactNode };

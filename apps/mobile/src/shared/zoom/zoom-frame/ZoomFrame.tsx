@@ -1,4 +1,5 @@
 import { fitInside, type Size } from "@dfc/rules/drawing/size";
+import type { Point } from "@dfc/rules/inputs/annotation";
 import { HOUR_MS } from "@dfc/rules/time";
 import { type ReactElement, type ReactNode, type RefObject, useRef, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
@@ -11,7 +12,7 @@ import {
   type ResumableZoomRefType,
   type SwipeDirection,
 } from "react-native-zoom-toolkit";
-import { clampBetween, type Point } from "../geometry";
+import { clampBetween } from "../geometry";
 import { ZoomScaleContext } from "../zoom-scale";
 import { useWheelZoom } from "./useWheelZoom";
 

@@ -97,8 +97,6 @@ export const requests = {
   rating: {
     title: "How was this feedback?",
     label: "Rating",
-    stars_one: "{{count}} star",
-    stars_other: "{{count}} stars",
     review: "Review (optional)",
     reviewHint:
       "It shows on the designer’s profile to those who can see the feedback. You can rate only once.",

@@ -99,8 +99,6 @@ export const requests: typeof english = {
   rating: {
     title: "Que vaut cet avis ?",
     label: "Note",
-    stars_one: "{{count}} étoile",
-    stars_other: "{{count}} étoiles",
     review: "Commentaire (facultatif)",
     reviewHint:
       "Il paraît sur le profil du designer, pour qui peut voir l’avis. On ne note qu’une fois.",

@@ -2,10 +2,10 @@ import type { FeedbackRequest } from "@dfc/client/types";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AnnotatedStack } from "@/shared/annotations/annotated-stack/AnnotatedStack";
+import { Stars } from "@/shared/reputation/stars/Stars";
 import { Group } from "@/shared/ui/group/Group";
 import { Text } from "@/shared/ui/text/Text";
 import { RatingForm } from "../rating-form/RatingForm";
-import { Stars } from "../stars/Stars";
 
 type DeliveredFeedbackProps = {
   request: FeedbackRequest;

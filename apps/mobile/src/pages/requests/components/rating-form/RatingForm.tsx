@@ -5,13 +5,13 @@ import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useOnlineAction } from "@/shared/hooks/useOnlineAction";
+import { Stars } from "@/shared/reputation/stars/Stars";
 import { SHOW_NEW_STANDING } from "@/shared/requests/request-changes";
 import { Button } from "@/shared/ui/button/Button";
 import { Panel } from "@/shared/ui/panel/Panel";
 import { Text } from "@/shared/ui/text/Text";
 import { TextField } from "@/shared/ui/text-field/TextField";
 import { useUnsentText } from "../../hooks/useUnsentText";
-import { Stars } from "../stars/Stars";
 
 export const RatingForm = ({ requestId: id }: { requestId: string }): ReactElement => {
   const { t } = useTranslation();

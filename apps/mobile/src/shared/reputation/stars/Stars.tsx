@@ -25,7 +25,7 @@ export const Stars = ({ value, onChange }: StarsProps): ReactElement => {
   );
   if (!onChange) {
     return (
-      <Row gap="xs" accessible role="img" aria-label={t("requests.rating.stars", { count: value })}>
+      <Row accessible role="img" aria-label={t("reputation.stars", { count: value })}>
         {SCORES.map(star)}
       </Row>
     );
@@ -37,7 +37,7 @@ export const Stars = ({ value, onChange }: StarsProps): ReactElement => {
           key={score}
           role="radio"
           aria-checked={score === value}
-          label={t("requests.rating.stars", { count: score })}
+          label={t("reputation.stars", { count: score })}
           onPress={() => {
             haptic("select");
             onChange(score);
