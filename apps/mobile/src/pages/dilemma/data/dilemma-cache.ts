@@ -1,5 +1,5 @@
-import { dropItems, itemsOf, mapItems, type Page } from "@dfc/client/paging";
-import { getDilemmaQueryKey } from "@dfc/client/queries";
+import { BY_CURSOR, dropItems, itemsOf, mapItems, type Page } from "@dfc/client/paging";
+import { getDilemmaQueryKey, listCommentsInfiniteOptions } from "@dfc/client/queries";
 import type { Dilemma, DilemmaSummary } from "@dfc/client/types";
 import type { InfiniteData, QueryKey } from "@tanstack/react-query";
 import { invalidate } from "@/lib/api/cache";
@@ -16,6 +16,13 @@ const CARD_LISTS = [
 const CARD_QUERIES = CARD_LISTS.map((_id) => ({ queryKey: [{ _id, _infinite: true }] }));
 
 export const dilemmaKey = (id: string): QueryKey => getDilemmaQueryKey({ path: { id } });
+
+export const commentsQuery = (
+  id: string,
+): ReturnType<typeof listCommentsInfiniteOptions> & typeof BY_CURSOR => ({
+  ...listCommentsInfiniteOptions({ path: { id } }),
+  ...BY_CURSOR,
+});
 
 /** Unlike `patchCache`, this lets a fetch that is on its way finish. */
 export const changeDilemma = (id: string, change: (dilemma: Dilemma) => Dilemma): void => {

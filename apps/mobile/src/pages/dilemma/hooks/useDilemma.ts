@@ -4,8 +4,15 @@ import { type UseQueryResult, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { invalidate } from "@/lib/api/cache";
 import { isFailure } from "@/lib/api/failure";
+import { queryClient } from "@/lib/api/query-client";
 import { useLiveEvent, useWatchDilemmas } from "@/lib/realtime/live";
-import { changeDilemma, dilemmaKey, dropCards, updateCards } from "../data/dilemma-cache";
+import {
+  changeDilemma,
+  commentsQuery,
+  dilemmaKey,
+  dropCards,
+  updateCards,
+} from "../data/dilemma-cache";
 import { withCounts } from "../data/poll-counts";
 
 /** The dilemma, kept up to date by live events, and its cards in every list with it. */
@@ -14,6 +21,8 @@ export const useDilemma = (id: string): UseQueryResult<Dilemma, unknown> => {
   const { data, isFetchedAfterMount } = query;
   const isGone = isFailure(query.error, "not_found");
   useWatchDilemmas([id]);
+  // Otherwise the comments would be asked for only once the dilemma had come.
+  useEffect(() => void queryClient.prefetchInfiniteQuery(commentsQuery(id)), [id]);
 
   const refetchIfMine = ({ dilemmaId }: { dilemmaId: string }): void => {
     if (dilemmaId === id) invalidate(dilemmaKey(id));
@@ -22,7 +31,8 @@ export const useDilemma = (id: string): UseQueryResult<Dilemma, unknown> => {
   useLiveEvent("comment", refetchIfMine);
   // Whatever happened before the server began to watch was never sent.
   useLiveEvent("watching", ({ dilemmaIds }) => {
-    if (dilemmaIds.includes(id)) invalidate(dilemmaKey(id));
+    if (dilemmaIds.includes(id))
+      invalidate(dilemmaKey(id), commentsQuery(id).queryKey, "getComment");
   });
   useLiveEvent("vote", (event) => {
     if (event.dilemmaId !== id) return;

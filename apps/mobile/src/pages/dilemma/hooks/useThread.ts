@@ -1,9 +1,5 @@
-import { BY_CURSOR, dropItems, itemsOf, type Page } from "@dfc/client/paging";
-import {
-  getCommentOptions,
-  getCommentQueryKey,
-  listCommentsInfiniteOptions,
-} from "@dfc/client/queries";
+import { dropItems, itemsOf, type Page } from "@dfc/client/paging";
+import { getCommentOptions, getCommentQueryKey } from "@dfc/client/queries";
 import type { Comment } from "@dfc/client/types";
 import {
   type InfiniteData,
@@ -13,10 +9,11 @@ import {
   useQueries,
 } from "@tanstack/react-query";
 import { useState } from "react";
-import { invalidate, patchCache } from "@/lib/api/cache";
+import { patchCache } from "@/lib/api/cache";
 import { isFailure } from "@/lib/api/failure";
 import { queryClient } from "@/lib/api/query-client";
 import { useLiveEvent } from "@/lib/realtime/live";
+import { commentsQuery } from "../data/dilemma-cache";
 import { arrangeComments } from "../data/thread-order";
 
 type Pages = InfiniteData<Page<Comment>>;
@@ -46,8 +43,8 @@ const combine = (
  * it shows whichever pages are loaded, and no page is fetched again for it.
  */
 export const useThread = (dilemmaId: string, linkedId?: string): Thread => {
-  const options = listCommentsInfiniteOptions({ path: { id: dilemmaId } });
-  const query = useInfiniteQuery({ ...options, ...BY_CURSOR });
+  const options = commentsQuery(dilemmaId);
+  const query = useInfiniteQuery(options);
   const [freshIds, setFreshIds] = useState(linkedId ? [linkedId] : []);
   const [liftedIds, setLiftedIds] = useState<string[]>([]);
   const [deletedIds, setDeletedIds] = useState<string[]>([]);
@@ -80,9 +77,6 @@ export const useThread = (dilemmaId: string, linkedId?: string): Thread => {
 
   useLiveEvent("comment", (event) => {
     if (event.dilemmaId === dilemmaId) reload(event.commentId);
-  });
-  useLiveEvent("watching", ({ dilemmaIds }) => {
-    if (dilemmaIds.includes(dilemmaId)) invalidate(options.queryKey, "getComment");
   });
 
   return {
