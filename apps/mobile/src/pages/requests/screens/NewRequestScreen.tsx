@@ -17,11 +17,10 @@ import { useOwnDilemmas } from "../hooks/useOwnDilemmas";
 export const NewRequestScreen = (): ReactElement => {
   const { t } = useTranslation();
   const me = useMe();
+  const params = useLocalSearchParams<{ designerId?: string; dilemmaId?: string }>();
+  const { dilemmaId } = params;
   // A link without a designer reads as asking yourself, which offers the directory.
-  const { designerId = me.id, dilemmaId } = useLocalSearchParams<{
-    designerId?: string;
-    dilemmaId?: string;
-  }>();
+  const designerId = params.designerId ?? me.id;
   const profile = useQuery({
     ...getProfileOptions({ path: { id: designerId } }),
     refetchOnMount: "always",

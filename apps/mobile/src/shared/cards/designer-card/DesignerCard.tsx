@@ -39,7 +39,7 @@ type DesignerCardProps = {
 
 export const DesignerCard = ({
   designer,
-  onPress = () => router.push(paths.person(designer.id)),
+  onPress,
   wantedStyles = [],
   children,
   action,
@@ -48,6 +48,7 @@ export const DesignerCard = ({
   const { t } = useTranslation();
   const priceOf = useTierPrice();
   const { styleName } = useCatalogNames();
+  const open = onPress ?? (() => router.push(paths.person(designer.id)));
   const earned = new Map(designer.bestStyles.map(({ style, points }) => [style, points]));
   const tags = [...new Set([...earned.keys(), ...designer.styles])]
     .sort((a, b) => Number(wantedStyles.includes(b)) - Number(wantedStyles.includes(a)))
@@ -61,7 +62,7 @@ export const DesignerCard = ({
 
   // The whole card answers a finger. A screen reader or keyboard gets the name, and then Follow.
   return (
-    <Tap role="article" accessible={false} tabIndex={-1} onPress={onPress} style={styles.fill}>
+    <Tap role="article" accessible={false} tabIndex={-1} onPress={open} style={styles.fill}>
       <Panel padding="none" gap="none" style={[styles.fill, styles.clip]}>
         {(isInGrid || designer.results.length > 0) && <ResultStrip photos={designer.results} />}
         <Column gap="md" padding="lg" style={styles.fill}>
@@ -69,7 +70,7 @@ export const DesignerCard = ({
             <Tap
               role="link"
               label={`@${designer.handle}`}
-              onPress={onPress}
+              onPress={open}
               style={textCell(NAME_WIDTH)}
             >
               <Row gap="md">

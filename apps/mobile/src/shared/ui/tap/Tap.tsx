@@ -24,7 +24,7 @@ export const Tap = ({
   role = "button",
   label,
   isDisabled,
-  doesLeave = role === "link",
+  doesLeave,
   onPress,
   style,
   ...rest
@@ -35,7 +35,7 @@ export const Tap = ({
       role={role}
       aria-label={label}
       disabled={isDisabled}
-      onPress={doesLeave ? leave : onPress}
+      onPress={(doesLeave ?? role === "link") ? leave : onPress}
       {...rest}
       style={({ pressed }) => [
         styles.target,

@@ -33,10 +33,9 @@ export const TrendRow = ({ interest, rank, score }: TrendRowProps): ReactElement
   };
   const params = {
     kind: "dilemmas",
-    style: "",
-    store: "",
+    style: interest.kind === "styles" ? interest.value : "",
+    store: interest.kind === "stores" ? interest.value : "",
     room: "",
-    [interest.kind === "styles" ? "style" : "store"]: interest.value,
   };
 
   return (
