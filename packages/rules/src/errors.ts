@@ -31,6 +31,10 @@ export const REFUSALS = {
   video_too_large: [413, "This video is too large. The limit is 200 MB."],
   video_too_long: [422, "This video is too long. The limit is 60 seconds."],
   video_no_picture: [422, "This file has sound but no picture."],
+  video_codec: [
+    415,
+    "This video’s picture or sound is in a format that we can’t use. Export it as an H.264 MP4.",
+  ],
   media_empty: [422, "This file is empty."],
   media_unsupported: [415, "This file is not a photo or video that we can use."],
   media_damaged: [422, "This file is damaged or incomplete."],

@@ -18,6 +18,8 @@ const cutOff = async (whole) => {
 const photo = (format) => quarters(600, 400).toFormat(format).toBuffer();
 const announce = (kind) => owner.post("/media", { kind, byteSize: 1 });
 const indexFirstClip = () => clip({ isIndexFirst: true, seconds: 10, fillerBytes: 1000 });
+const withCodec = (from, to) =>
+  Buffer.from(seedFile("h264-aac.mp4").toString("latin1").replaceAll(from, to), "latin1");
 
 test.each([
   ["an empty file", "media_empty", () => Buffer.alloc(0)],
@@ -40,6 +42,8 @@ test.each([
   ["a cut-off MP4 with its index last", "media_damaged", () => cutOff(clip())],
   ["a cut-off MP4 with its index first", "media_damaged", () => cutOff(indexFirstClip())],
   ["a cut-off WebM", "media_damaged", () => cutOff(seedFile("browser-recording.webm"))],
+  ["a clip in Motion JPEG", "video_codec", () => withCodec("avc1", "jpeg")],
+  ["a clip with ALAC sound", "video_codec", () => withCodec(/mp4a|esds/g, "alac")],
   ["sound with no picture", "video_no_picture", () => clip({ hasPicture: false })],
   ["a clip of 61 seconds", "video_too_long", () => clip({ seconds: 61 })],
 ])("%s is refused as %s", async (_name, code, make) => {

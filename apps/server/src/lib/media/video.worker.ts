@@ -47,7 +47,7 @@ const UNIVERSAL_H264 = /^avc[13]\.(42|4d|64)/i;
 const pickSound = async (input: Input): Promise<InputAudioTrack | null> => {
   const tracks = await input.getAudioTracks();
   for (const track of tracks) if (await track.getCodec()) return track;
-  if (tracks.length > 0) throw new MediaFault("media_unsupported");
+  if (tracks.length > 0) throw new MediaFault("video_codec");
   return null;
 };
 
@@ -79,7 +79,7 @@ const copyTracks = async (input: Input, tracks: InputTrack[], output: Output): P
     copy: { mode: "forced", shiftTolerance: Number.POSITIVE_INFINITY },
     showWarnings: false,
   });
-  if (conversion.utilizedTracks.length < tracks.length) throw new MediaFault("media_unsupported");
+  if (conversion.utilizedTracks.length < tracks.length) throw new MediaFault("video_codec");
   // Cameras write their own name on a track.
   for (const track of output.tracks) track.metadata.name = undefined;
   await conversion.execute();
@@ -106,7 +106,7 @@ const remux = async (input: Input, targetPath: string): Promise<Video> => {
     throw new MediaFault(hasSound ? "video_no_picture" : "media_damaged");
   }
   const pictureCodec = await picture.getCodec();
-  if (!pictureCodec) throw new MediaFault("media_unsupported");
+  if (!pictureCodec) throw new MediaFault("video_codec");
 
   const sound = await pickSound(input);
   const soundCodec = (await sound?.getCodec()) ?? null;

@@ -52,6 +52,8 @@ export const errors: typeof english = {
     video_too_large: "Cette vidéo est trop lourde. La limite est de 200 Mo.",
     video_too_long: "Cette vidéo est trop longue. La limite est de 60 secondes.",
     video_no_picture: "Ce fichier a du son mais pas d’image.",
+    video_codec:
+      "L’image ou le son de cette vidéo est dans un format inutilisable. Exportez-la en MP4 H.264.",
     media_empty: "Ce fichier est vide.",
     media_unsupported: "Ce fichier n’est pas une photo ou une vidéo utilisable.",
     media_damaged: "Ce fichier est endommagé ou incomplet.",
