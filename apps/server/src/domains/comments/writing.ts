@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import type { CommentInput } from "@dfc/rules/inputs/comment";
-import { and, eq, sql } from "drizzle-orm";
-import { dilemmas } from "#domains/dilemmas/tables";
-import { notify, notifyCommenter } from "#domains/notifications/notify";
+import { eq, sql } from "drizzle-orm";
+import { notifyCommenter, writeAndNotify } from "#domains/notifications/notify";
+import { batchedStatement } from "#lib/database/batched";
 import { violates } from "#lib/database/failures";
-import { param, rawStatement, statement } from "#lib/database/statements";
+import { NOW, param } from "#lib/database/statements";
 import type { Context } from "#shared/context";
 import { found, Refusal } from "#shared/refusal";
 import type { Viewer } from "#shared/viewer";
@@ -17,29 +17,30 @@ import type { CommentView } from "./views";
 /** The thread that a reply joins. An answer to a reply joins the same thread: there is one level. */
 type Thread = { parentId: string; parentSeq: number; threadRank: number; answeredId: string };
 
-const selectTarget = statement((db) =>
-  db
-    .select({
-      ownerId: dilemmas.ownerId,
-      isPublished: sql<boolean>`dilemmas.published_at is not null`,
-      isPinOnPhoto: sql<boolean>`exists (select from media_items
-        where media_items.id = ${param("pinMediaId", "uuid")} and parent_type = 'dilemma'
-        and parent_id = dilemmas.id and kind = 'photo' and media_items.deleted_at is null)`,
-      thread: sql<Thread | null>`(select json_build_object(
-          'parentId', coalesce(comments.parent_id, comments.id), 'parentSeq', coalesce(parent_seq, seq),
-          'threadRank', thread_rank, 'answeredId', author_id)
-        from comments where comments.id = ${param("parentId", "uuid")}
-        and comments.dilemma_id = dilemmas.id and ${canSeeComment()})`,
-    })
-    .from(dilemmas)
-    .where(and(eq(dilemmas.id, param("dilemmaId", "uuid")), canSeeDilemma())),
-);
+type Target = {
+  ownerId: string;
+  isPublished: boolean;
+  isPinOnPhoto: boolean;
+  thread: Thread | null;
+};
 
-const insertComment = rawStatement(sql`
+const selectTarget = batchedStatement<Target>(sql`
+  select owner_id as "ownerId", published_at is not null as "isPublished",
+    exists (select from media_items
+      where media_items.id = ${param("pinMediaId", "uuid")} and parent_type = 'dilemma'
+      and parent_id = dilemmas.id and kind = 'photo' and media_items.deleted_at is null) as "isPinOnPhoto",
+    (select json_build_object(
+        'parentId', coalesce(comments.parent_id, comments.id), 'parentSeq', coalesce(parent_seq, seq),
+        'threadRank', thread_rank, 'answeredId', author_id)
+      from comments where comments.id = ${param("parentId", "uuid")}
+      and comments.dilemma_id = dilemmas.id and ${canSeeComment()}) as thread
+  from dilemmas where dilemmas.id = ${param("dilemmaId", "uuid")} and ${canSeeDilemma()}`);
+
+const insertAndNotify = writeAndNotify(sql`
   insert into comments (id, dilemma_id, author_id, parent_id, parent_seq, thread_rank, body, pin, created_at)
   values (${param("id", "uuid")}, ${param("dilemmaId", "uuid")}, ${param("authorId", "uuid")},
     ${param("parentId", "uuid")}, ${param("parentSeq", "bigint")}, ${param("threadRank", "smallint")},
-    ${param("body", "text")}, ${param("pin", "jsonb")}, ${param("now", "timestamptz")})`);
+    ${param("body", "text")}, ${param("pin", "jsonb")}, ${NOW})`);
 
 const NEW_THREAD = { parentId: null, parentSeq: null, threadRank: THREAD_RANKS.other };
 
@@ -83,16 +84,23 @@ export const addComment = async (
     pin,
     parentId: thread?.parentId ?? null,
   };
-  try {
-    await ctx.transaction(async () => {
-      const notice = { targetId: dilemmaId, dilemmaId, commentId: id, actorId: viewer.id };
-      if (thread) await notifyCommenter(ctx, thread.answeredId, { ...notice, type: "reply" });
-      if (thread?.answeredId !== ownerId)
-        await notify(ctx, [ownerId], { ...notice, type: "comment" });
+  const notice = { targetId: dilemmaId, dilemmaId, commentId: id, actorId: viewer.id };
+  const insert = (readers: string[]): Promise<void> =>
+    insertAndNotify(
+      ctx,
+      readers,
+      { ...notice, type: "comment" },
+      { ...(thread ?? NEW_THREAD), ...comment },
+    );
+  const insertReply = ({ answeredId }: Thread): Promise<void> =>
+    ctx.transaction(async () => {
+      await notifyCommenter(ctx, answeredId, { ...notice, type: "reply" });
       // Last, because its trigger locks the dilemma's row until the commit.
-      await insertComment(ctx, { ...(thread ?? NEW_THREAD), ...comment, now: ctx.clock.now() });
-      announceComment(ctx, comment, ownerId);
+      await insert(answeredId === ownerId ? [] : [ownerId]);
     });
+  try {
+    await (thread ? insertReply(thread) : insert([ownerId]));
+    announceComment(ctx, comment, ownerId);
   } catch (error) {
     if (!violates(error, "comments_pkey")) throw error;
     const earlier = found(await ctx.db.select().from(comments).where(eq(comments.id, id)));

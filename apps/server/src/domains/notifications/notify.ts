@@ -1,6 +1,6 @@
 import type { NotificationType } from "@dfc/rules/notifications";
 import { and, eq, type SQL, sql } from "drizzle-orm";
-import { param, rawStatement } from "#lib/database/statements";
+import { param, rawStatement, type Values } from "#lib/database/statements";
 import type { Context } from "#shared/context";
 import { asViewer, canSeeDilemma } from "#shared/visibility";
 import { notifications } from "./tables";
@@ -18,7 +18,7 @@ export type Notice = {
 
 type SentNotification = { id: string; userId: string };
 
-const insertNotifications = rawStatement<SentNotification>(sql`
+const INSERT_NOTIFICATIONS = sql`
   insert into notifications
     (id, user_id, type, target_id, actor_id, dilemma_id, comment_id, detail, group_key, created_at)
   select gen_random_uuid(), reader, ${param("type", "text")}, ${param("targetId", "uuid")},
@@ -26,24 +26,30 @@ const insertNotifications = rawStatement<SentNotification>(sql`
     ${param("detail", "text")}, ${param("groupKey", "text")}, ${param("now", "timestamptz")}
   from unnest(${param("readers", "uuid[]")}) reader
   on conflict do nothing
-  returning id, user_id as "userId"`);
+  returning id, user_id as "userId"`;
 
 export const announce = (ctx: Context, { id, userId }: SentNotification): void =>
   ctx.signals.send({ kind: "person", userId, event: { type: "notification", notificationId: id } });
 
-/** Tells each person once. The actor is never told, nor is anyone who already has the `groupKey`. */
-export const notify = async (ctx: Context, userIds: string[], notice: Notice): Promise<void> => {
-  const readers = [...new Set(userIds)].filter((id) => id !== notice.actorId);
-  if (readers.length === 0) return;
-  const unset = { actorId: null, dilemmaId: null, commentId: null, detail: null, groupKey: null };
-  const sent = await insertNotifications(ctx, {
-    ...unset,
-    ...notice,
-    readers,
-    now: ctx.clock.now(),
-  });
-  for (const notification of sent) announce(ctx, notification);
+type Notifier = (ctx: Context, userIds: string[], notice: Notice, values?: Values) => Promise<void>;
+
+const UNSET = { actorId: null, dilemmaId: null, commentId: null, detail: null, groupKey: null };
+
+const notifierOf = (query: SQL): Notifier => {
+  const run = rawStatement<SentNotification>(query);
+  return async (ctx, userIds, notice, values) => {
+    const readers = [...new Set(userIds)].filter((id) => id !== notice.actorId);
+    for (const sent of await run(ctx, { ...values, ...UNSET, ...notice, readers }))
+      announce(ctx, sent);
+  };
 };
+
+/** Tells each person once. The actor is never told, nor is anyone who already has the `groupKey`. */
+export const notify: Notifier = notifierOf(INSERT_NOTIFICATIONS);
+
+/** The same in one statement with a frequent write, which takes `values`. That spares a transaction. */
+export const writeAndNotify = (write: SQL): Notifier =>
+  notifierOf(sql`with written as (${write}) ${INSERT_NOTIFICATIONS}`);
 
 const selectIfOpenable = rawStatement(
   sql`select from dilemmas where id = ${param("dilemmaId", "uuid")} and ${canSeeDilemma()}`,
