@@ -1,4 +1,5 @@
 import { card } from "@test/cards";
+import { poll } from "@test/dilemmas";
 import { router } from "@test/fake-router";
 import { callsTo, page, refusal, serve } from "@test/fake-server";
 import { renderScreen } from "@test/render-screen";
@@ -17,7 +18,7 @@ test("opens on Following, whose empty state asks to follow people, with Post at 
 test("a card in For you opens its dilemma", async () => {
   serve({
     "GET /feed/following": page([]),
-    "GET /feed/for-you": page([card("Tiles", { poll: { voteCount: 1, isClosed: false } })]),
+    "GET /feed/for-you": page([card("Tiles", { poll: poll({ voteCount: 1 }) })]),
   });
   renderScreen(<HomeScreen />);
   fireEvent.press(await screen.findByRole("tab", { name: "For you" }));
