@@ -77,7 +77,10 @@ test("the requester can cancel until the designer accepts", async ({ world, open
   await expect(button(home, "Cancel request")).toBeHidden();
 });
 
-test("messages arrive live, and one whose reply is lost is sent once", async ({ world, open }) => {
+test("messages arrive live, and one whose reply is lost is sent once, after a restart too", async ({
+  world,
+  open,
+}) => {
   const { home, studio } = await openPaidRequest(world, open);
   await write(studio, "How wide is the <b>alcove</b>?");
   await expect(home.getByRole("log")).toContainText("How wide is the <b>alcove</b>?");
@@ -85,6 +88,8 @@ test("messages arrive live, and one whose reply is lost is sent once", async ({ 
   await loseNextReply(home, "**/messages");
   await write(home, "It is 96 cm.");
   await expect(shown(home, "can’t be reached")).toBeVisible();
+  await home.reload();
+  await expect(home.getByRole("textbox", { name: "Message" })).toHaveValue("It is 96 cm.");
   await button(home, "Send").click();
   await expect(home.getByRole("textbox", { name: "Message" })).toHaveValue("");
   for (const page of [home, studio]) {
@@ -92,13 +97,17 @@ test("messages arrive live, and one whose reply is lost is sent once", async ({ 
   }
 });
 
-test("a delivery arrives live, and is rated once", async ({ world, open }) => {
+test("a delivery arrives live, and its one rating outlives a restart while unsent", async ({
+  world,
+  open,
+}) => {
   const { designer, request, home, studio } = await openPaidRequest(world, open);
   await deliver(designer, request);
   await expect(shown(home, "Paint the alcoves sage.")).toBeVisible();
 
   await home.getByRole("radio", { name: "4 stars" }).click();
   await home.getByRole("textbox", { name: "Review (optional)" }).fill("Clear and quick.");
+  await home.reload();
   await button(home, "Send rating").click();
   for (const page of [home, studio]) {
     await expect(page.getByRole("img", { name: "4 stars" })).toBeVisible();

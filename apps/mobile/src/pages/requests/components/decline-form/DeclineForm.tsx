@@ -1,39 +1,47 @@
 import { declineRequestMutation } from "@dfc/client/queries";
 import { declineInput } from "@dfc/rules/inputs/request";
 import { TEXT_LIMITS } from "@dfc/rules/limits";
+import { zodResolver } from "@hookform/resolvers/zod";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import * as z from "zod";
+import { useKeptForm } from "@/shared/hooks/useKeptForm";
 import { useOnlineAction } from "@/shared/hooks/useOnlineAction";
 import { SHOW_NEW_STANDING } from "@/shared/requests/request-changes";
 import { Button } from "@/shared/ui/button/Button";
+import { FormTextField } from "@/shared/ui/form-text-field/FormTextField";
 import { Text } from "@/shared/ui/text/Text";
-import { TextField } from "@/shared/ui/text-field/TextField";
-import { useUnsentText } from "../../hooks/useUnsentText";
+
+const schema = z.object({ reason: z.string() });
+const resolver = zodResolver(declineInput.required());
+const isBlank = ({ reason }: z.output<typeof schema>): boolean => reason === "";
 
 export const DeclineForm = ({ requestId: id }: { requestId: string }): ReactElement => {
   const { t } = useTranslation();
   const { whenOnline } = useOnlineAction();
-  const [reason, setReason] = useUnsentText(id, "reason");
+  const form = useForm({ resolver, mode: "onChange", defaultValues: { reason: "" } });
+  useKeptForm(form, { name: `decline:${id}`, schema, isBlank });
   const declining = useMutation({ ...declineRequestMutation(), ...SHOW_NEW_STANDING });
-  const { data: body, error } = declineInput.safeParse({ reason });
+  const decline = form.handleSubmit((body) =>
+    declining.mutate({ path: { id }, body }, { onSuccess: () => form.reset({ reason: "" }) }),
+  );
   return (
     <>
       <Text tone="soft">{t("requests.decline.message")}</Text>
-      <TextField
+      <FormTextField
+        control={form.control}
+        name="reason"
         label={t("requests.decline.reason")}
-        value={reason}
-        onChangeText={setReason}
         limit={TEXT_LIMITS.declineReason}
-        error={error?.issues[0]?.message}
         multiline
       />
       <Button
         variant="danger"
         label={t("requests.decline.confirm")}
         isBusy={declining.isPending}
-        isDisabled={!body}
-        onPress={whenOnline(() => body && declining.mutate({ path: { id }, body }))}
+        onPress={whenOnline(() => decline())}
       />
     </>
   );
