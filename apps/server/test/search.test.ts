@@ -18,7 +18,7 @@ beforeAll(async () => {
     description: "",
     space: "exterior",
     roomType: "facade",
-    styles: ["cottage"],
+    styles: ["cottage", "bohemian"],
     stores: ["hm-home"],
   });
 });
@@ -33,6 +33,8 @@ test.each([
   [{ q: "?!" }, []],
   [{ q: "colou" }, [DOOR]],
   [{ q: "japandi living room" }, [SOFA]],
+  [{ q: "salon" }, [SOFA]],
+  [{ q: "façade bohème" }, [DOOR]],
   [{ q: "H&M" }, [DOOR]],
   [{ style: "cottage" }, [DOOR]],
   [{ store: "ikea" }, [SOFA]],

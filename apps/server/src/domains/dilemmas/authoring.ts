@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { ROOMS, STORE_NAMES, STYLE_NAMES } from "@dfc/rules/catalog";
+import { FRENCH_ROOM_NAMES, FRENCH_STYLE_NAMES } from "@dfc/rules/catalog-french";
 import { FIELD_FAULTS } from "@dfc/rules/field-faults";
 import {
   type AttachmentInput,
@@ -44,7 +45,8 @@ const searchTextOf = ({ title, description, roomType, styles, stores }: DilemmaR
       title,
       description,
       ROOMS[roomType].name,
-      ...styles.map((id) => STYLE_NAMES[id]),
+      FRENCH_ROOM_NAMES[roomType],
+      ...styles.flatMap((id) => [STYLE_NAMES[id], FRENCH_STYLE_NAMES[id]]),
       ...stores.map((id) => STORE_NAMES[id]),
     ].join(" "),
   ).join(" ");
