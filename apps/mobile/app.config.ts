@@ -7,7 +7,13 @@ const CAMERA_REASON = "Take photos and videos of the space that you want advice 
 const MICROPHONE_REASON = "Record your voice while you film a space.";
 const PHOTOS_REASON = "Choose photos and videos of the space that you want advice on.";
 
+const WEB_BASE_PATH = "/app";
+const SHARED_SCREENS = ["dilemmas", "people", "requests"];
+
 const hasFirebase = firebaseFiles !== undefined;
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+// Both systems hand a web link to an app only over HTTPS.
+const linkHosts = apiUrl?.startsWith("https:") ? [new URL(apiUrl).hostname] : undefined;
 
 const config: ExpoConfig = {
   name: "Design Feedback",
@@ -20,12 +26,23 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    associatedDomains: linkHosts?.map((host) => `applinks:${host}`),
     googleServicesFile: firebaseFiles?.ios,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
     googleServicesFile: firebaseFiles?.android,
+    intentFilters: linkHosts?.map((host) => ({
+      action: "VIEW",
+      autoVerify: true,
+      category: ["BROWSABLE", "DEFAULT"],
+      data: SHARED_SCREENS.map((screen) => ({
+        scheme: "https",
+        host,
+        pathPrefix: `${WEB_BASE_PATH}/${screen}/`,
+      })),
+    })),
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/adaptive-icon.png",
@@ -58,8 +75,8 @@ const config: ExpoConfig = {
     ["expo-build-properties", { ios: { useFrameworks: "dynamic" } }],
     ...(hasFirebase ? FIREBASE_PACKAGES : []),
   ],
-  experiments: { typedRoutes: true, reactCompiler: true, baseUrl: "/app" },
-  extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL, hasFirebase },
+  experiments: { typedRoutes: true, reactCompiler: true, baseUrl: WEB_BASE_PATH },
+  extra: { apiUrl, hasFirebase },
 };
 
 export default config;

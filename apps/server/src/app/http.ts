@@ -14,6 +14,7 @@ import type { Context } from "#shared/context";
 import { Refusal } from "#shared/refusal";
 import type { Api } from "#shared/routes";
 import { guardRoutes } from "./access";
+import { serveAppLinks } from "./app-links";
 import { toRefusal, validateInput } from "./failures";
 import { isDirectLocalRequest } from "./local-guard";
 import { describeRoutes } from "./openapi";
@@ -88,6 +89,7 @@ export const createHttp = async (ctx: Context, serializer = plainJson): Promise<
     await guardRoutes(api, ctx);
     for (const routes of ROUTES) await api.register(async (scope: Api) => routes(scope, ctx));
   });
+  serveAppLinks(app, settings);
   await serveSites(app);
   return app;
 };

@@ -3,6 +3,8 @@ import { DEFAULT_STORE_FEE_PERCENT } from "@dfc/rules/money";
 import * as z from "zod";
 import { StartUpError } from "#lib/start-up-error";
 
+const FINGERPRINT = /^[\da-f]{2}(:[\da-f]{2}){31}$/i;
+
 const webAddress = z.url({ protocol: /^https?$/, error: "must be an http or https address" });
 const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 const commaList = z
@@ -51,9 +53,20 @@ const environment = z.object({
   APP_STORE_BUNDLE_ID: z.string().optional(),
   APP_STORE_ROOT_CERTIFICATE: z.string().default(""),
   APP_STORE_FEE_PERCENT: feePercent,
+  APP_STORE_TEAM_ID: z
+    .string()
+    .toUpperCase()
+    .regex(/^[A-Z\d]{10}$/, "must be 10 letters and digits")
+    .optional(),
   GOOGLE_PLAY_PACKAGE: z.string().optional(),
   GOOGLE_PLAY_KEY_FILE: z.string().default(""),
   GOOGLE_PLAY_FEE_PERCENT: feePercent,
+  GOOGLE_PLAY_FINGERPRINTS: commaList
+    .refine(
+      (list) => list.every((item) => FINGERPRINT.test(item)),
+      "must list SHA-256 fingerprints, such as 14:6D:…:E5",
+    )
+    .transform((list) => list.map((item) => item.toUpperCase())),
   GOOGLE_PLAY_API_URL: webAddress.default("https://androidpublisher.googleapis.com"),
   PUBLIC_URL: webAddress.optional(),
   OIDC_ISSUER: webAddress.optional(),
@@ -82,7 +95,13 @@ export const mediaFolders = (settings: Settings): { root: string; scratch: strin
 
 const NEEDED_IN_PRODUCTION = ["PUBLIC_URL", "OIDC_ISSUER", "OIDC_CLIENT_ID"] as const;
 
-const NEEDED_WITH_BUCKET = ["S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY"] as const;
+/** Each setting, and the one that can't work without it. */
+const NEEDED_WITH = {
+  S3_ACCESS_KEY_ID: "S3_BUCKET",
+  S3_SECRET_ACCESS_KEY: "S3_BUCKET",
+  APP_STORE_BUNDLE_ID: "APP_STORE_TEAM_ID",
+  GOOGLE_PLAY_PACKAGE: "GOOGLE_PLAY_FINGERPRINTS",
+};
 
 /** An empty variable counts as unset. Throws one error that names every setting at fault. */
 export const readSettings = (env: Record<string, string | undefined>, isLan = false): Settings => {
@@ -95,9 +114,9 @@ export const readSettings = (env: Record<string, string | undefined>, isLan = fa
     ...NEEDED_IN_PRODUCTION.filter((name) => given.MODE === "production" && !given[name]).map(
       (name) => `${name}: is required in production`,
     ),
-    ...NEEDED_WITH_BUCKET.filter((name) => given.S3_BUCKET && !given[name]).map(
-      (name) => `${name}: is required with S3_BUCKET`,
-    ),
+    ...Object.entries(NEEDED_WITH)
+      .filter(([name, other]) => given[other] && !given[name])
+      .map(([name, other]) => `${name}: is required with ${other}`),
   ];
   if (!data || faults.length > 0) {
     throw new StartUpError(`These settings need correcting:\n  ${faults.join("\n  ")}`);

@@ -1,0 +1,3 @@
+import { pathOfLink } from "@/shared/navigation/share-link";
+
+export const redirectSystemPath = ({ path }: { path: string }): string => pathOfLink(path);
